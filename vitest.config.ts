@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{protocol,client,server,world}/**/*.test.ts'],
+    setupFiles: ['testing/seed-properties.ts'],
+    testTimeout: 30_000,
+    hookTimeout: 30_000,
+  },
+});
