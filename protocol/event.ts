@@ -1,0 +1,113 @@
+import * as z from 'zod';
+import { EVENT_STATUSES, endTimeProblem, type Schedule } from './event-rules';
+import { LIMITS } from './limits';
+import { singleLine } from './text';
+import { DEFAULT_SCENARIO, SCENARIOS } from './venue/scenarios';
+
+export const EVENT_TYPES = [
+  'meeting',
+  'presentation',
+  'webinar',
+  'networking',
+  'conference',
+  'career_fair',
+  'trade_show',
+  'showroom',
+  'training',
+  'team_building',
+] as const;
+export type EventType = (typeof EVENT_TYPES)[number];
+
+export const roleSchema = z.enum(['organizer', 'attendee']);
+export type Role = z.infer<typeof roleSchema>;
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+// A time without an offset could mean the event's zone or the sender's, so it is refused.
+const instant = z
+  .string('Enter a date and time')
+  .trim()
+  .toUpperCase()
+  .overwrite((text) =>
+    text.replace(/^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?=[Z+-])/, '$1T$2:00').replace(' ', 'T'),
+  )
+  .check(
+    z.iso.datetime({
+      offset: true,
+      abort: true,
+      error: 'Use an ISO 8601 time with an offset, such as 2027-03-28T10:00:00+02:00',
+    }),
+  );
+
+const BAD_CAPACITY = `Capacity is a whole number from ${LIMITS.capacity.min} to ${LIMITS.capacity.max}`;
+
+export const eventFields = {
+  title: singleLine('The title', LIMITS.eventTitle),
+  type: z.enum(EVENT_TYPES),
+  scenarioId: z.enum(SCENARIOS.map((scenario) => scenario.id)),
+  startsAt: instant,
+  endsAt: instant,
+  timeZone: z.string().trim().max(64).refine(isTimeZone, 'Use a time zone such as Europe/Berlin'),
+  capacity: z
+    .int(BAD_CAPACITY)
+    .min(LIMITS.capacity.min, BAD_CAPACITY)
+    .max(LIMITS.capacity.max, BAD_CAPACITY),
+  visibility: z.literal('code', 'Events are joined by code; there are no invite-only events'),
+};
+
+export const eventInputSchema = z
+  .object({
+    ...eventFields,
+    type: eventFields.type.default('meeting'),
+    scenarioId: eventFields.scenarioId.default(DEFAULT_SCENARIO.id),
+    timeZone: eventFields.timeZone.default('UTC'),
+    capacity: eventFields.capacity.default(LIMITS.capacity.default),
+    visibility: eventFields.visibility.default('code'),
+  })
+  .superRefine(({ startsAt, endsAt }, context) => {
+    const message = endTimeProblem(Date.parse(startsAt), Date.parse(endsAt));
+    if (message) context.addIssue({ code: 'custom', path: ['endsAt'], message });
+  });
+export type EventInput = z.input<typeof eventInputSchema>;
+
+export const eventPatchSchema = z.object(eventFields).partial();
+export type EventPatch = z.infer<typeof eventPatchSchema>;
+
+export const eventSchema = z.object({
+  id: z.string(),
+  /** Null, like `organizerName`, once the organizer's account is deleted. */
+  ownerId: z.string().nullable(),
+  organizerName: z.string().nullable(),
+  title: z.string(),
+  type: z.enum(EVENT_TYPES),
+  scenarioId: z.string(),
+  startsAt: z.string(),
+  endsAt: z.string(),
+  publishedAt: z.string().nullable(),
+  endedAt: z.string().nullable(),
+  timeZone: z.string(),
+  capacity: z.number(),
+  seatsTaken: z.number(),
+  visibility: z.literal('code'),
+  status: z.enum(EVENT_STATUSES),
+  joinCode: z.string().nullable(),
+  joinUrl: z.string().nullable(),
+  /** The caller's role. */
+  role: roleSchema,
+});
+export type EventView = z.infer<typeof eventSchema>;
+
+/** Lets a client apply the status rules to an event that it fetched a while ago. */
+export const scheduleOf = (event: EventView): Schedule => ({
+  startsAt: Date.parse(event.startsAt),
+  endsAt: Date.parse(event.endsAt),
+  publishedAt: event.publishedAt === null ? null : Date.parse(event.publishedAt),
+  endedAt: event.endedAt === null ? null : Date.parse(event.endedAt),
+});

@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { tidyCode } from './text';
+
+export const JOIN_CODE_LENGTH = 6;
+/** No 0/O, 1/I/L, 2/Z, 5/S, 8/B or U/V: codes are read aloud and copied from slides. */
+export const JOIN_CODE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
+
+export const joinPath = (code: string): string => `/join/${code}`;
+
+/** Finds the code in whatever was typed or pasted: a code, a join link, or an invitation with one. */
+export function readJoinCode(text: string): string {
+  return tidyCode(/\/join\/([a-z0-9]+)/i.exec(text)?.[1] ?? text);
+}
+
+const BAD_JOIN_CODE = 'A join code has six letters and digits';
+
+export const joinRequestSchema = z.object({
+  code: z
+    .string(BAD_JOIN_CODE)
+    .overwrite(readJoinCode)
+    .regex(/^[A-Z0-9]{6}$/, BAD_JOIN_CODE),
+});

@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { avatarSchema } from './avatar';
+import { roleSchema } from './event';
+import { pageQuerySchema } from './paging';
+
+/** Another member, as attendees see each other. It never holds an email address. */
+export const personSchema = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  title: z.string().nullable(),
+  company: z.string().nullable(),
+  avatar: avatarSchema,
+  role: roleSchema,
+  /** Only the organizer is shown removed members. */
+  removed: z.boolean(),
+  presenter: z.boolean(),
+  /** Whether the host keeps them from speaking, singly or with the room. */
+  muted: z.boolean(),
+  /** Null while they are not in the venue. */
+  zoneId: z.string().nullable(),
+});
+export type Person = z.infer<typeof personSchema>;
+
+export const peopleQuerySchema = pageQuerySchema.extend({
+  search: z.string().max(200).default(''),
+});
+export type PeopleQuery = z.infer<typeof peopleQuerySchema>;
+
+export const personPatchSchema = z.object({ muted: z.boolean(), presenter: z.boolean() }).partial();
+export type PersonPatch = z.infer<typeof personPatchSchema>;
+
+export const roomMuteSchema = z.object({ muted: z.boolean() });

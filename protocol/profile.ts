@@ -1,0 +1,24 @@
+import * as z from 'zod';
+import { avatarSchema } from './avatar';
+import { LIMITS } from './limits';
+import { singleLine } from './text';
+
+/** `title` and `company` keep their value when left out; null or empty text clears them. */
+export const profileInputSchema = z.object({
+  displayName: singleLine('Your name', LIMITS.displayName),
+  title: singleLine('The title', LIMITS.profileLine).nullish(),
+  company: singleLine('The company', LIMITS.profileLine).nullish(),
+});
+export type ProfileInput = z.infer<typeof profileInputSchema>;
+
+export const meSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  /** Null, like `avatar`, until the Avatar Builder is saved. */
+  displayName: z.string().nullable(),
+  title: z.string().nullable(),
+  company: z.string().nullable(),
+  avatar: avatarSchema.nullable(),
+  createdAt: z.string(),
+});
+export type Me = z.infer<typeof meSchema>;

@@ -1,0 +1,44 @@
+/**
+ * Each zone is a room of its own, centred on the origin and measured in metres. `y` is up.
+ * A yaw of 0 faces +z and a yaw of π/2 faces +x, as with three.js's `rotation.y`.
+ */
+export interface Point {
+  x: number;
+  z: number;
+}
+
+export interface Spot extends Point {
+  yaw: number;
+}
+
+/** A rectangle on the floor, by its centre; `width` runs along x and `depth` along z. */
+export interface Area extends Point {
+  width: number;
+  depth: number;
+}
+
+/** Something that is drawn and that nobody walks through. Its area is not turned by `yaw`. */
+export interface Furniture extends Area {
+  kind: string;
+  yaw?: number;
+}
+
+export interface Zone {
+  id: string;
+  name: string;
+  width: number;
+  depth: number;
+  height: number;
+  spawn: Spot;
+  /** A low platform that is walked onto from any side; `spot` is where a presenter is put. */
+  stage?: Area & { height: number; spot: Spot };
+  furniture: readonly Furniture[];
+}
+
+export interface Scenario {
+  id: string;
+  name: string;
+  /** The first zone is where people arrive, and has the stage. */
+  zones: readonly [Zone, ...Zone[]];
+  maxPerZone: number;
+}
