@@ -1,0 +1,206 @@
+import { EVENT_CHANNEL, type ChatDraft, type ChatMessage } from '../protocol/chat';
+import { SECOND } from '../protocol/limits';
+import type { Api } from './api';
+import { failureCode, type FailureCode } from './failure';
+import type { LiveConnection } from './live-connection';
+import { randomId } from './random-id';
+
+const CATCH_UP_RETRY_MS = 3 * SECOND;
+/** How much of a channel stays in memory while nobody reads it. The rest is paged in again. */
+const KEPT_UNSEEN = 200;
+
+export interface Channel {
+  /** Newest first, with no gaps. */
+  messages: readonly ChatMessage[];
+  hasOlder: boolean;
+  history: 'loading' | 'ready' | 'failed';
+  unread: number;
+}
+
+/** A message of the user's that the server has not stored yet. With no failure, it is being sent. */
+export interface Outgoing extends ChatDraft {
+  failure: FailureCode | null;
+}
+
+export interface ChatState {
+  channels: Readonly<Record<string, Channel>>;
+  /** Oldest first. Store it, and pass it to a later ChatLog, so that a relaunch loses nothing. */
+  outbox: readonly Outgoing[];
+}
+
+export const EMPTY_CHANNEL: Channel = {
+  messages: [],
+  hasOlder: false,
+  history: 'loading',
+  unread: 0,
+};
+
+/** The chat of one visit: each message once and in the server's order, across drops and retries. */
+export class ChatLog {
+  state: ChatState;
+
+  private readonly listeners = new Set<() => void>();
+  private readonly hidden = new Set<string>();
+  private readonly readUpTo = new Map<string, number>();
+  private readonly catchUps = new Map<string, number>();
+  private zoneId: string | null = null;
+  private viewing: string | null = null;
+
+  constructor(
+    private readonly api: Api,
+    private readonly live: LiveConnection,
+    private readonly selfId: string,
+    unsent: readonly ChatDraft[] = [],
+  ) {
+    this.state = {
+      channels: {},
+      outbox: unsent.map((draft) => ({ ...draft, failure: 'network' })),
+    };
+    live.socket.on('chat:msg', (messages) => this.receive(messages));
+    live.socket.on('chat:hidden', (id) => this.hide(id));
+    live.socket.on('disconnect', () => (this.zoneId = null));
+    live.socket.on('redirect', ({ zoneId }) => this.onArrival(zoneId));
+  }
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  send(channel: string, body: string): void {
+    const draft = { id: randomId(), channel, body, failure: null };
+    this.setOutbox([...this.state.outbox, draft]);
+    this.retry(draft.id);
+  }
+
+  retry(id: string): void {
+    const outgoing = this.state.outbox.find((draft) => draft.id === id);
+    if (!outgoing) return;
+    const mark = (failure: FailureCode | null): void =>
+      this.setOutbox(
+        this.state.outbox.map((draft) => (draft.id === id ? { ...draft, failure } : draft)),
+      );
+    mark(null);
+    this.live.sendChat({ id, channel: outgoing.channel, body: outgoing.body }).then(
+      (message) => this.receive([message]),
+      (error: unknown) => mark(failureCode(error)),
+    );
+  }
+
+  discard(id: string): void {
+    this.setOutbox(this.state.outbox.filter((draft) => draft.id !== id));
+  }
+
+  /** Names the channel on screen, whose messages count as read; null when the panel is closed. */
+  view(channel: string | null): void {
+    this.viewing = channel;
+    if (channel !== null) this.update(channel, []);
+  }
+
+  /** Also the way to try again after `history` has failed. */
+  async loadOlder(name: string): Promise<void> {
+    const { messages, hasOlder, history } = this.channel(name);
+    if (history === 'loading' || (history === 'ready' && !hasOlder)) return;
+    const oldest = messages.at(-1);
+    if (!oldest || !hasOlder) return this.catchUp(name);
+    this.update(name, [], { history: 'loading' });
+    try {
+      const page = await this.api.messages(this.live.eventId, {
+        channel: name,
+        cursor: String(oldest.seq),
+      });
+      // If the list was cut or replaced meanwhile, this page would leave a gap.
+      if (this.channel(name).messages.at(-1) !== oldest)
+        return this.update(name, [], { history: 'ready' });
+      this.update(name, page.items, { history: 'ready', hasOlder: page.nextCursor !== null });
+    } catch {
+      this.update(name, [], { history: 'failed' });
+    }
+  }
+
+  private channel(name: string): Channel {
+    return this.state.channels[name] ?? EMPTY_CHANNEL;
+  }
+
+  private onArrival(zoneId: string): void {
+    if (this.zoneId === null) {
+      void this.catchUp(EVENT_CHANNEL);
+      for (const { id, failure } of this.state.outbox) if (failure === 'network') this.retry(id);
+    }
+    if (this.zoneId !== zoneId) void this.catchUp(zoneId);
+    this.zoneId = zoneId;
+  }
+
+  /** Replaces what was known with the newest page, since the old list may have gaps or hidden messages. */
+  private async catchUp(name: string): Promise<void> {
+    const attempt = (this.catchUps.get(name) ?? 0) + 1;
+    this.catchUps.set(name, attempt);
+    const isLatest = (): boolean => this.catchUps.get(name) === attempt;
+    const stale = new Set(this.channel(name).messages);
+    this.update(name, [], { history: 'loading' });
+    try {
+      const page = await this.api.messages(this.live.eventId, { channel: name });
+      if (!isLatest()) return;
+      // What was said before the user first came is history, not news.
+      if (!this.readUpTo.has(name)) this.readUpTo.set(name, page.items[0]?.seq ?? 0);
+      const messages = this.channel(name).messages.filter((message) => !stale.has(message));
+      this.update(name, page.items, {
+        messages,
+        history: 'ready',
+        hasOlder: page.nextCursor !== null,
+      });
+    } catch {
+      if (!isLatest()) return;
+      this.update(name, [], { history: 'failed', hasOlder: false });
+      setTimeout(() => {
+        if (isLatest() && this.live.status.state === 'live') void this.catchUp(name);
+      }, CATCH_UP_RETRY_MS);
+    }
+  }
+
+  private receive(messages: readonly ChatMessage[]): void {
+    for (const name of new Set(messages.map((message) => message.channel))) {
+      this.update(
+        name,
+        messages.filter((message) => message.channel === name),
+      );
+    }
+  }
+
+  private hide(id: string): void {
+    this.hidden.add(id);
+    for (const name of Object.keys(this.state.channels)) this.update(name, []);
+  }
+
+  private update(name: string, added: readonly ChatMessage[], change: Partial<Channel> = {}): void {
+    const channel = { ...this.channel(name), ...change };
+    const byId = new Map([...added, ...channel.messages].map((message) => [message.id, message]));
+    const messages = [...byId.values()]
+      .filter(({ id }) => !this.hidden.has(id))
+      .sort((a, b) => b.seq - a.seq);
+    if (this.viewing === name && messages[0]) this.readUpTo.set(name, messages[0].seq);
+    if (this.viewing !== name && messages.length > KEPT_UNSEEN) {
+      messages.length = KEPT_UNSEEN;
+      channel.hasOlder = true;
+    }
+    const readUpTo = this.readUpTo.get(name) ?? Infinity;
+    const unread = messages.filter(
+      ({ seq, senderId }) => seq > readUpTo && senderId !== this.selfId,
+    ).length;
+    const { channels, outbox } = this.state;
+    const delivered = outbox.some(({ id }) => byId.has(id));
+    this.publish({
+      channels: { ...channels, [name]: { ...channel, messages, unread } },
+      outbox: delivered ? outbox.filter(({ id }) => !byId.has(id)) : outbox,
+    });
+  }
+
+  private setOutbox(outbox: readonly Outgoing[]): void {
+    this.publish({ ...this.state, outbox });
+  }
+
+  private publish(state: ChatState): void {
+    this.state = state;
+    for (const listener of this.listeners) listener();
+  }
+}

@@ -1,0 +1,103 @@
+import type { Tokens } from '../protocol/auth';
+import { errorBodySchema } from '../protocol/errors';
+import { SECOND } from '../protocol/limits';
+import { Failure, failureCode, networkFailure } from './failure';
+
+// Longer than the server waits for its mail server, so that its clearer error arrives first.
+const TIMEOUT_MS = 20 * SECOND;
+
+/** Where the tokens live. `set(null)` means that the user is signed out. */
+export interface TokenStore {
+  get(): Tokens | null;
+  set(tokens: Tokens | null): void | Promise<void>;
+}
+
+export function memoryTokenStore(initial: Tokens | null = null): TokenStore {
+  let tokens = initial;
+  return {
+    get: () => tokens,
+    set: (next) => {
+      tokens = next;
+    },
+  };
+}
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+const signedOut = (): Failure => new Failure({ code: 'unauthorized', message: 'Sign in to go on' });
+
+/** Sends JSON to the server. A 401 gets one refresh, and signs the user out if that is refused. */
+export class Http {
+  private refreshing: Promise<string> | null = null;
+
+  constructor(
+    readonly baseUrl: string,
+    readonly tokens: TokenStore,
+  ) {}
+
+  async anonymous<Result>(
+    method: Method,
+    path: string,
+    body?: unknown,
+    token?: string,
+  ): Promise<Result> {
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+    let reply: unknown;
+    try {
+      const response = await fetch(`${this.baseUrl}/api${path}`, {
+        method,
+        signal: abort.signal,
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(body !== undefined && { 'content-type': 'application/json' }),
+        },
+        body: JSON.stringify(body),
+      });
+      reply = response.status === 204 ? undefined : await response.json();
+      if (response.ok) return reply as Result;
+    } catch (cause) {
+      throw networkFailure(cause);
+    } finally {
+      clearTimeout(timer);
+    }
+    // An error in another shape comes from a proxy, which means that the server was not reached.
+    const refusal = errorBodySchema.safeParse(reply);
+    throw refusal.success ? new Failure(refusal.data) : networkFailure(reply);
+  }
+
+  async signedIn<Result>(method: Method, path: string, body?: unknown): Promise<Result> {
+    const token = this.tokens.get()?.token;
+    if (!token) throw signedOut();
+    try {
+      return await this.anonymous<Result>(method, path, body, token);
+    } catch (error) {
+      if (failureCode(error) !== 'unauthorized') throw error;
+      return this.anonymous<Result>(method, path, body, await this.refresh());
+    }
+  }
+
+  /** Returns a new token. Calls that overlap share one request. */
+  refresh(): Promise<string> {
+    this.refreshing ??= this.exchangeRefreshToken().finally(() => {
+      this.refreshing = null;
+    });
+    return this.refreshing;
+  }
+
+  private async exchangeRefreshToken(): Promise<string> {
+    const refreshToken = this.tokens.get()?.refreshToken;
+    if (!refreshToken) throw signedOut();
+    // The user may sign out, or in as someone else, while the request is under way.
+    const isCurrent = (): boolean => this.tokens.get()?.refreshToken === refreshToken;
+    try {
+      const tokens = await this.anonymous<Tokens>('POST', '/auth/refresh', { refreshToken });
+      if (!isCurrent()) throw signedOut();
+      await this.tokens.set(tokens);
+      return tokens.token;
+    } catch (error) {
+      if (failureCode(error) === 'unauthorized' && isCurrent()) await this.tokens.set(null);
+      throw error;
+    }
+  }
+}
