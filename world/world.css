@@ -1,0 +1,104 @@
+html,
+body {
+  position: fixed;
+  inset: 0;
+  margin: 0;
+  overflow: hidden;
+  background: transparent;
+  font-family: system-ui, sans-serif;
+  touch-action: none;
+  user-select: none;
+  -webkit-user-select: none;
+  -webkit-touch-callout: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.surface,
+.surface canvas,
+.name-tags {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+}
+
+.surface {
+  cursor: grab;
+  touch-action: none;
+}
+
+.surface:active {
+  cursor: grabbing;
+}
+
+.name-tags {
+  overflow: hidden;
+  pointer-events: none;
+}
+
+.name-tag {
+  position: absolute;
+  top: 0;
+  left: 0;
+  box-sizing: border-box;
+  max-width: 200px;
+  padding: 0 9px;
+  overflow: hidden;
+  border: 1.5px solid transparent;
+  border-radius: 12px;
+  background: #1b1023d9;
+  color: #fbf4ee;
+  font-size: 13px;
+  font-weight: 600;
+  line-height: 21px;
+  text-overflow: ellipsis;
+  white-space: pre;
+  transform-origin: 0 0;
+}
+
+.name-tag.presenter {
+  background: #f2c572;
+  color: #1b1023;
+}
+
+.name-tag.speaking {
+  border-color: #6fe0b8;
+  outline: 1.5px solid #6fe0b8;
+}
+
+.joystick {
+  position: absolute;
+  box-sizing: border-box;
+  width: 130px;
+  height: 130px;
+  border: 2px solid #fbf4ee73;
+  border-radius: 50%;
+  background: #1b102359;
+  cursor: pointer;
+  touch-action: none;
+}
+
+.joystick.disabled {
+  opacity: 0.3;
+  pointer-events: none;
+}
+
+.joystick-knob {
+  position: absolute;
+  inset: 35px;
+  border-radius: 50%;
+  background: #fbf4eed9;
+  pointer-events: none;
+  transition: transform 120ms ease-out;
+}
+
+.joystick.held .joystick-knob {
+  background: #fbf4ee;
+  transition: none;
+}
+
+@media (prefers-reduced-motion: reduce) {
+  .joystick-knob {
+    transition: none;
+  }
+}
