@@ -1,4 +1,4 @@
-import { distance, isWalkable, turnBetween } from './venue/floor';
+import { distance, isWalkable, POSITION_STEP, turnBetween } from './venue/floor';
 import type { Spot, Zone } from './venue/types';
 
 /** Where someone is, and how fast they walk along their yaw, in metres a second. */
@@ -9,7 +9,6 @@ export interface Pose extends Spot {
 export const WALK_SPEED = 2.4;
 
 /** The steps in which poses travel. Senders round first, so that they know what others see. */
-export const POSITION_STEP = 0.02;
 export const YAW_STEPS = 128;
 export const SPEED_STEPS = 8;
 const YAW_STEP = (2 * Math.PI) / YAW_STEPS;

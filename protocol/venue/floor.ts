@@ -1,6 +1,8 @@
 import type { Area, Point, Spot, Zone } from './types';
 
 export const AVATAR_RADIUS = 0.3;
+/** The grid on which positions travel. */
+export const POSITION_STEP = 0.02;
 const PERSONAL_SPACE = 0.85;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
@@ -43,13 +45,15 @@ export const isWalkable = (zone: Zone, point: Point): boolean =>
  */
 export function freeSpotNear(zone: Zone, wanted: Spot, taken: readonly Point[]): Spot {
   const onStage = isOnStage(zone, wanted);
+  // On the grid already, or rounding could move a free spot into the furniture.
+  const snap = (metres: number): number => Math.round(metres / POSITION_STEP) * POSITION_STEP;
   for (let step = 0; step < 4000; step++) {
-    const radius = 0.25 * Math.sqrt(step);
+    const radius = 0.26 * Math.sqrt(step);
     // It opens to the side, so that the second arrival stands beside the first and not in their view.
     const angle = wanted.yaw + Math.PI / 2 + (step - 12) * GOLDEN_ANGLE;
     const point = {
-      x: wanted.x + radius * Math.sin(angle),
-      z: wanted.z + radius * Math.cos(angle),
+      x: snap(wanted.x + radius * Math.sin(angle)),
+      z: snap(wanted.z + radius * Math.cos(angle)),
     };
     if (
       isOnStage(zone, point) === onStage &&

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+
+import { healthSchema } from '../../protocol/health';
+import { PROTOCOL_VERSION } from '../../protocol/limits';
+import { SCENARIOS } from '../../protocol/venue/scenarios';
+import { VERSION } from '../version';
+import { PUBLIC, type Routes } from './routes';
+
+export const infoRoutes: Routes = async (app) => {
+  app.get(
+    '/health',
+    {
+      schema: {
+        ...PUBLIC,
+        summary: 'See that the server is ready',
+        response: { 200: healthSchema },
+      },
+    },
+    () => ({
+      status: 'ok' as const,
+      version: VERSION,
+      protocol: PROTOCOL_VERSION,
+      time: new Date().toISOString(),
+    }),
+  );
+
+  app.get('/scenarios', { schema: { ...PUBLIC, summary: 'List the venues' } }, () => SCENARIOS);
+
+  // The phone app cannot list them itself: Hermes has no Intl.supportedValuesOf.
+  app.get(
+    '/time-zones',
+    {
+      schema: { ...PUBLIC, summary: 'List the time zones', response: { 200: z.array(z.string()) } },
+    },
+    () => ['UTC', ...Intl.supportedValuesOf('timeZone')],
+  );
+
+  app.get('/openapi.json', { schema: { ...PUBLIC, summary: 'Read this API as OpenAPI' } }, () =>
+    app.swagger(),
+  );
+};

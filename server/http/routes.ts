@@ -1,0 +1,33 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+import type { SignInCodes } from '../auth/codes';
+import type { Mailer } from '../auth/mailer';
+import type { Caller } from '../auth/sessions';
+import type { Venues } from '../realtime/venues';
+import type { Settings } from '../settings';
+import type { Database } from '../storage/tables';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    caller: Caller;
+  }
+}
+
+export interface Services {
+  settings: Settings;
+  database: Database;
+  codes: SignInCodes;
+  mailer: Mailer;
+  venues: Venues;
+}
+
+/** One feature's routes. */
+export type Routes = FastifyPluginAsyncZod<Services>;
+
+/** Put into a route's schema. Every other route needs a token. */
+export const PUBLIC = { security: [] };
+
+export const NO_CONTENT = { 204: z.undefined().describe('Done') };
+
+export const eventParams = z.object({ id: z.string() });

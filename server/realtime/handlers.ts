@@ -1,0 +1,114 @@
+import type { Logger } from 'pino';
+import type { Socket } from 'socket.io';
+import { chatDraftSchema } from '../../protocol/chat';
+import {
+  destinationSchema,
+  positionSchema,
+  type ClientEvents,
+  type Reply,
+} from '../../protocol/socket';
+import { voiceRequestSchema } from '../../protocol/voice';
+import { storeMessage, toMessage } from '../chat/messages';
+import { Limiter, RATES } from '../limiter';
+import { explain, parseInput, Refusal } from '../refusal';
+import type { Database } from '../storage/tables';
+import type { VoiceService } from '../voice/types';
+import type { Attendee } from './attendee';
+import type { Venue } from './venue';
+import type { Venues } from './venues';
+
+interface Sender {
+  venue: Venue;
+  attendee: Attendee;
+}
+
+type Handler = (sender: Sender, input: unknown) => unknown;
+
+/** What each message from a client does. Nothing about a message is trusted, its shape included. */
+export class Handlers {
+  private readonly claps = new Limiter(RATES.clapsPerUser);
+  private readonly messages = new Limiter(RATES.messagesPerUser);
+  private readonly jumps = new Limiter(RATES.jumpsPerUser);
+  private readonly voiceSignals = new Limiter(RATES.voiceSignalsPerUser);
+
+  constructor(
+    private readonly database: Database,
+    private readonly venues: Venues,
+    private readonly voice: VoiceService,
+    private readonly log: Logger,
+  ) {}
+
+  listen(socket: Socket, sender: Sender): void {
+    // Positions are nearly all of the traffic, so they take a path with no promise on it.
+    socket.on('pos', (input: unknown) => {
+      try {
+        sender.venue.move(sender.attendee, parseInput(positionSchema, input));
+      } catch (error) {
+        socket.emit('refused', explain(error, this.log));
+      }
+    });
+    for (const [name, { limiter, handle }] of Object.entries(this.handlers)) {
+      socket.on(name, async (...args: unknown[]) => {
+        const reply = await this.run(sender, limiter, handle, args[0]);
+        const acknowledge = args.at(-1);
+        if (typeof acknowledge === 'function') acknowledge(reply);
+        else if (!reply.ok) socket.emit('refused', reply.error);
+      });
+    }
+  }
+
+  private async run(
+    sender: Sender,
+    limiter: Limiter,
+    handle: Handler,
+    input: unknown,
+  ): Promise<Reply<unknown>> {
+    try {
+      await limiter.spend(sender.attendee.userId);
+      if (!sender.venue.attendees.has(sender.attendee))
+        throw new Refusal('forbidden', 'You have left the venue');
+      return { ok: true, value: (await handle(sender, input)) ?? null };
+    } catch (error) {
+      return { ok: false, error: explain(error, this.log) };
+    }
+  }
+
+  private readonly handlers: Record<
+    Exclude<keyof ClientEvents, 'pos'>,
+    { limiter: Limiter; handle: Handler }
+  > = {
+    clap: { limiter: this.claps, handle: ({ venue, attendee }) => venue.clap(attendee) },
+    resync: { limiter: this.jumps, handle: ({ venue, attendee }) => venue.resync(attendee) },
+    voice: {
+      limiter: this.voiceSignals,
+      handle: ({ attendee }, input) =>
+        this.voice.handle(attendee, parseInput(voiceRequestSchema, input)),
+    },
+    'zone:enter': {
+      limiter: this.jumps,
+      handle: ({ venue, attendee }, input) => {
+        const destination = parseInput(destinationSchema, input);
+        if ('zoneId' in destination) return venue.goToZone(attendee, destination.zoneId);
+        const other = this.venues.attendee(destination.personId, attendee.eventId);
+        if (!other) throw new Refusal('not_found', 'They are not in the venue right now');
+        venue.goToPerson(attendee, other);
+      },
+    },
+    'chat:send': {
+      limiter: this.messages,
+      handle: async ({ venue, attendee }, input) => {
+        const draft = parseInput(chatDraftSchema, input);
+        const { row, isNew } = await storeMessage(
+          this.database,
+          attendee.eventId,
+          attendee.userId,
+          draft,
+        );
+        const message = toMessage(row, attendee.details.name);
+        if (isNew) venue.chat.post(message);
+        if (row.hidden) attendee.line.emit('chat:hidden', row.id);
+        return message;
+      },
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import { pino, type Logger } from 'pino';
+import { HOUR } from '../protocol/limits';
+import { SignInCodes } from './auth/codes';
+import { createMailer } from './auth/mailer';
+import { forgetExpiredSessions } from './auth/sessions';
+import { createHttpApp } from './http/app';
+import { Gateway } from './realtime/gateway';
+import type { Settings } from './settings';
+import { openStorage } from './storage/database';
+import type { Database } from './storage/tables';
+import { startVoice } from './voice/service';
+
+export interface Installation {
+  /** The built web app and 3D page. */
+  webRoot: string;
+  voiceProcessPath: string;
+  /** Writes a line for whoever runs the server. */
+  print(line: string): void;
+}
+
+export interface RunningServer {
+  database: Database;
+  close(): Promise<void>;
+}
+
+function explainListenError(cause: NodeJS.ErrnoException, { HOST, PORT }: Settings): never {
+  const reasons: Record<string, string> = {
+    EADDRINUSE: `Port ${PORT} is in use. Stop what uses it, or set PORT to another number.`,
+    EACCES: `Port ${PORT} needs more rights. Set PORT to a number above 1023.`,
+  };
+  throw new Error(
+    reasons[cause.code ?? ''] ?? `HOST ${HOST} is not an address of this machine (${cause.code}).`,
+    { cause },
+  );
+}
+
+function forgetExpiredHourly(database: Database, codes: SignInCodes, log: Logger): NodeJS.Timeout {
+  return setInterval(() => {
+    Promise.all([codes.forgetExpired(), forgetExpiredSessions(database)]).catch((error: unknown) =>
+      log.error(error),
+    );
+  }, HOUR);
+}
+
+/** Starts every part. If one cannot start, it closes the others and rejects with one clear line. */
+export async function startServer(
+  settings: Settings,
+  installation: Installation,
+): Promise<RunningServer> {
+  const log = pino(
+    { level: 'warn', base: null, timestamp: pino.stdTimeFunctions.isoTime },
+    process.stderr,
+  );
+  const closers: (() => unknown)[] = [];
+  const close = async (): Promise<void> => {
+    for (const closeOne of closers.splice(0).reverse()) await closeOne();
+  };
+  try {
+    const storage = await openStorage(settings.DATA_DIR);
+    const { database } = storage;
+    closers.push(() => storage.close());
+
+    const codes = await SignInCodes.open(database);
+    const housekeeping = forgetExpiredHourly(database, codes, log);
+    const mailer = createMailer(settings, installation.print, log);
+    closers.push(
+      () => clearInterval(housekeeping),
+      () => mailer.close(),
+    );
+
+    const voice = await startVoice({
+      processPath: installation.voiceProcessPath,
+      host: settings.HOST,
+      port: settings.VOICE_PORT,
+      publicIp: settings.VOICE_PUBLIC_IP,
+      iceServers: settings.ICE_SERVERS,
+      log,
+    });
+    closers.push(() => voice.close());
+
+    const gateway = new Gateway(database, voice, log);
+    const app = await createHttpApp(
+      { settings, database, codes, mailer, venues: gateway.venues },
+      installation.webRoot,
+      log,
+    );
+    gateway.attach(app.server);
+    closers.push(
+      () => app.close(),
+      () => gateway.close(),
+    );
+
+    await app
+      // A deep queue, for when everyone reconnects in the same second.
+      .listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 })
+      .catch((error: NodeJS.ErrnoException) => explainListenError(error, settings));
+    return { database, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
