@@ -1,1 +1,47 @@
-export {};
+import { lookup } from 'node:dns/promises';
+import { SECOND } from '../../protocol/limits';
+import { Forwarder } from './forwarder';
+import type { Command, ProcessSettings, Report } from './ipc';
+import { nextStreamLimit } from './load';
+import { planNetwork } from './network';
+import { holdPort } from './port';
+
+const TICK_MS = 100;
+
+/** An orderly exit would wait on native threads, while a new server waits for the port. */
+const die = (): void => void process.kill(process.pid, 'SIGKILL');
+const report = (message: Report): void => void process.send?.(message, (error) => error && die());
+
+async function serve({ host, port, publicIp }: ProcessSettings): Promise<void> {
+  const network = planNetwork((await lookup(host)).address, publicIp);
+  const heldPort = await holdPort(port, network.bindAddress);
+  // This also keeps it from being collected.
+  process.on('exit', () => heldPort.stop());
+
+  const forwarder = new Forwarder(network, port, report);
+  const { router } = forwarder;
+  process.on('message', (commands: Command[]) => {
+    for (const command of commands) forwarder.obey(command);
+  });
+  setInterval(() => forwarder.tick(performance.now()), TICK_MS);
+
+  let usage = performance.eventLoopUtilization();
+  setInterval(() => {
+    const { utilization } = performance.eventLoopUtilization(usage);
+    usage = performance.eventLoopUtilization();
+    router.chatterLimit = nextStreamLimit(router.chatterLimit, router.streams, utilization);
+    report({ type: 'heartbeat', streams: router.streams, shed: router.shed });
+  }, SECOND);
+  report({ type: 'ready' });
+}
+
+process.on('disconnect', die);
+// Ctrl-C reaches the whole process group; the server then ends this process in its own time.
+process.on('SIGINT', () => {});
+process.on('uncaughtException', (error) => {
+  console.error(error);
+  die();
+});
+serve(JSON.parse(process.argv[2] ?? '') as ProcessSettings).catch((error: Error) => {
+  process.send?.({ type: 'failed', message: error.message } satisfies Report, die);
+});

@@ -1,7 +1,134 @@
-import type { VoiceOptions, VoiceService } from './types';
+import { MINUTE } from '../../protocol/limits';
+import { distance } from '../../protocol/venue/floor';
+import type { VoiceRequest } from '../../protocol/voice';
+import type { Report } from './ipc';
+import { Supervisor } from './supervisor';
+import type { VoiceOptions, VoiceParticipant, VoicePlacement, VoiceService } from './types';
+
+const POLL_INTERVAL_MS = 250;
+/** Places only decide who is in range; the page sets the volume from its own, exact ones. */
+const MIN_MOVE = 0.25;
+
+interface Session {
+  id: number;
+  participant: VoiceParticipant;
+  attempt: number | undefined;
+  /** As the voice process knows it. */
+  placement: VoicePlacement;
+}
+
+const differs = (a: VoicePlacement, b: VoicePlacement): boolean =>
+  distance(a, b) >= MIN_MOVE ||
+  a.zoneId !== b.zoneId ||
+  a.instance !== b.instance ||
+  a.holdsStage !== b.holdsStage ||
+  a.mutedByHost !== b.mutedByHost;
+
+/** The main process's side of voice: it relays signalling and places, and never touches audio. */
+class Voice implements VoiceService {
+  private readonly sessions = new Map<VoiceParticipant, Session>();
+  private readonly sessionsById = new Map<number, Session>();
+  private readonly supervisor: Supervisor;
+  private poller: NodeJS.Timeout | undefined;
+  private nextId = 1;
+  private warnedAt = -Infinity;
+
+  constructor(private readonly options: VoiceOptions) {
+    this.supervisor = new Supervisor(options, {
+      onReport: (report) => this.onReport(report),
+      onLost: () => {
+        for (const session of this.sessions.values()) {
+          this.forget(session);
+          this.sayUnavailable(session.participant, session.attempt);
+        }
+      },
+    });
+  }
+
+  async start(): Promise<void> {
+    await this.supervisor.start();
+    this.poller = setInterval(() => {
+      const now = performance.now();
+      for (const session of this.sessions.values()) this.place(session, now);
+    }, POLL_INTERVAL_MS);
+  }
+
+  handle(participant: VoiceParticipant, offer: VoiceRequest): void {
+    this.leave(participant);
+    if (!this.supervisor.isReady) return this.sayUnavailable(participant, offer.attempt);
+    const { eventId, userId } = participant;
+    const id = this.nextId++;
+    const placement = { ...participant.voicePlacement(performance.now()) };
+    const session = { id, participant, attempt: offer.attempt, placement };
+    this.sessions.set(participant, session);
+    this.sessionsById.set(id, session);
+    this.supervisor.send({ type: 'join', id, eventId, userId, offer, placement });
+    if (placement.mutedByHost) participant.sendVoice({ kind: 'muted', muted: true });
+  }
+
+  refresh(participant: VoiceParticipant): void {
+    const session = this.sessions.get(participant);
+    if (session) this.place(session, performance.now());
+  }
+
+  leave(participant: VoiceParticipant): void {
+    const session = this.sessions.get(participant);
+    if (!session) return;
+    this.forget(session);
+    this.supervisor.send({ type: 'leave', id: session.id });
+  }
+
+  close(): Promise<void> {
+    clearInterval(this.poller);
+    return this.supervisor.stop();
+  }
+
+  private place(session: Session, now: number): void {
+    const placement = session.participant.voicePlacement(now);
+    if (!differs(session.placement, placement)) return;
+    if (placement.mutedByHost !== session.placement.mutedByHost) {
+      session.participant.sendVoice({ kind: 'muted', muted: placement.mutedByHost });
+    }
+    session.placement = { ...placement };
+    this.supervisor.send({ type: 'place', id: session.id, placement: session.placement });
+  }
+
+  private onReport(report: Report): void {
+    if (report.type === 'heartbeat' && report.shed > 0) this.warnOfShedding(report);
+    if (report.type !== 'signal') return;
+    const session = this.sessionsById.get(report.id);
+    if (!session) return;
+    const { participant, attempt } = session;
+    if (report.signal.kind === 'answer') {
+      participant.sendVoice({ ...report.signal, attempt, iceServers: this.options.iceServers });
+    } else {
+      this.forget(session);
+      participant.sendVoice({ ...report.signal, attempt });
+    }
+  }
+
+  private warnOfShedding({ streams, shed }: { streams: number; shed: number }): void {
+    if (performance.now() - this.warnedAt < MINUTE) return;
+    this.warnedAt = performance.now();
+    this.options.log.warn(
+      `Voice is at its limit: it forwards ${streams} streams and leaves out the ${shed} quietest.`,
+    );
+  }
+
+  private forget(session: Session): void {
+    this.sessions.delete(session.participant);
+    this.sessionsById.delete(session.id);
+  }
+
+  private sayUnavailable(participant: VoiceParticipant, attempt: number | undefined): void {
+    const message = 'The voice server is restarting.';
+    participant.sendVoice({ kind: 'closed', reason: 'unavailable', message, attempt });
+  }
+}
 
 /** Rejects with a one-line message when the voice server cannot start, as with a busy port. */
 export async function startVoice(options: VoiceOptions): Promise<VoiceService> {
-  void options;
-  return { handle() {}, refresh() {}, leave() {}, async close() {} };
+  const voice = new Voice(options);
+  await voice.start();
+  return voice;
 }
