@@ -17,10 +17,30 @@ export interface Area extends Point {
   depth: number;
 }
 
+export type FurnitureKind =
+  | 'armchair'
+  | 'bar'
+  | 'bookcase'
+  | 'bottleShelves'
+  | 'coffeeTable'
+  | 'conferenceTable'
+  | 'curtain'
+  | 'fireplace'
+  | 'floorLamp'
+  | 'highTable'
+  | 'lectern'
+  | 'piano'
+  | 'plant'
+  | 'seatRow'
+  | 'sideboard'
+  | 'sofa'
+  | 'tree';
+
 /** Something that is drawn and that nobody walks through. Its area is not turned by `yaw`. */
 export interface Furniture extends Area {
-  kind: string;
-  yaw?: number;
+  kind: FurnitureKind;
+  /** The way it faces: always along a wall's direction. */
+  yaw: number;
 }
 
 export interface Zone {

@@ -31,9 +31,9 @@ declare global {
 export function startScene(state: WorldState, bridge: Bridge): void {
   const display = new Display();
   const walker = new Walker(state);
-  const rooms = new Rooms();
   const pacer = new Pacer();
   const reducedMotion = matchMedia('(prefers-reduced-motion: reduce)');
+  let rooms: Rooms | undefined;
   let preview: View | undefined;
   let lobby: View | undefined;
   let venue: View | undefined;
@@ -41,9 +41,10 @@ export function startScene(state: WorldState, bridge: Bridge): void {
   let drawnAt = performance.now();
 
   const wantedView = (): View | undefined => {
-    if (state.room) return (venue ??= new VenueView(state, bridge, rooms, walker));
+    if (state.room)
+      return (venue ??= new VenueView(state, bridge, (rooms ??= new Rooms()), walker));
     if (state.preview) return (preview ??= new PreviewView(state));
-    return state.event ? (lobby ??= new LobbyView(state, rooms)) : undefined;
+    return state.event ? (lobby ??= new LobbyView(state, (rooms ??= new Rooms()))) : undefined;
   };
 
   const onFrame = (): void => {

@@ -1,0 +1,60 @@
+import type { Zone } from '../../../protocol/venue/types';
+import { shade } from '../colors';
+import { chandelier, sconce } from '../furniture/lights';
+import type { Kit } from '../kit/kit';
+import { COLOR, SIDES, spread } from '../kit/palette';
+import { medallion, parquet, rug } from './floors';
+import { buildStage } from './stage';
+import {
+  archedWindow,
+  cofferedCeiling,
+  doubleDoor,
+  onWalls,
+  painting,
+  panelledWall,
+  pilaster,
+} from './walls';
+
+const BAYS = 8;
+
+/** An old playhouse: parquet, tall windows, chandeliers, and a red carpet up to the stage. */
+export function dressHall(kit: Kit, zone: Zone): void {
+  const { height } = zone;
+  parquet(kit, zone, COLOR.oak, 0.44);
+  const carpet = shade(COLOR.velvet, 0.95);
+  rug(kit, [0, 0, -7], 3, 8, carpet, COLOR.plum);
+  rug(kit, [0, 0, 9.5], 3, 13, carpet, COLOR.plum);
+  medallion(kit, [0, 0, 0], 3.7, COLOR.cream, COLOR.plum);
+  kit.lamp([0, 3, 0], 8, 0.5);
+
+  cofferedCeiling(kit, zone, COLOR.aubergine, COLOR.plum, 4.2);
+  for (const z of [-5, 2, 10]) {
+    for (const side of SIDES) chandelier(kit, [side * 4.4, 4.7, z], height, [1.1, 0.55]);
+  }
+
+  onWalls(kit, zone, ['east', 'west'], (length) => {
+    panelledWall(kit, length, height, COLOR.cream, COLOR.plum);
+    spread(BAYS, length).forEach((x, bay) => {
+      if (Math.abs(x) === 2 || Math.abs(x) === 10) archedWindow(kit, x, 2.1, 4.5);
+      else painting(kit, [x, 2.1, 0], 1.9, 2.7, bay);
+    });
+    for (const x of spread(BAYS - 1, length - length / BAYS)) {
+      pilaster(kit, x, height);
+      sconce(kit, [x, 2.9, 0.08]);
+    }
+  });
+  onWalls(kit, zone, ['north'], (length) => {
+    panelledWall(kit, length, height, COLOR.cream, COLOR.plum);
+    for (const side of SIDES) sconce(kit, [side * 9.6, 2.9, 0]);
+  });
+  onWalls(kit, zone, ['south'], (length) => {
+    panelledWall(kit, length, height, COLOR.cream, COLOR.plum);
+    doubleDoor(kit, 3.2, 3.2);
+    for (const side of SIDES) {
+      pilaster(kit, side * 2.8, height);
+      sconce(kit, [side * 2.8, 2.9, 0.08]);
+      painting(kit, [side * 7, 2.1, 0], 3.8, 2.7, side > 0 ? 0 : 2);
+    }
+  });
+  if (zone.stage) buildStage(kit, zone, zone.stage);
+}

@@ -1,0 +1,66 @@
+import { DoubleSide, ShaderMaterial, type Texture } from 'three';
+import { SKYLINE } from './skyline';
+
+const PROJECT = 'gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.);';
+
+/** The light is in the vertex colours already, so this is as cheap as a material gets. */
+export const newSolidMaterial = (): ShaderMaterial =>
+  new ShaderMaterial({
+    vertexColors: true,
+    vertexShader: `out vec3 vColor; void main() { vColor = color; ${PROJECT} }`,
+    fragmentShader: 'in vec3 vColor; void main() { gl_FragColor = vec4(vColor, 1.); }',
+  });
+
+export const newScreenMaterial = (picture: Texture): ShaderMaterial =>
+  new ShaderMaterial({
+    uniforms: { picture: { value: picture } },
+    vertexShader: `out vec2 vUv; void main() { vUv = uv; ${PROJECT} }`,
+    // The bias keeps far-off lettering sharp.
+    fragmentShader: `uniform sampler2D picture; in vec2 vUv;
+      void main() { gl_FragColor = texture(picture, vUv, -.6); }`,
+  });
+
+/** Looks the skyline up by the direction of view, so that it stays far away as people walk. */
+export const newWindowMaterial = (skyline: Texture): ShaderMaterial =>
+  new ShaderMaterial({
+    uniforms: { skyline: { value: skyline } },
+    vertexShader: `out vec3 vRay; void main() { vRay = position - cameraPosition; ${PROJECT} }`,
+    fragmentShader: /* glsl */ `
+      uniform sampler2D skyline;
+      in vec3 vRay;
+      void main() {
+        float around = atan(vRay.x, -vRay.z) / radians(${SKYLINE.degrees.toFixed(1)}) + .5;
+        float up = vRay.y / length(vRay.xz) + ${(1 - SKYLINE.horizon).toFixed(2)};
+        gl_FragColor = texture(skyline, vec2(around, up));
+      }`,
+  });
+
+/** Glows add their colour and shadows cover with theirs, so that both share one draw call. */
+export const newSoftMaterial = (): ShaderMaterial =>
+  new ShaderMaterial({
+    transparent: true,
+    premultipliedAlpha: true,
+    depthWrite: false,
+    side: DoubleSide,
+    forceSinglePass: true,
+    vertexShader: /* glsl */ `
+      in vec4 tint;
+      in vec4 blur;
+      in float billboard;
+      out vec4 vTint;
+      out vec4 vBlur;
+      void main() {
+        vTint = tint;
+        vBlur = blur;
+        vec4 seen = viewMatrix * vec4(position, 1.);
+        seen.xyz += (vec3(blur.xy, 0.) - normalize(seen.xyz) * .5) * billboard;
+        gl_Position = projectionMatrix * seen;
+      }`,
+    fragmentShader: /* glsl */ `
+      in vec4 vTint;
+      in vec4 vBlur;
+      void main() {
+        float near = 1. - min(1., length(max(abs(vBlur.xy) - vBlur.zw, 0.)));
+        gl_FragColor = vTint * near * near * (2. - near);
+      }`,
+  });

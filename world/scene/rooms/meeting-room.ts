@@ -1,0 +1,77 @@
+import type { Zone } from '../../../protocol/venue/types';
+import { blend, shade } from '../colors';
+import { chandelier, pendant, sconce } from '../furniture/lights';
+import type { Kit } from '../kit/kit';
+import { COLOR, noise, SIDES, spread } from '../kit/palette';
+import { box, panel, rectangle, shape } from '../kit/shapes';
+import { medallion, parquet } from './floors';
+import {
+  cofferedCeiling,
+  doubleDoor,
+  glassWall,
+  onWalls,
+  painting,
+  panelledWall,
+  wallScreen,
+} from './walls';
+
+/** Three columns of sticky notes, and a chart that is going well. */
+function whiteboard(kit: Kit): void {
+  box(kit, COLOR.oak, [0, 1.5, 0], [4.1, 1.9, 0.1]);
+  panel(kit, COLOR.ivory, [0, 1.56, 0.055], 3.98, 1.78);
+  [COLOR.brass, COLOR.blush, COLOR.teal].forEach((color, column) => {
+    const x = column * 0.68 - 1.55;
+    shape(kit, COLOR.aubergine, [x, 3.1, 0.06], rectangle(0.5, 0.03));
+    for (let note = 0; note < 7 - column * 2; note++) {
+      const y = 2.78 - Math.floor(note / 2) * 0.3 + noise(note + column) * 0.04;
+      shape(kit, color, [x + (note % 2) * 0.27 - 0.135, y, 0.06], rectangle(0.22, 0.22));
+    }
+  });
+  shape(kit, COLOR.aubergine, [1.1, 1.82, 0.06], rectangle(1.4, 0.025));
+  [0.3, 0.5, 0.45, 0.8, 1.2].forEach((value, bar) => {
+    shape(
+      kit,
+      bar === 4 ? COLOR.coral : COLOR.mauve,
+      [0.58 + bar * 0.26, 1.87, 0.06],
+      rectangle(0.18, value),
+    );
+  });
+  kit.lamp([0, 3, 1.2], 4, 0.6);
+}
+
+/** A bright corner room: oak slats behind the screen, a whiteboard, and one wall of glass. */
+export function dressMeetingRoom(kit: Kit, zone: Zone): void {
+  const { height } = zone;
+  parquet(kit, zone, blend(COLOR.oak, COLOR.cream, 0.25), 0.3);
+  medallion(kit, [0, 0, 0], 3.7, blend(COLOR.mauve, COLOR.cream, 0.62), COLOR.plum);
+  cofferedCeiling(kit, zone, COLOR.cream, COLOR.oak, 3);
+  chandelier(kit, [0, 3.75, 0], height, [1.9]);
+  for (const side of SIDES) pendant(kit, [side * 2.9, 3.55, -4.9], height);
+
+  onWalls(kit, zone, ['north'], (length) => {
+    panel(kit, shade(COLOR.walnut, 0.7), [0, 0, 0], length, height, 3);
+    for (const x of spread(60, length)) {
+      for (const y of [0, 1, 2])
+        shape(
+          kit,
+          shade(COLOR.oak, 0.94 + noise(x) * 0.12),
+          [x, (y * height) / 3, 0.03],
+          rectangle(0.15, height / 3),
+        );
+    }
+    wallScreen(kit, 2.6, 4.2);
+    kit.lamp([0, 2.5, 1.6], 5, 0.6);
+    for (const side of SIDES) sconce(kit, [side * 4.1, 2.4, 0.03]);
+  });
+  onWalls(kit, zone, ['east'], (length) => glassWall(kit, length, height, 5));
+  onWalls(kit, zone, ['west'], (length) => {
+    panelledWall(kit, length, height, COLOR.cream, COLOR.plum);
+    whiteboard(kit);
+    for (const side of SIDES) painting(kit, [side * 4, 1.7, 0], 1.3, 1.7, side + 2);
+  });
+  onWalls(kit, zone, ['south'], (length) => {
+    panelledWall(kit, length, height, COLOR.cream, COLOR.plum);
+    doubleDoor(kit, 2, 2.5);
+    for (const side of SIDES) sconce(kit, [side * 1.6, 2.4, 0]);
+  });
+}
