@@ -43,17 +43,37 @@ body {
   box-sizing: border-box;
   max-width: 200px;
   padding: 0 9px;
-  overflow: hidden;
   border: 1.5px solid transparent;
   border-radius: 12px;
-  background: #1b1023d9;
+  background: #1b1023e6;
   color: #fbf4ee;
   font-size: 13px;
   font-weight: 600;
   line-height: 21px;
+  transform-origin: 0 0;
+}
+
+.name-tag bdi {
+  display: block;
+  overflow: hidden;
   text-overflow: ellipsis;
   white-space: pre;
-  transform-origin: 0 0;
+}
+
+/* Points at its owner. */
+.name-tag:not(.faded)::after {
+  content: '';
+  position: absolute;
+  top: calc(100% + 1px);
+  left: clamp(6px, var(--pointer) - 6px, 100% - 16px);
+  width: 10px;
+  height: 5px;
+  background: inherit;
+  clip-path: polygon(0 0, 100% 0, 50% 100%);
+}
+
+.name-tag.speaking:not(.faded)::after {
+  background: #6fe0b8;
 }
 
 .name-tag.presenter {

@@ -39,6 +39,8 @@ export function startScene(state: WorldState, bridge: Bridge): void {
   let venue: View | undefined;
   let shown: View | undefined;
   let drawnAt = performance.now();
+  let resized = false;
+  window.addEventListener('resize', () => (resized = true));
 
   const wantedView = (): View | undefined => {
     if (state.room)
@@ -54,7 +56,8 @@ export function startScene(state: WorldState, bridge: Bridge): void {
     const [now, calm] = [performance.now(), reducedMotion.matches];
     const [width, height] = [innerWidth, innerHeight];
     if (!view || width * height === 0) return;
-    if (!pacer.isDue(now, view.activity(now, calm)) && view === shown) return;
+    if (!pacer.isDue(now, view.activity(now, calm)) && view === shown && !resized) return;
+    resized = false;
     view.update({ now, seconds: Math.min(1, (now - drawnAt) / 1000), width, height, calm });
     drawnAt = now;
     if (!display.draw(view.scene, view.camera, pacer.pixelRatio(devicePixelRatio))) return;

@@ -23,27 +23,30 @@ float oval(vec2 at, vec2 radii) {
 vec3 face(vec2 at) {
   vec3 color = vBase.rgb;
   vec2 mirrored = vec2(abs(at.x), at.y);
-  color *= mix(vec3(1.), vec3(1.03, .87, .86), smoothstep(4., .5, length(mirrored - vec2(9.4, -5.))));
+  color *= mix(vec3(1.), vec3(1.02, .9, .89), smoothstep(4., .5, length(mirrored - vec2(9.4, -5.))));
 
-  vec2 eye = mirrored - vec2(6.1, .1);
-  eye.y /= vFace.x;
-  float opening = oval(eye, vec2(2.55, 2.5));
-  color = mix(color, vec3(.13, .08, .08), oval(eye - vec2(.12, .42), vec2(2.75, 2.55)));
-  color = mix(color, vec3(.98, .96, .94), opening * step(.5, vFace.x));
-  color = mix(color, vec3(.16, .1, .09), oval(eye - vec2(-.25, .2), vec2(1.85, 2.2)));
-  color = mix(color, vec3(1.), oval(vec2(at.x - sign(at.x) * 5.85 + .6, eye.y - 1.), vec2(.55)));
+  vec2 eye = mirrored - vec2(6., 0.);
+  eye.y = (eye.y + .6) / vFace.x - .6;
+  // The cheek pushes the lower lid up, as in a real smile.
+  float aboveLid = inside(-1.45 + eye.x * eye.x * .03 - eye.y);
+  float opening = oval(eye, vec2(2.5, 2.15)) * aboveLid;
+  color = mix(color, vec3(.11, .07, .07), oval(eye - vec2(.2, .45), vec2(2.75, 2.25)) * aboveLid);
+  color = mix(color, mix(vec3(.97, .94, .92), vBase.rgb, .15), opening * step(.5, vFace.x));
+  color = mix(color, vec3(.27, .16, .11), oval(eye - vec2(-.2, .35), vec2(1.8, 2.1)) * opening);
+  color = mix(color, vec3(.07, .05, .05), oval(eye - vec2(-.2, .45), vec2(1.15, 1.35)));
+  color = mix(color, vec3(1.), oval(vec2(at.x - sign(at.x) * 5.8 + .6, eye.y - 1.05), vec2(.45)));
 
-  vec2 brow = mirrored - vec2(6.3, 5.1 + vFace.y * .4);
+  vec2 brow = mirrored - vec2(6.3, 4.7 + vFace.y * .4);
   brow.y += brow.x * brow.x * .07 + brow.x * .04;
   color = mix(color, vSecond.rgb, oval(brow, vec2(3., .68)));
 
   vec2 mouth = at - vec2(0., -8.5);
   mouth.y -= mouth.x * mouth.x * .085;
-  float gap = .62 + vFace.y * 1.15;
-  mouth.y += gap - .6;
-  color = mix(color, vBase.rgb * vec3(.84, .58, .58), oval(mouth + vec2(0., .15), vec2(4.1, gap + .4)));
-  float open = oval(mouth, vec2(3.6, gap));
-  return mix(color, mix(vec3(.33, .1, .12), vec3(.98, .95, .92), inside(gap - 1.05 - mouth.y)), open);
+  float gap = .24 + vFace.y * 1.35;
+  mouth.y += gap - .3;
+  color = mix(color, vBase.rgb * vec3(.9, .72, .72) + vec3(.06, .02, .03), oval(mouth + vec2(0., .2), vec2(3.5, gap + .62)));
+  float teeth = inside(gap - .95 - mouth.y) * smoothstep(.4, .7, gap);
+  return mix(color, mix(vBase.rgb * vec3(.42, .2, .22), vec3(.96, .93, .9), teeth), oval(mouth, vec2(3.9, gap)));
 }
 
 void main() {

@@ -46,21 +46,24 @@ void pose(int bone) {
   float phase = motion.x, stride = motion.y, clap = motion.z, talk = motion.w;
   float t = time + hair.w * 40.;
   float swing = sin(phase) * stride;
-  float girth = 1. + build * (build > 0. ? .22 : .13);
+  float girth = 1. + build * (build > 0. ? .17 : .11);
+  // A third of people stand with their hands folded, until they walk, talk or clap.
+  float folded = step(.66, hair.w) * (1. - min(1., stride * 3. + talk + clap));
 
   if (bone == BONE_upperArm || bone == BONE_forearm) {
     float armX = side * JOINT_armX * girth;
     p.x = armX + (p.x - side * JOINT_armX) * (1. + build * .12);
     p.z *= 1. + build * .12;
     float gesture = talk * (1. - stride) * (.55 + .3 * side + .25 * sin(t * 2.3 + side));
-    float bend = .16 + stride * .5 + max(0., swing * side) * .35 + gesture * 1.1;
-    if (bone == BONE_forearm) pitch(JOINT_elbow, -mix(bend, 1.5, clap));
-    pitch(JOINT_shoulder, mix(.04 - swing * side * .55 + .02 * sin(t * 1.3), -.5, clap));
-    yaw(armX, -side * clap * (.3 + build * .08 + .2 * sin(t * 21.)));
-    roll(vec2(armX, JOINT_shoulder), side * .085 * (1. - clap));
+    float bend = .16 + stride * .5 + max(0., swing * side) * .35 + gesture * 1.1 + folded * .75;
+    if (bone == BONE_forearm) pitch(JOINT_elbow, -mix(bend, 1.55, clap));
+    pitch(JOINT_shoulder, mix(.04 - swing * side * .55 + .02 * sin(t * 1.3) - folded * .2, -.78, clap));
+    yaw(armX, -side * (clap * (.3 + build * .09 + .24 * sin(t * 21.)) + folded * (.68 + build * .13)));
+    roll(vec2(armX, JOINT_shoulder), side * .085 * (1. - clap - folded));
   } else if (bone != BONE_head) {
-    p.x *= girth;
-    p.z *= girth + max(0., build) * .14 * smoothstep(.3, 0., abs(p.y - 1.));
+    float waist = smoothstep(.26, 0., abs(p.y - 1.));
+    p.x *= girth + build * .08 * waist;
+    p.z *= girth + max(0., build) * .2 * waist;
   }
 
   if (bone == BONE_shin) pitch(JOINT_knee, stride * (.1 + .85 * max(0., -cos(phase + .5) * side)));
@@ -106,7 +109,9 @@ void main() {
   float key = smoothstep(-.45, .95, dot(facing, vec3(-.45, .55, .7)));
   float rim = pow(1. - abs(dot(facing, normalize(seen.xyz))), 2.5) * smoothstep(-.4, .6, n.y + facing.x);
   float gloss = paint == PAINT_hair ? .13 * pow(key, 14.) : .035 * key * key;
-  vLight = mix(vec3(.66, .58, .68), vec3(1.08, 1.05, 1.), key) * rig.z;
+  // Dark skin shows its form by what it reflects more than by shade.
+  if (paint == PAINT_skin || paint == PAINT_face) gloss += (1. - skin.r) * .21 * pow(key, 3.);
+  vLight = mix(vec3(.7, .6, .66), vec3(1.06, 1.02, .97), key) * rig.z;
   vSheen = vec3(1., .82, .66) * (rim * .2 + gloss) * rig.z;
 
   float t = time + hair.w * 40.;

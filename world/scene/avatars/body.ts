@@ -6,7 +6,7 @@ type Outfit = Avatar['outfit'];
 
 /** The measures that the shader's joints and the hair share with the model, in metres. */
 export const HEAD = { y: 1.555, rx: 0.168, ry: 0.182, rz: 0.165 };
-export const JOINT = { neck: 1.4, shoulder: 1.27, armX: 0.215, elbow: 1.04, hip: 0.8, knee: 0.44 };
+export const JOINT = { neck: 1.4, shoulder: 1.26, armX: 0.202, elbow: 1.04, hip: 0.8, knee: 0.44 };
 const LEG_X = 0.083;
 const SIDES = [-1, 1];
 
@@ -18,7 +18,7 @@ function sculptHead(sculpt: Sculpt): void {
     { y: 1.43, rx: 0.052, shade: 0.72 },
     { y: 1.33, rx: 0.058, shade: 0.95 },
   ]);
-  sculpt.ball(PAINT.skin, BONE.head, 6, [0, y - 0.036, rz - 0.006], [0.021, 0.022, 0.022], 0.97);
+  sculpt.ball(PAINT.skin, BONE.head, 6, [0, y - 0.036, rz - 0.006], [0.023, 0.022, 0.025], 0.96);
   for (const side of SIDES) {
     sculpt.ball(
       PAINT.skin,
@@ -33,9 +33,9 @@ function sculptHead(sculpt: Sculpt): void {
 
 const CHEST: Ring[] = [
   { y: 1.385, rx: 0.05, rz: 0.05 },
-  { y: 1.35, rx: 0.11, rz: 0.078, fine: true },
-  { y: 1.305, rx: 0.19, rz: 0.102 },
-  { y: 1.18, rx: 0.182, rz: 0.124, z: 0.006, fine: true },
+  { y: 1.352, rx: 0.105, rz: 0.076, fine: true },
+  { y: 1.305, rx: 0.18, rz: 0.1 },
+  { y: 1.19, rx: 0.178, rz: 0.124, z: 0.006, fine: true },
 ];
 const JACKET: Ring[] = [
   { y: 0.98, rx: 0.163, rz: 0.118 },
@@ -44,7 +44,7 @@ const JACKET: Ring[] = [
 ];
 const TO_THE_WAIST: Ring[] = [
   { y: 0.97, rx: 0.16, rz: 0.116, fine: true },
-  { y: 0.86, rx: 0.16, rz: 0.113 },
+  { y: 0.86, rx: 0.165, rz: 0.117 },
 ];
 const TRUNKS: Record<Outfit, Ring[]> = {
   suit: JACKET,
@@ -64,9 +64,9 @@ function sculptArm(sculpt: Sculpt, outfit: Outfit, side: number): void {
   const rolled = outfit === 'shirt' || outfit === 'dress';
   const cuffY = rolled ? 1.0 : 0.855;
   sculpt.loft(PAINT.primary, BONE.upperArm, 8, [
-    { y: 1.325, rx: 0, x: x - side * 0.035 },
-    { y: 1.305, rx: 0.044, x: x - side * 0.018, fine: true },
-    { y: 1.255, rx: 0.057, x: x - side * 0.004 },
+    { y: 1.325, rx: 0, x: x - side * 0.06 },
+    { y: 1.303, rx: 0.046, rz: 0.05, x: x - side * 0.038, fine: true },
+    { y: 1.245, rx: 0.06, rz: 0.064, x: x - side * 0.012 },
     { y: JOINT.elbow + 0.03, rx: 0.05, x, shade: 0.95 },
     { y: JOINT.elbow - 0.02, rx: 0.05, x, bone, shade: 0.95, fine: true },
     { y: cuffY, rx: rolled ? 0.05 : 0.043, x, bone },
@@ -107,8 +107,8 @@ function sculptLeg(sculpt: Sculpt, outfit: Outfit, side: number): void {
     ]);
   } else {
     sculpt.loft(outfit === 'suit' ? PAINT.primary : PAINT.trousers, bone, 8, [
-      { y: 0.87, rx: 0.085, rz: 0.104, x: x * 0.82, bone: BONE.torso, shade: 0.8 },
-      { y: 0.73, rx: 0.085, rz: 0.098, x, bone: BONE.thigh, shade: 0.88, fine: true },
+      { y: 0.86, rx: 0.075, rz: 0.088, x: x * 0.85, bone: BONE.torso, shade: 0.9 },
+      { y: 0.75, rx: 0.085, rz: 0.096, x: x * 0.96, bone: BONE.thigh, shade: 0.92, fine: true },
       { y: JOINT.knee + 0.03, rx: 0.068, rz: 0.073, x, bone: BONE.thigh, shade: 0.95 },
       { y: JOINT.knee - 0.03, rx: 0.066, rz: 0.07, x, shade: 0.95, fine: true },
       { y: 0.07, rx: 0.053, rz: 0.057, x, shade: 0.88 },
@@ -131,9 +131,9 @@ export function buildBody(outfit: Outfit, detail: Detail): BufferGeometry {
   sculpt.loft(PAINT.cloth, BONE.torso, 14, [...CHEST, ...TRUNKS[outfit]]);
   if (outfit === 'shirt' || outfit === 'sweater') {
     sculpt.loft(PAINT.trousers, BONE.torso, 14, [
-      { y: 0.87, rx: 0.157, rz: 0.11, shade: 0.8 },
-      { y: 0.78, rx: 0.165, rz: 0.108, shade: 0.88 },
-      { y: 0.71, rx: 0, shade: 0.7, fine: true },
+      { y: 0.87, rx: 0.154, rz: 0.109, shade: 0.85 },
+      { y: 0.77, rx: 0.163, rz: 0.108, shade: 0.92 },
+      { y: 0.68, rx: 0.1, rz: 0.05, shade: 0.92, fine: true },
     ]);
   }
   for (const side of SIDES) {

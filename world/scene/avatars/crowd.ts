@@ -56,9 +56,9 @@ export class Crowd {
       ];
       spare -= trianglesOf(fineParts) - trianglesOf(coarseParts);
       const isFine = spare >= 0 && distance(camera.position, figure) < FINE_RANGE;
-      const { instance, x, y, z, speaking, presenter } = figure;
+      const { instance, x, y, z, speaking, presenter, clap } = figure;
       for (const part of isFine ? fineParts : coarseParts) part.add(instance);
-      this.marks.add([x, y, z, 0, Number(speaking), Number(presenter), 0, 0]);
+      this.marks.add([x, y, z, 0, Number(speaking), Number(presenter), clap, 0]);
     }
     for (const batch of [this.marks, ...this.batches.values()]) batch.commit();
     return inView;
@@ -68,7 +68,7 @@ export class Crowd {
     return [outfit, hair].flatMap((name) => this.batches.get(`${detail} ${name}`) ?? []);
   }
 
-  /** Nearest first. */
+  /** The user first, then by distance. */
   private inView(figures: readonly Figure[], camera: Camera): Figure[] {
     const { projectionMatrix, matrixWorldInverse, position } = camera;
     this.frustum.setFromProjectionMatrix(
@@ -82,7 +82,10 @@ export class Crowd {
     };
     return figures
       .filter((figure) => sees(figure, 0.35) || sees(figure, 1.35))
-      .sort((a, b) => distance(position, a) - distance(position, b))
+      .sort(
+        (a, b) =>
+          Number(b.isSelf) - Number(a.isSelf) || distance(position, a) - distance(position, b),
+      )
       .slice(0, MAX_INSTANCES);
   }
 }

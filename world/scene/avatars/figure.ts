@@ -36,11 +36,15 @@ export class Figure {
   speaking = false;
   presenter = false;
   isMoving = false;
+  /** The user's own avatar, which always gets the finest model. */
+  isSelf = false;
+  /** From 0 to 1: how far the hands are raised to clap. */
+  clap = 0;
   private look: number[];
   private placed = false;
   private stridePhase = 0;
   private stride = 0;
-  private clap = 0;
+
   private clapUntil = -Infinity;
   private talk = 0;
 

@@ -33,8 +33,8 @@ const bump = (value: number, centre: number, width: number): number =>
 const signed = (bearing: number): number => (bearing > 180 ? bearing - 360 : bearing);
 
 const TRIMMED = bothSides([
-  [0, 56],
-  [42, 57],
+  [0, 51],
+  [42, 53],
   [66, 96],
   [84, 84],
   [112, 112],
@@ -46,7 +46,7 @@ const CUTS: Record<HairStyle, Cut> = {
   short: {
     edge: TRIMMED,
     volume: (bearing, down) =>
-      1.06 + 0.09 * bump(down, 35, 35) + 0.04 * bump(signed(bearing), 0, 45) * bump(down, 48, 16),
+      1.05 + 0.1 * bump(down, 32, 36) + 0.17 * bump(signed(bearing), 6, 40) * bump(down, 38, 15),
   },
   side_part: {
     edge: [[0, 58], [30, 47], [48, 58], ...TRIMMED.slice(2, -1), [312, 74], [336, 68]],
@@ -160,8 +160,8 @@ function sculptCurls(sculpt: Sculpt): void {
     const bearing = (curl * 137.508) % 360;
     const down = MathUtils.radToDeg(Math.acos(1 - (1.45 * (curl + 0.5)) / count));
     if (down > 52 + 70 * smoothstep(Math.abs(signed(bearing)), 35, 130)) continue;
-    const at = pointOn(bearing, down, CUTS.curly.volume(bearing, down) - 0.16);
-    sculpt.ball(PAINT.hair, BONE.head, 6, at, [0.062, 0.06, 0.062], 0.95 + (curl % 3) * 0.07);
+    const at = pointOn(bearing, down, CUTS.curly.volume(bearing, down) - 0.2);
+    sculpt.ball(PAINT.hair, BONE.head, 6, at, [0.064, 0.062, 0.064], 0.95 + (curl % 3) * 0.07);
   }
 }
 

@@ -64,8 +64,8 @@ const PATTERNS: Record<Avatar['outfit'], { front: Patch[]; back: Patch[] }> = {
     front: [
       ...LAPELS,
       ['seam', 'M0 0H7V20L5 40L7 65H0ZM9 49H16V50.2H9Z'],
-      ['secondary', 'M0 0H6.4V20L4.3 40L5.2 55H0Z'],
-      ['dark', 'M0 55H5.2L6.3 65H0Z'],
+      ['secondary', 'M0 0H6.4V20L4.3 40L6.3 65H0Z'],
+      ['secondaryFold', 'M0 61H6L6.3 65H0Z'],
       ['skin', 'M0 0H5.6Q5.6 10 0 10Z'],
     ],
     back: JACKET_BACK,

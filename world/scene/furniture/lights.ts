@@ -1,15 +1,13 @@
 import { blend } from '../colors';
 import type { Kit, Vec } from '../kit/kit';
 import { COLOR, SIDES, spread } from '../kit/palette';
-import { arc, ball, box, lathe, rod, shape } from '../kit/shapes';
+import { arc, box, lathe, rod, shape } from '../kit/shapes';
 import type { Model } from './model';
 
 const SHADE = blend(COLOR.lamplight, COLOR.warmth, 0.25);
 
-export function bulb(kit: Kit, place: Vec, radius: number, sides = 6): void {
-  kit.glowing(() => ball(kit, COLOR.lamplight, place, radius, sides));
-  kit.halo(COLOR.warmth, place, radius * 4, 0.55);
-}
+export const bulb = (kit: Kit, place: Vec, radius: number): void =>
+  kit.halo(COLOR.warmth, place, radius * 4, 0.5, 0.25);
 
 export function tableLamp(kit: Kit, [x, y, z]: Vec): void {
   rod(kit, COLOR.brass, [x, y, z], 0.018, 0.2);
@@ -53,11 +51,11 @@ export function sconce(kit: Kit, [x, y, z]: Vec): void {
 
 export function pendant(kit: Kit, [x, y, z]: Vec, ceiling: number): void {
   rod(kit, COLOR.brass, [x, y, z], 0.01, ceiling - y);
-  lathe(kit, COLOR.brass, [x, y + 0.13, z], 6, [
-    [0.11, 0],
+  lathe(kit, COLOR.brass, [x, y + 0.16, z], 6, [
+    [0.06, 0],
     [0.02, 0.12],
   ]);
-  bulb(kit, [x, y, z], 0.18, 8);
+  bulb(kit, [x, y, z], 0.17);
   kit.lamp([x, y - 1, z], 4, 0.35);
 }
 
@@ -77,7 +75,7 @@ export function chandelier(
       [radius - 0.05, 0.03],
       [radius, 0],
     ] as const;
-    lathe(kit, COLOR.brass, [x, level - 0.1, z], 14, hoop);
+    lathe(kit, COLOR.brass, [x, level - 0.1, z], 20, hoop);
     for (const angle of spread(Math.round(radius * 7) + 2, 2 * Math.PI)) {
       bulb(
         kit,
@@ -87,7 +85,6 @@ export function chandelier(
           z + Math.cos(angle) * (radius - 0.03),
         ],
         0.1,
-        5,
       );
     }
     const drop = ceiling - level + 0.07;
@@ -97,7 +94,7 @@ export function chandelier(
     }
   });
   kit.lamp([x, 2.6, z], 7.5, 0.75);
-  kit.lamp([x, ceiling - 1, z], 4.5, 0.6);
+  kit.lamp([x, ceiling - 1, z], 4.5, 0.35);
 }
 
 /** A sagging string of bulbs along x. */
@@ -113,6 +110,6 @@ export function festoon(kit: Kit, [x, y, z]: Vec, length: number): void {
       [x + from, height(from) + 0.018, z],
     ];
     for (const side of SIDES) kit.polygon(COLOR.night, side > 0 ? wire : [...wire].reverse());
-    bulb(kit, [x + across, height(across) - 0.05, z], 0.06, 5);
+    bulb(kit, [x + across, height(across) - 0.05, z], 0.06);
   }
 }

@@ -26,7 +26,7 @@ function upholstered(kit: Kit, color: Rgb, width: number, depth: number, seats: 
 }
 
 export const sofa: Model = (kit, width, depth, seed) => {
-  upholstered(kit, oneOf([COLOR.teal, COLOR.plum], seed), width, depth, 3);
+  upholstered(kit, oneOf([COLOR.teal, COLOR.teal, COLOR.mauve], seed), width, depth, 3);
   for (const side of SIDES) {
     const pillow = (): void =>
       cushion(kit, side > 0 ? COLOR.brass : COLOR.blush, [0, 0, 0], [0.38, 0.36, 0.13]);

@@ -20,7 +20,7 @@ function roundTable(kit: Kit, radius: number, height: number): void {
     [0.035, 0.1],
     [0.035, height - 0.05],
   ]);
-  lathe(kit, COLOR.ivory, [0, height - 0.05, 0], 14, [
+  lathe(kit, COLOR.ivory, [0, height - 0.05, 0], 18, [
     [radius, 0],
     [radius, 0.05],
     [0, 0.05],

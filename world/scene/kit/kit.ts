@@ -29,7 +29,7 @@ export class Kit {
   private readonly windows = new Layer({ position: 3 });
   private readonly screens = new Layer({ position: 3, uv: 2 });
   /** Blurred patches of light and shade. `blur` is the place within the patch, then the size of its core. */
-  private readonly soft = new Layer({ position: 3, tint: 4, blur: 4, billboard: 1 });
+  private readonly soft = new Layer({ position: 3, tint: 4, blur: 4, billboard: 2 });
   private transform = new Matrix4();
   private glows = false;
 
@@ -74,11 +74,11 @@ export class Kit {
     this.lamps.push({ at: this.placed(place), reach, strength });
   }
 
-  /** The glare around a bulb, which always faces the camera. */
-  halo(color: Rgb, place: Vec, radius: number, strength: number): void {
+  /** Glare that always faces the camera, around a bright globe that takes `globe` of its radius. */
+  halo(color: Rgb, place: Vec, radius: number, strength: number, globe = 0): void {
     const centre = this.placed(place);
     this.soft.add(
-      SQUARE.map(([u, v]) => [...centre, ...shade(color, strength), 0, u, v, 0, 0, radius]),
+      SQUARE.map(([u, v]) => [...centre, ...shade(color, strength), 0, u, v, 0, 0, radius, globe]),
     );
   }
 
@@ -87,7 +87,7 @@ export class Kit {
     this.soft.add(
       SQUARE.map(([u, v]) => [
         ...this.placed([x + (u * width) / 2, y + (v * height) / 2, z]),
-        ...[...shade(color, strength), 0, u, v, 0, 0, 0],
+        ...[...shade(color, strength), 0, u, v, 0, 0, 0, 0],
       ]),
     );
   }
@@ -96,7 +96,7 @@ export class Kit {
   beam(color: Rgb, from: Vec, [x, y, z]: Vec, halfWidth: number, strength: number): void {
     const corner = (place: Vec, u: number, v: number): number[] => [
       ...this.placed(place),
-      ...[...shade(color, strength), 0, u, v, 0, 0, 0],
+      ...[...shade(color, strength), 0, u, v, 0, 0, 0, 0],
     ];
     this.soft.add([
       corner(from, 0, 0),
@@ -119,6 +119,7 @@ export class Kit {
           v * (coreZ / blur + 1),
           coreX / blur,
           coreZ / blur,
+          0,
           0,
         ],
       ]),

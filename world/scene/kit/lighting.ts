@@ -21,11 +21,11 @@ export function bake(color: Rgb, at: Vector3, normal: Vector3, lamps: readonly L
   const warm = 0.5 * (1 - Math.exp(-lit * 2));
   const nearFloor = (1 - Math.abs(normal.y)) * (1 - MathUtils.smoothstep(at.y, 0, 0.7));
   const fill =
-    (0.73 + 0.07 * normal.y + 0.04 * normal.z + 0.035 * normal.x) * (1 - 0.2 * nearFloor);
+    (0.75 + 0.07 * normal.y + 0.04 * normal.z + 0.035 * normal.x) * (1 - 0.2 * nearFloor);
   // The fill light is the evening's violet, so that shade is cool and lamplight warm.
   return [
     color[0] * (fill + warm),
-    color[1] * (fill * 0.92 + warm * 0.98),
-    color[2] * (fill * 1.02 + warm * 0.72),
+    color[1] * (fill * 0.93 + warm * 0.95),
+    color[2] * (fill * 0.95 + warm * 0.78),
   ];
 }

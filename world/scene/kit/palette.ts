@@ -11,7 +11,7 @@ export const COLOR = {
   mauve: rgb('#A5648C'),
   aubergine: rgb('#3E2148'),
   night: rgb(THEME.house),
-  velvet: rgb('#B83A52'),
+  velvet: rgb('#AC3049'),
   coral: rgb(THEME.spotlight),
   blush: rgb('#F2B5A0'),
   brass: rgb(THEME.brass),

@@ -1,23 +1,22 @@
-import { MathUtils } from 'three';
 import type { Zone } from '../../../protocol/venue/types';
 import { blend, shade, type Rgb } from '../colors';
 import type { Kit, Vec } from '../kit/kit';
 import { COLOR, noise, spread } from '../kit/palette';
-import { arc, band, lying, panel, shape, type Flat } from '../kit/shapes';
+import { band, lying, panel, shape, type Flat } from '../kit/shapes';
 
 /** Chevron parquet, board by board, so that it is sharp at any distance and takes the lamplight. */
 export function parquet(kit: Kit, { width, depth }: Zone, wood: Rgb, board: number): void {
   const columns = Math.round(width / (board * 5)) * 2;
   const run = width / columns;
   const rise = board * 2;
-  const within = (z: number): number => MathUtils.clamp(z, -depth / 2 - rise, depth / 2 + rise);
+
   spread(columns, width).forEach((x, column) => {
     const [left, right] = column % 2 ? [0, rise] : [rise, 0];
     for (let z = -depth / 2 - rise; z < depth / 2; z += board) {
-      const tone = shade(wood, (column % 2 ? 0.95 : 0.99) + noise(column * 13.7 + z) * 0.09);
+      const tone = shade(wood, (column % 2 ? 0.93 : 0.97) + noise(column * 13.7 + z) * 0.13);
       kit.polygon(tone, [
-        [x - run / 2, 0, within(z + left + board)],
-        [x + run / 2, 0, within(z + right + board)],
+        [x - run / 2, 0, z + left + board],
+        [x + run / 2, 0, z + right + board],
         [x + run / 2, 0, z + right],
         [x - run / 2, 0, z + left],
       ]);
@@ -72,31 +71,40 @@ export function rug(
   });
 }
 
-/** A round sunburst, where people arrive. */
-export function medallion(kit: Kit, [x, y, z]: Vec, radius: number, field: Rgb, border: Rgb): void {
-  const rays = 24;
+/** A round carpet of rings, each with its colour and where it ends, as a share of the radius. */
+export function roundRug(
+  kit: Kit,
+  [x, y, z]: Vec,
+  radius: number,
+  rings: readonly (readonly [Rgb, number])[],
+): void {
   lying(kit, [x, y + 0.018, z], () => {
-    const rings = [
-      [border, 0.92, 1],
-      [COLOR.brass, 0.9, 0.92],
-      [field, 0.84, 0.9],
-      [COLOR.brass, 0.83, 0.84],
-      [COLOR.brass, 0.27, 0.29],
-      [field, 0, 0.27],
-    ] as const;
-    for (const [color, inner, outer] of rings)
-      band(kit, color, [0, 0, 0], inner * radius, outer * radius, rays * 2);
-    band(kit, field, [0, 0, 0], 0.29 * radius, 0.83 * radius, rays * 2);
-    spread(rays, 2 * Math.PI).forEach((angle, ray) => {
-      const half = Math.PI / rays;
-      const tip = arc(radius * (ray % 2 ? 0.62 : 0.8), 1, angle, angle).slice(1);
-      const color = ray % 2 ? blend(field, COLOR.brass, 0.8) : blend(field, COLOR.coral, 0.5);
-      shape(
-        kit,
-        color,
-        [0, 0, 0.004],
-        [...tip, ...arc(radius * 0.3, 1, angle + half, angle - half)],
-      );
+    rings.forEach(([color, outer], ring) => {
+      band(kit, color, [0, 0, 0], (rings[ring - 1]?.[1] ?? 0) * radius, outer * radius, 48);
+    });
+  });
+}
+
+/** Rings of diamonds that grow outwards, like the seeds of a sunflower; to lay on a round rug. */
+export function rosette(kit: Kit, [x, y, z]: Vec, radius: number, tones: readonly Rgb[]): void {
+  const petals = 24;
+  const half = Math.PI / petals;
+  const point = (ring: number, angle: number): Flat => {
+    const out = radius * Math.exp(-ring * half * 1.25);
+    return [Math.cos(angle) * out, Math.sin(angle) * out];
+  };
+  lying(kit, [x, y + 0.022, z], () => {
+    tones.forEach((tone, index) => {
+      const ring = index * 2;
+      for (const angle of spread(petals, 2 * Math.PI)) {
+        const corners = [
+          point(ring, angle),
+          point(ring + 1, angle + half),
+          point(ring + 2, angle),
+          point(ring + 1, angle - half),
+        ];
+        shape(kit, shade(tone, 0.98 + noise(angle + ring) * 0.04), [0, 0, 0], corners);
+      }
     });
   });
 }

@@ -1,16 +1,16 @@
 import type { Zone } from '../../../protocol/venue/types';
-import { shade } from '../colors';
-import { chandelier, sconce } from '../furniture/lights';
+import { blend, shade } from '../colors';
+import { bulb, chandelier, sconce } from '../furniture/lights';
 import type { Kit } from '../kit/kit';
 import { COLOR, SIDES, spread } from '../kit/palette';
-import { medallion, parquet, rug } from './floors';
+import { parquet, rosette, roundRug, rug } from './floors';
+import { painting } from './paintings';
 import { buildStage } from './stage';
 import {
   archedWindow,
   cofferedCeiling,
   doubleDoor,
   onWalls,
-  painting,
   panelledWall,
   pilaster,
 } from './walls';
@@ -20,23 +20,40 @@ const BAYS = 8;
 /** An old playhouse: parquet, tall windows, chandeliers, and a red carpet up to the stage. */
 export function dressHall(kit: Kit, zone: Zone): void {
   const { height } = zone;
-  parquet(kit, zone, COLOR.oak, 0.44);
+  parquet(kit, zone, COLOR.oak, 0.4);
   const carpet = shade(COLOR.velvet, 0.95);
   rug(kit, [0, 0, -7], 3, 8, carpet, COLOR.plum);
   rug(kit, [0, 0, 9.5], 3, 13, carpet, COLOR.plum);
-  medallion(kit, [0, 0, 0], 3.7, COLOR.cream, COLOR.plum);
-  kit.lamp([0, 3, 0], 8, 0.5);
+  const marble = COLOR.cream;
+  roundRug(kit, [0, 0, 0], 3.7, [
+    [marble, 0.2],
+    [marble, 0.88],
+    [COLOR.brass, 0.9],
+    [COLOR.plum, 0.985],
+    [COLOR.brass, 1],
+  ]);
+  rosette(
+    kit,
+    [0, 0, 0],
+    3.25,
+    [0.62, 0.5, 0.4, 0.3, 0.22, 0.15].map((depth) => blend(marble, COLOR.oak, depth)),
+  );
+  kit.lamp([0, 3, 1], 8, 0.4);
 
   cofferedCeiling(kit, zone, COLOR.aubergine, COLOR.plum, 4.2);
-  for (const z of [-5, 2, 10]) {
-    for (const side of SIDES) chandelier(kit, [side * 4.4, 4.7, z], height, [1.1, 0.55]);
+  for (const x of spread(10, zone.width)) {
+    for (const z of spread(16, zone.depth)) bulb(kit, [x, height - 0.12, z], 0.045);
+  }
+  chandelier(kit, [0, 5.15, -5.5], height, [1.35, 0.9, 0.45]);
+  for (const z of [-2, 9]) {
+    for (const side of SIDES) chandelier(kit, [side * 5.8, 4.7, z], height, [1.1, 0.55]);
   }
 
   onWalls(kit, zone, ['east', 'west'], (length) => {
     panelledWall(kit, length, height, COLOR.cream, COLOR.plum);
     spread(BAYS, length).forEach((x, bay) => {
       if (Math.abs(x) === 2 || Math.abs(x) === 10) archedWindow(kit, x, 2.1, 4.5);
-      else painting(kit, [x, 2.1, 0], 1.9, 2.7, bay);
+      else painting(kit, [x, 2.1, 0], 1.9, 2.7, bay + Math.floor(bay / 4));
     });
     for (const x of spread(BAYS - 1, length - length / BAYS)) {
       pilaster(kit, x, height);

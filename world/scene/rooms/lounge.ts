@@ -3,17 +3,34 @@ import { blend } from '../colors';
 import { festoon, pendant, sconce } from '../furniture/lights';
 import type { Kit } from '../kit/kit';
 import { COLOR, SIDES, spread } from '../kit/palette';
-import { medallion, parquet, rug } from './floors';
-import { cofferedCeiling, glassWall, onWalls, painting, panelledWall, wallScreen } from './walls';
+import { parquet, rosette, roundRug, rug } from './floors';
+import { painting } from './paintings';
+import { cofferedCeiling, glassWall, onWalls, panelledWall, wallScreen } from './walls';
 
 /** A rooftop bar at dusk: the city through a wall of glass, a fire, and strings of bulbs. */
 export function dressLounge(kit: Kit, zone: Zone): void {
   const { width, height, spawn } = zone;
-  parquet(kit, zone, blend(COLOR.oak, COLOR.walnut, 0.3), 0.36);
-  medallion(kit, [spawn.x, 0, spawn.z], 3, COLOR.cream, COLOR.teal);
+  parquet(kit, zone, blend(COLOR.oak, COLOR.walnut, 0.2), 0.36);
+  const sage = blend(COLOR.teal, COLOR.cream, 0.42);
+  roundRug(kit, [spawn.x, 0, spawn.z], 3.2, [
+    [sage, 0.3],
+    [sage, 0.86],
+    [COLOR.cream, 0.88],
+    [COLOR.teal, 1],
+  ]);
+  rosette(
+    kit,
+    [spawn.x, 0, spawn.z],
+    2.75,
+    [0.2, 0.25, 0.3, 0.34, 0.37].map((pale) => blend(COLOR.teal, COLOR.cream, pale)),
+  );
   for (const { kind, x, z } of zone.furniture) {
     if (kind === 'coffeeTable') rug(kit, [x, 0, z - 0.2], 4.6, 4.4, COLOR.cream, COLOR.mauve);
-    if (kind === 'piano') medallion(kit, [x, 0, z], 2.1, COLOR.blush, COLOR.plum);
+    if (kind === 'piano')
+      roundRug(kit, [x, 0, z], 2.1, [
+        [COLOR.blush, 0.88],
+        [COLOR.plum, 1],
+      ]);
     if (kind === 'coffeeTable' || kind === 'piano') {
       for (const side of [-1, 0, 1])
         pendant(kit, [x + side * 0.6, 3.75 + side * side * 0.3, z + side * 0.3], height);
@@ -25,14 +42,14 @@ export function dressLounge(kit: Kit, zone: Zone): void {
   cofferedCeiling(kit, zone, COLOR.aubergine, COLOR.walnut, 4);
   for (const z of spread(4, 16)) {
     for (const x of spread(2, width)) festoon(kit, [x, height - 0.25, z + 0.2], width / 2);
-    kit.lamp([0, 3, z], 7.5, 0.55);
+    kit.lamp([0, 3, z], 8, 0.7);
   }
 
   onWalls(kit, zone, ['north'], (length) => glassWall(kit, length, height, 7));
   onWalls(kit, zone, ['west'], (length) => {
     panelledWall(kit, length, height, COLOR.plum, COLOR.aubergine);
     for (const side of SIDES) {
-      painting(kit, [side * 7.2 - 0.4, 1.8, 0], 1.6, 2.1, side + 1);
+      painting(kit, [side * 7.2 - 0.4, 1.8, 0], 1.6, 2.1, side + 5);
       sconce(kit, [side * 4.5 - 1, 2.5, 0]);
     }
   });
@@ -48,7 +65,7 @@ export function dressLounge(kit: Kit, zone: Zone): void {
     panelledWall(kit, length, height, COLOR.cream, COLOR.teal);
     wallScreen(kit, 2.8, 3.8);
     for (const side of SIDES) {
-      painting(kit, [side * 5.6, 1.8, 0], 2.6, 1.8, side + 2);
+      painting(kit, [side * 5.6, 1.8, 0], 2.6, 1.8, side + 7);
       sconce(kit, [side * 3.1, 2.5, 0]);
     }
   });

@@ -7,8 +7,22 @@ const PROJECT = 'gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.
 export const newSolidMaterial = (): ShaderMaterial =>
   new ShaderMaterial({
     vertexColors: true,
-    vertexShader: `out vec3 vColor; void main() { vColor = color; ${PROJECT} }`,
-    fragmentShader: 'in vec3 vColor; void main() { gl_FragColor = vec4(vColor, 1.); }',
+    vertexShader: /* glsl */ `
+      out vec3 vColor;
+      out vec3 vClip;
+      void main() {
+        vColor = color;
+        ${PROJECT}
+        vClip = gl_Position.xyw;
+      }`,
+    // The corners of the picture sink into plum, which draws the eye to the people in the middle.
+    fragmentShader: /* glsl */ `
+      in vec3 vColor;
+      in vec3 vClip;
+      void main() {
+        vec2 fromMiddle = vClip.xy / vClip.z * vec2(.7, 1.);
+        gl_FragColor = vec4(vColor * (1. - vec3(.11, .14, .125) * dot(fromMiddle, fromMiddle)), 1.);
+      }`,
   });
 
 export const newScreenMaterial = (picture: Texture): ShaderMaterial =>
@@ -46,21 +60,27 @@ export const newSoftMaterial = (): ShaderMaterial =>
     vertexShader: /* glsl */ `
       in vec4 tint;
       in vec4 blur;
-      in float billboard;
+      in vec2 billboard;
+      out float vGlobe;
       out vec4 vTint;
       out vec4 vBlur;
       void main() {
         vTint = tint;
+        vGlobe = billboard.y;
         vBlur = blur;
         vec4 seen = viewMatrix * vec4(position, 1.);
-        seen.xyz += (vec3(blur.xy, 0.) - normalize(seen.xyz) * .5) * billboard;
+        seen.xyz += (vec3(blur.xy, 0.) - normalize(seen.xyz) * .5) * billboard.x;
         gl_Position = projectionMatrix * seen;
       }`,
     fragmentShader: /* glsl */ `
       in vec4 vTint;
       in vec4 vBlur;
+      in float vGlobe;
       void main() {
-        float near = 1. - min(1., length(max(abs(vBlur.xy) - vBlur.zw, 0.)));
-        gl_FragColor = vTint * near * near * (2. - near);
+        float away = min(1., length(max(abs(vBlur.xy) - vBlur.zw, 0.)));
+        float near = 1. - away;
+        float globe = clamp((vGlobe - away) / max(fwidth(away), .02), 0., 1.);
+        vec4 glass = vec4(vec3(1., .99, .93) - vec3(0., 1.6, 4.) * away * away, 1.);
+        gl_FragColor = mix(vTint * near * near * (2. - near), glass, globe);
       }`,
   });

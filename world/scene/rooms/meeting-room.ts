@@ -1,19 +1,12 @@
 import type { Zone } from '../../../protocol/venue/types';
-import { blend, shade } from '../colors';
-import { chandelier, pendant, sconce } from '../furniture/lights';
+import { blend, shade, type Rgb } from '../colors';
+import { chandelier, sconce } from '../furniture/lights';
 import type { Kit } from '../kit/kit';
 import { COLOR, noise, SIDES, spread } from '../kit/palette';
 import { box, panel, rectangle, shape } from '../kit/shapes';
-import { medallion, parquet } from './floors';
-import {
-  cofferedCeiling,
-  doubleDoor,
-  glassWall,
-  onWalls,
-  painting,
-  panelledWall,
-  wallScreen,
-} from './walls';
+import { parquet, roundRug } from './floors';
+import { painting } from './paintings';
+import { cofferedCeiling, doubleDoor, glassWall, onWalls, panelledWall, wallScreen } from './walls';
 
 /** Three columns of sticky notes, and a chart that is going well. */
 function whiteboard(kit: Kit): void {
@@ -43,10 +36,18 @@ function whiteboard(kit: Kit): void {
 export function dressMeetingRoom(kit: Kit, zone: Zone): void {
   const { height } = zone;
   parquet(kit, zone, blend(COLOR.oak, COLOR.cream, 0.25), 0.3);
-  medallion(kit, [0, 0, 0], 3.7, blend(COLOR.mauve, COLOR.cream, 0.62), COLOR.plum);
-  cofferedCeiling(kit, zone, COLOR.cream, COLOR.oak, 3);
-  chandelier(kit, [0, 3.75, 0], height, [1.9]);
-  for (const side of SIDES) pendant(kit, [side * 2.9, 3.55, -4.9], height);
+  const wool = (depth: number): Rgb => blend(COLOR.cream, COLOR.mauve, depth);
+  roundRug(kit, [0, 0, 0], 3.7, [
+    [wool(0.12), 0.24],
+    [wool(0.26), 0.44],
+    [wool(0.4), 0.62],
+    [wool(0.56), 0.78],
+    [COLOR.brass, 0.79],
+    [wool(0.78), 0.92],
+    [COLOR.plum, 1],
+  ]);
+  cofferedCeiling(kit, zone, COLOR.plum, COLOR.walnut, 3);
+  chandelier(kit, [0, 3.8, -1.2], height, [1.4]);
 
   onWalls(kit, zone, ['north'], (length) => {
     panel(kit, shade(COLOR.walnut, 0.7), [0, 0, 0], length, height, 3);
@@ -59,9 +60,9 @@ export function dressMeetingRoom(kit: Kit, zone: Zone): void {
           rectangle(0.15, height / 3),
         );
     }
-    wallScreen(kit, 2.6, 4.2);
+    wallScreen(kit, 2.75, 4.2);
     kit.lamp([0, 2.5, 1.6], 5, 0.6);
-    for (const side of SIDES) sconce(kit, [side * 4.1, 2.4, 0.03]);
+    for (const side of SIDES) sconce(kit, [side * 3, 2.5, 0.03]);
   });
   onWalls(kit, zone, ['east'], (length) => glassWall(kit, length, height, 5));
   onWalls(kit, zone, ['west'], (length) => {

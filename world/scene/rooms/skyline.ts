@@ -17,8 +17,8 @@ const SKY = [
 /** From the farthest row of buildings to the nearest. Sizes are in pixels. */
 const ROWS = [
   { color: '#C46C88', wide: 30, tall: 55, below: 6, pane: 0 },
-  { color: '#84477E', wide: 42, tall: 125, below: 34, pane: 2 },
-  { color: '#532F68', wide: 60, tall: 190, below: 110, pane: 3 },
+  { color: '#84477E', wide: 42, tall: 105, below: 40, pane: 2 },
+  { color: '#532F68', wide: 60, tall: 165, below: 120, pane: 3 },
   { color: '#33204C', wide: 92, tall: 170, below: 230, pane: 4 },
 ];
 

@@ -8,7 +8,7 @@ import { box, lathe, lying, panel, rectangle, shape } from '../kit/shapes';
 
 type Stage = NonNullable<Zone['stage']>;
 
-const SCREEN = { width: 7.4, middle: 3.85 };
+const SCREEN = { width: 7, middle: 4.05 };
 const ARCH_HALF_WIDTH = 7.9;
 
 function platform(kit: Kit, { width, depth, height }: Stage): void {
@@ -23,13 +23,13 @@ function platform(kit: Kit, { width, depth, height }: Stage): void {
     for (const x of spread(3, width * 0.85))
       kit.wash(COLOR.lamplight, [x, -0.5, 0.02], 4.4, 4, 0.42);
   });
-  for (const x of spread(20, width)) bulb(kit, [x, height / 2 - 0.02, depth / 2], 0.05, 4);
+  for (const x of spread(20, width)) bulb(kit, [x, height / 2 - 0.02, depth / 2], 0.05);
   for (const x of spread(4, width + 3)) kit.lamp([x, 2.6, -0.4], 6, 0.8);
 }
 
 /** Against the wall behind the stage: the screen, in a lit arch hung with velvet. */
 function proscenium(kit: Kit): void {
-  drape(kit, shade(COLOR.plum, 0.75), 0.08, 0.06, 16, [
+  drape(kit, shade(COLOR.plum, 0.75), 0.1, 0.06, 16, [
     [0, -4.6, 4.6],
     [2, -4.6, 4.6],
     [CURTAIN_HEIGHT, -4.6, 4.6],
@@ -53,21 +53,21 @@ function proscenium(kit: Kit): void {
     rectangle(ARCH_HALF_WIDTH * 2 + 0.4, 0.3),
   );
   for (const x of spread(27, ARCH_HALF_WIDTH * 2 + 0.5))
-    bulb(kit, [x, CURTAIN_HEIGHT + 0.22, 0.56], 0.07, 4);
+    bulb(kit, [x, CURTAIN_HEIGHT + 0.22, 0.56], 0.07);
   for (const side of SIDES) {
     const x = side * ARCH_HALF_WIDTH;
     box(kit, COLOR.brass, [x, 0, 0.06], [0.6, CURTAIN_HEIGHT, 0.12]);
     shape(kit, COLOR.aubergine, [x, 0.2, 0.125], rectangle(0.34, CURTAIN_HEIGHT - 0.2));
     for (const y of spread(10, CURTAIN_HEIGHT - 0.4))
-      bulb(kit, [x, y + CURTAIN_HEIGHT / 2 + 0.2, 0.15], 0.07, 4);
+      bulb(kit, [x, y + CURTAIN_HEIGHT / 2 + 0.2, 0.15], 0.07);
   }
 }
 
 function spotlights(kit: Kit, { depth, height }: Stage, ceiling: number): void {
   for (const side of SIDES) {
     for (const [from, to] of [
-      [4.4, 3.2],
-      [6.2, 4.6],
+      [4.6, 3.9],
+      [6.4, 5],
     ] as const) {
       const source = [side * from, ceiling - 0.75, depth / 2 - 1] as const;
       lathe(kit, COLOR.night, source, 6, [
@@ -77,7 +77,7 @@ function spotlights(kit: Kit, { depth, height }: Stage, ceiling: number): void {
         [0.03, 0.75],
       ]);
       bulb(kit, source, 0.13);
-      kit.beam(COLOR.lamplight, source, [side * to, height, 0.4], 1.5, 0.3);
+      kit.beam(COLOR.lamplight, source, [side * to, height, 0.4], 1.5, 0.26);
     }
   }
 }

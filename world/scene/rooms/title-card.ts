@@ -4,8 +4,8 @@ import { THEME } from '../colors';
 import { fitText, LINE_HEIGHT } from './fit-text';
 
 const [WIDTH, HEIGHT] = [1024, 512];
-const TEXT_BOX = { width: 860, height: 340 };
-const LARGEST_TYPE = 136;
+const TEXT_BOX = { width: 860, height: 320 };
+const LARGEST_TYPE = 128;
 const playbill = (size: number): string => `bold ${size}px Georgia, 'Noto Serif', serif`;
 
 /** The picture on the venue's screens: the event's title as a playbill. */

@@ -1,8 +1,8 @@
 import type { Zone } from '../../../protocol/venue/types';
 import { blend, shade, type Rgb } from '../colors';
 import { drape, valance, type Gather } from '../furniture/drapes';
-import type { Kit, Vec } from '../kit/kit';
-import { COLOR, noise, SIDES, spread } from '../kit/palette';
+import type { Kit } from '../kit/kit';
+import { COLOR, SIDES, spread } from '../kit/palette';
 import { arc, arch, band, box, panel, rectangle, shape } from '../kit/shapes';
 
 export type Compass = 'north' | 'east' | 'south' | 'west';
@@ -93,64 +93,6 @@ export function archedWindow(kit: Kit, x: number, width: number, height: number)
       shape(kit, COLOR.brass, [side * (outer - 0.18), 0.45, 0.15], rectangle(0.38, 0.09));
     }
     valance(kit, COLOR.velvet, [0, top, 0.16], outer * 1.9, 2, 0.55);
-  });
-}
-
-const PICTURES: [ground: Rgb, sun: Rgb, hill: Rgb, stripe: Rgb][] = [
-  [COLOR.blush, COLOR.coral, COLOR.plum, COLOR.ivory],
-  [COLOR.teal, COLOR.brass, COLOR.aubergine, COLOR.blush],
-  [COLOR.ivory, COLOR.brass, COLOR.teal, COLOR.coral],
-  [COLOR.aubergine, COLOR.blush, COLOR.velvet, COLOR.brass],
-];
-
-/** A framed abstract; `motif` picks its colours and composition. */
-export function painting(kit: Kit, place: Vec, width: number, height: number, motif: number): void {
-  const [ground = COLOR.ivory, sun = ground, hill = ground, stripe = ground] =
-    PICTURES[motif % PICTURES.length] ?? [];
-  const unit = Math.min(width, height);
-  kit.at(place, 0, () => {
-    box(kit, COLOR.brass, [0, -0.07, 0], [width + 0.14, height + 0.14, 0.1]);
-    shape(kit, ground, [0, 0, 0.055], rectangle(width, height));
-    shape(
-      kit,
-      sun,
-      [(noise(motif) - 0.5) * width * 0.4, height * 0.68, 0.06],
-      arc(unit * 0.22, 16),
-    );
-    if (motif % 2) {
-      [hill, stripe, sun, hill].forEach((color, ring) => {
-        shape(
-          kit,
-          color,
-          [0, 0, 0.065 + ring * 0.003],
-          arch(unit * (0.8 - ring * 0.18), height * 0.58 - ring * unit * 0.09),
-        );
-      });
-    } else {
-      shape(
-        kit,
-        stripe,
-        [0, 0, 0.065],
-        [
-          [-width / 2, 0],
-          [width / 2, 0],
-          [width / 2, height * 0.25],
-          [width * 0.2, height * 0.55],
-        ],
-      );
-      shape(
-        kit,
-        hill,
-        [0, 0, 0.07],
-        [
-          [-width / 2, 0],
-          [width * 0.35, 0],
-          [-width * 0.2, height * 0.45],
-          [-width / 2, height * 0.2],
-        ],
-      );
-    }
-    kit.lamp([0, height, 1], 3, 0.5);
   });
 }
 

@@ -3,16 +3,16 @@ import { distance, yawTowards } from '../../../protocol/venue/floor';
 import type { Point, Zone } from '../../../protocol/venue/types';
 
 /**
- * The camera keeps this far from the walls, and between these heights above the floor that the
- * user stands on. Rooms leave that space empty, so it is never inside anything.
+ * The camera keeps this far from the walls, at this height above the floor that the user stands
+ * on. Rooms leave that space empty, so it is never inside anything.
  */
-export const CAMERA_SPACE = { wallGap: 0.8, lowest: 2.55, highest: 2.9 } as const;
+export const CAMERA_SPACE = { wallGap: 0.8, height: 2.9 } as const;
 
 const BOOM = 4.9;
 /** How far below the middle of the picture the user's head is, as an angle. */
 const HEAD_DROP = 0.075;
 const HEAD_HEIGHT = 1.6;
-const MAX_PITCH = 0.36;
+const MAX_PITCH = 0.42;
 
 export interface Shot {
   eye: Vector3;
@@ -21,7 +21,7 @@ export interface Shot {
 
 /** The view from behind someone. Near a wall the camera slides along it and closes in. */
 export function followShot(zone: Zone, at: Point, floor: number, heading: number): Shot {
-  const { wallGap, lowest, highest } = CAMERA_SPACE;
+  const { wallGap, height } = CAMERA_SPACE;
   const along = (metres: number): Point => ({
     x: at.x + Math.sin(heading) * metres,
     z: at.z + Math.cos(heading) * metres,
@@ -34,7 +34,7 @@ export function followShot(zone: Zone, at: Point, floor: number, heading: number
   const cutOff = distance(along(-BOOM), inside(along(-BOOM)));
   const spot = inside(along(cutOff - BOOM));
   const reach = distance(spot, at);
-  const height = MathUtils.lerp(lowest, highest, Math.min(1, reach / BOOM));
+
   const yaw = yawTowards(spot, along(0.6 + (BOOM - reach) * 0.5));
   const pitch = Math.min(MAX_PITCH, Math.atan2(height - HEAD_HEIGHT, reach) - HEAD_DROP);
   const eye = new Vector3(spot.x, floor + height, spot.z);

@@ -5,10 +5,10 @@ import type { Activity } from '../pacer';
 import type { Rooms } from '../rooms/rooms';
 import { freeArea, setLens, type Frame, type View } from './view';
 
-const DISTANCE = 17;
+const DISTANCE = 19;
 const FRAMED = { width: 13, height: 8 };
 /** Any wider, and a tall screen would show mostly ceiling and floor. */
-const WIDEST_LENS = 0.45;
+const WIDEST_LENS = 0.55;
 
 /** The lobby's backdrop: the stage and the event's title, from a slowly drifting seat. */
 export class LobbyView implements View {
@@ -31,8 +31,8 @@ export class LobbyView implements View {
     const [hall] = scenarioById(event.scenarioId).zones;
     this.rooms.show(this.scene, hall, event.title);
     const drift = frame.calm ? 0 : Math.sin(frame.now / 14_000);
-    this.camera.position.set(drift * 1.4, 2.4, DISTANCE - hall.depth / 2);
-    this.camera.lookAt(0, 3.2, -hall.depth / 2);
+    this.camera.position.set(drift * 1.4, 2.6, DISTANCE - hall.depth / 2);
+    this.camera.lookAt(0, 3.6, -hall.depth / 2);
     const free = freeArea(frame, insets);
     const fitted = Math.min(free.width / FRAMED.width, free.height / FRAMED.height) * DISTANCE;
     setLens(this.camera, frame, insets, Math.max(fitted, frame.height * WIDEST_LENS));

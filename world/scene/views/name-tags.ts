@@ -29,7 +29,7 @@ export class NameTags {
       left: insets.left,
       top: 0,
       right: frame.width - insets.right,
-      bottom: frame.height,
+      bottom: frame.height - insets.bottom,
     };
     const before = new Set(this.placed.map(({ sighting }) => sighting.id));
     this.placed = layOutTags(
@@ -47,8 +47,10 @@ export class NameTags {
     for (const { sighting, left, top, scale, opacity } of this.placed) {
       const { element } = this.tagOf(sighting);
       element.classList.toggle('presenter', sighting.presenter);
+      element.classList.toggle('faded', sighting.faded);
       element.classList.toggle('speaking', sighting.speaking);
       element.style.transform = `translate(${left.toFixed(1)}px, ${top.toFixed(1)}px) scale(${scale})`;
+      element.style.setProperty('--pointer', `${Math.round((sighting.head.x - left) / scale)}px`);
       element.style.opacity = opacity.toFixed(2);
       if (!element.isConnected) this.layer.append(element);
     }
@@ -66,8 +68,7 @@ export class NameTags {
     const element = known?.element ?? document.createElement('div');
     element.className = 'name-tag';
     element.dataset.testid = 'name-tag';
-    element.dir = 'auto';
-    element.textContent = name;
+    element.replaceChildren(Object.assign(document.createElement('bdi'), { textContent: name }));
     this.layer.append(element);
     const tag = { element, width: element.offsetWidth };
     this.tags.set(id, tag);

@@ -21,7 +21,7 @@ export interface Sighting {
   feet: { x: number; y: number };
 }
 
-const CROWN_HEIGHT = 1.86;
+const CROWN_HEIGHT = 1.88;
 const MIN_HALF_TARGET = 22;
 const point = new Vector3();
 

@@ -16,8 +16,9 @@ export interface PlacedTag extends Box {
 
 export const TAG_HEIGHT = 24;
 const GAP = 3;
-const AREA_PER_TAG = 55_000;
+const AREA_PER_TAG = 80_000;
 const FEWEST_TAGS = 6;
+const NEAR = 5;
 const FADE_FROM = 13;
 const FADE_TO = 17;
 /** In metres: a tag that is up already wins a close call, so that tags do not flicker. */
@@ -44,18 +45,21 @@ export function layOutTags(
   const area = (screen.right - screen.left) * (screen.bottom - screen.top);
   const limit = Math.max(FEWEST_TAGS, Math.floor(area / AREA_PER_TAG));
   const candidates = sightings.filter((one) => isFeatured(one) || one.range < FADE_TO);
+  const isSmallGroup = candidates.filter(({ range }) => range < NEAR).length <= FEWEST_TAGS;
   const placed: PlacedTag[] = [];
   for (const sighting of candidates.sort((a, b) => rank(a) - rank(b))) {
     if (placed.length >= limit) break;
-    const { head, range } = sighting;
-    const scale = isFeatured(sighting) || range < 6 ? 1 : 0.86;
+    const { head, feet, range } = sighting;
+    const scale = isFeatured(sighting) || range < NEAR ? 1 : 0.86;
     const opacity = isFeatured(sighting) ? 1 : 1 - MathUtils.smoothstep(range, FADE_FROM, FADE_TO);
     const width = widthOf(sighting) * scale;
     const left = MathUtils.clamp(head.x - width / 2, screen.left + GAP, screen.right - GAP - width);
-    // A tag that is blocked may sit one row higher, as when two people stand shoulder to shoulder.
-    const rows = placed.length < FEWEST_TAGS / 2 + 1 ? [0, 1] : [0];
+    // In a small group a blocked tag may sit one row higher. In a crowd it would name the wrong person.
+    const rows = range < NEAR && isSmallGroup ? [0, 1] : [0];
+    // Whoever is faded is named at their feet: higher up, the tag would seem to name the user.
+    const anchor = sighting.faded ? Math.min(feet.y, screen.bottom) : head.y;
     const box = rows
-      .map((row) => head.y - row * (TAG_HEIGHT + GAP))
+      .map((row) => anchor - row * (TAG_HEIGHT + GAP))
       .map((bottom) => ({ left, right: left + width, top: bottom - TAG_HEIGHT * scale, bottom }))
       .find((option) => !placed.some((other) => overlaps(option, other)));
     if (box) placed.push({ ...box, sighting, scale, opacity });

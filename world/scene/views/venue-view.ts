@@ -70,6 +70,7 @@ export class VenueView implements View {
     this.shownRoom = room;
 
     const self = this.figureOf(room.self);
+    self.isSelf = true;
     self.place(room.zone, this.state.self, frame);
     this.aimCamera(room, self, frame);
     const people = [...room.peers.values()].filter((peer) => room.isPlaced(peer));
