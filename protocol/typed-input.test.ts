@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { emailSchema, verifyRequestSchema } from './auth';
+import { chatDraftSchema } from './chat';
+import { eventFields } from './event';
+import { JOIN_CODE_ALPHABET, joinRequestSchema } from './join-code';
+import { profileInputSchema } from './profile';
+
+test.each([
+  ' Ana@Example.COM ',
+  'ana@example.com\n',
+  '\u200eana@example.com',
+  'ａｎａ＠ｅｘａｍｐｌｅ．ｃｏｍ',
+])('%j is ana@example.com', (typed) => {
+  expect(emailSchema.parse(typed)).toBe('ana@example.com');
+});
+
+test.each([
+  'ana',
+  'ana@example',
+  'a@example.com,b@example.com',
+  'a@example.com\r\nBcc: b@example.com',
+  'Ana <a@example.com>',
+])('%j is not an address', (typed) => {
+  expect(emailSchema.safeParse(typed).success).toBe(false);
+});
+
+test.each(['012 345', '012-345', ' 012345\n', '０１２３４５', '٠١٢٣٤٥', '۰۱۲۳۴۵'])(
+  '%j is the code 012345',
+  (code) => {
+    expect(verifyRequestSchema.parse({ email: 'a@example.com', code }).code).toBe('012345');
+  },
+);
+
+test.each([
+  'ab3 k9z',
+  'AB3–K9Z',
+  'ａｂ３ｋ９ｚ',
+  'https://events.example.com/join/AB3K9Z',
+  ' http://localhost:3000/join/ab3k9z/?utm_source=mail#top',
+  'Join us at https://example.com/join/AB3K9Z.',
+  'foyer://join/AB3K9Z?server=https%3A%2F%2Fexample.com',
+])('%j is the join code AB3K9Z', (code) => {
+  expect(joinRequestSchema.parse({ code }).code).toBe('AB3K9Z');
+});
+
+test('new join codes have no look-alike characters', () => {
+  expect(JOIN_CODE_ALPHABET).not.toMatch(/[0O1IL2Z5S8BUV]/);
+});
+
+test.each([
+  '张伟',
+  'Sofía',
+  'Sofi\u0301a',
+  'محمد',
+  'می\u200cخواهم',
+  '山田\u3000太郎',
+  '</script><b>"x"',
+  '👩‍💻'.repeat(13),
+])('the name %s stays as typed', (displayName) => {
+  expect(profileInputSchema.parse({ displayName }).displayName).toBe(displayName);
+});
+
+test.each(['', 'A', '   ', '\u200b\u200b', 'a\0b', 'a\ud800', 'x'.repeat(41)])(
+  'the name %j is refused',
+  (displayName) => {
+    expect(profileInputSchema.safeParse({ displayName }).success).toBe(false);
+  },
+);
+
+test('a message has up to 1,000 characters, emoji counting once', () => {
+  const accepts = (body: string) =>
+    chatDraftSchema.safeParse({ id: 'abcdefgh', channel: 'event', body }).success;
+  expect([accepts('🎉'.repeat(1000)), accepts('x'.repeat(1001)), accepts(' \n ')]).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
+
+test('tidying text twice changes nothing, so the form and the server agree', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary' }), (displayName) => {
+      const once = profileInputSchema.safeParse({ displayName });
+      if (once.success) expect(profileInputSchema.parse(once.data)).toEqual(once.data);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test.each([
+  '2027-03-28T08:00:00Z',
+  '2027-03-28T10:00+02:00',
+  ' 2027-03-28 10:00:00+02:00',
+  '2027-03-28t08:00:00.000z',
+])('%j is 08:00 UTC', (typed) => {
+  expect(new Date(eventFields.startsAt.parse(typed)).toISOString()).toBe(
+    '2027-03-28T08:00:00.000Z',
+  );
+});
+
+test.each(['2027-03-28T10:00:00', '03/04/2027', '2027-02-30T10:00:00Z'])(
+  'the unclear time %j is refused',
+  (typed) => {
+    expect(eventFields.startsAt.safeParse(typed).error?.issues[0]?.message).toMatch(
+      /with an offset/,
+    );
+  },
+);
