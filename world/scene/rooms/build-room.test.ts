@@ -1,0 +1,76 @@
+import { Box3, Triangle, Vector3, type BufferGeometry } from 'three';
+import { describe, expect, test } from 'vitest';
+import { HAIR_STYLES, OUTFITS } from '../../../protocol/avatar';
+import { PLAYHOUSE } from '../../../protocol/venue/playhouse';
+import { buildBody } from '../avatars/body';
+import { CROWD_TRIANGLES } from '../avatars/crowd';
+import { buildHair } from '../avatars/hair';
+import { furnish } from '../furniture/furnish';
+import { Kit } from '../kit/kit';
+import { CAMERA_SPACE } from '../views/follow-camera';
+import { buildRoom } from './build-room';
+
+function trianglesOf(geometry: BufferGeometry) {
+  const index = geometry.index!;
+  return Array.from({ length: index.count / 3 }, (_, face) =>
+    new Triangle().setFromAttributeAndIndices(
+      geometry.getAttribute('position'),
+      index.getX(face * 3),
+      index.getX(face * 3 + 1),
+      index.getX(face * 3 + 2),
+    ),
+  );
+}
+
+describe.each(PLAYHOUSE.zones)('$name', (zone) => {
+  const room = buildRoom(zone);
+
+  test('leaves the crowd its share of 100,000 triangles', () => {
+    expect(Object.values(room).flatMap(trianglesOf).length).toBeLessThanOrEqual(
+      100_000 - CROWD_TRIANGLES,
+    );
+  });
+
+  test('has a finite place and colour for every vertex', () => {
+    for (const layer of Object.values(room)) {
+      // The attributes share one array.
+      expect(layer.getAttribute('position').array.every(Number.isFinite)).toBe(true);
+    }
+  });
+
+  test('has nothing where the camera can be', () => {
+    const { wallGap, height } = CAMERA_SPACE;
+    const [x, z] = [zone.width / 2 - wallGap, zone.depth / 2 - wallGap];
+    const top = height + (zone.stage?.height ?? 0);
+    const space = new Box3(new Vector3(-x, height, -z), new Vector3(x, top, z)).expandByScalar(0.3);
+    expect(trianglesOf(room.solid).filter((face) => space.intersectsTriangle(face))).toEqual([]);
+  });
+
+  test('draws each piece of furniture in the area that people collide with', () => {
+    for (const piece of zone.furniture) {
+      const kit = new Kit();
+      furnish(kit, zone, piece);
+      const { solid } = kit.finish();
+      solid.computeBoundingBox();
+      const { min, max } = solid.boundingBox!;
+      const errors = [
+        min.x - (piece.x - piece.width / 2),
+        max.x - (piece.x + piece.width / 2),
+        min.z - (piece.z - piece.depth / 2),
+        max.z - (piece.z + piece.depth / 2),
+      ];
+      // Leaves may reach a little past a pot.
+      expect(Math.max(...errors.map(Math.abs)), piece.kind).toBeLessThan(0.22);
+    }
+  });
+});
+
+test('a full room and twenty stage guests, all in the costliest look, fit the budget', () => {
+  const most = (models: BufferGeometry[]) =>
+    Math.max(...models.map((model) => trianglesOf(model).length));
+  const body = most(OUTFITS.map((outfit) => buildBody(outfit, 'far')));
+  const hair = most(
+    HAIR_STYLES.filter((style) => style !== 'bald').map((style) => buildHair(style, 'far')),
+  );
+  expect(130 * (body + hair + 2)).toBeLessThanOrEqual(CROWD_TRIANGLES);
+});
