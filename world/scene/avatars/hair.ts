@@ -128,6 +128,8 @@ function pointOn(bearing: number, down: number, volume: number, hangs = false): 
 
 function sculptCap(sculpt: Sculpt, { edge, volume, hangs, paint = PAINT.hair }: Cut): void {
   const far = sculpt.detail === 'far';
+  // Wide flat facets would sink into the scalp.
+  const clearance = far ? 0.07 : 0;
   const between = sculpt.segments(2, 1);
   const columns = edge.flatMap(([bearing, reach], index) => {
     const [nextBearing, nextReach] = edge[index + 1] ?? [360, edge[0]?.[1] ?? reach];
@@ -142,7 +144,7 @@ function sculptCap(sculpt: Sculpt, { edge, volume, hangs, paint = PAINT.hair }: 
     columns.map(([bearing, reach], column): Vertex => {
       const down = Math.min(reach, row * rowStep);
       const strands = paint === PAINT.hair && !far && row > 0 && column % 2 ? 0.9 : 1;
-      const at = pointOn(bearing, down, volume(row ? bearing : 180, down), hangs);
+      const at = pointOn(bearing, down, volume(row ? bearing : 180, down) + clearance, hangs);
       return { at, bone: BONE.head, shade: strands * lerp(1.08, 0.84, down / 200) };
     }),
   );
@@ -151,7 +153,7 @@ function sculptCap(sculpt: Sculpt, { edge, volume, hangs, paint = PAINT.hair }: 
     const at = pointOn(bearing, reach + 2, hangs && reach > 100 ? 0.6 : 0.94, hangs);
     return { at, bone: BONE.head, shade: 0.7 };
   });
-  sculpt.skin(paint, far ? rows : [...rows, hem]);
+  sculpt.skin(paint, far && !hangs ? rows : [...rows, hem]);
 }
 
 function sculptCurls(sculpt: Sculpt): void {

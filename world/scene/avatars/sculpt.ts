@@ -114,7 +114,7 @@ export class Sculpt {
     [rx, ry, rz]: Vec,
     shade = 1,
   ): void {
-    const rows = this.segments(sides * 0.6, 2);
+    const rows = this.segments(sides * 0.6, 3);
     const rings = Array.from({ length: rows + 1 }, (_, row) => {
       const [across, up] = [Math.sin((row / rows) * Math.PI), Math.cos((row / rows) * Math.PI)];
       return { x, z, y: y + up * ry, rx: across * rx, rz: across * rz, shade };

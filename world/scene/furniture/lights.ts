@@ -46,7 +46,7 @@ export function sconce(kit: Kit, [x, y, z]: Vec): void {
   );
   box(kit, COLOR.brass, [x, y - 0.14, z + 0.06], [0.12, 0.22, 0.12]);
   kit.wash(COLOR.warmth, [x, y + 0.4, z + 0.13], 1.7, 2.6, 0.36);
-  kit.lamp([x, y + 0.2, z + 0.8], 4, 0.45);
+  kit.lamp([x, y + 0.2, z + 0.8], 4.6, 0.6);
 }
 
 export function pendant(kit: Kit, [x, y, z]: Vec, ceiling: number): void {

@@ -1,4 +1,3 @@
-import { shade } from '../colors';
 import type { Kit, Vec } from '../kit/kit';
 import { COLOR, SIDES, spread } from '../kit/palette';
 import { arc, box, cushion, lathe, lying, rectangle, rod, shape, type Flat } from '../kit/shapes';
@@ -90,7 +89,7 @@ export const bar: Model = (kit, width, depth) => {
 
 export const piano: Model = (kit, width, depth) => {
   const [half, front, back] = [width / 2, depth / 2 - 0.85, -depth / 2];
-  const lacquer = shade(COLOR.aubergine, 0.75);
+  const lacquer = COLOR.ivory;
   const tail = arc(0.45, 5, 0.3, Math.PI).map(([u, v]): Flat => [u - half + 0.45, v - back - 0.45]);
   const outline: Flat[] = [
     [-half, -front],
@@ -114,7 +113,7 @@ export const piano: Model = (kit, width, depth) => {
     0.96 + (x + half) * 0.53,
     -y,
   ]);
-  kit.polygon(COLOR.aubergine, lid);
+  kit.polygon(COLOR.cream, lid);
   kit.polygon(lacquer, [...lid.slice(0, 1), ...lid.slice(1).reverse()]);
   rod(kit, lacquer, [0.45, 0.95, front - 0.3], 0.015, 0.76);
   box(kit, lacquer, [0, 0.62, front + 0.12], [width, 0.1, 0.26]);

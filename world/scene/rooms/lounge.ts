@@ -7,6 +7,8 @@ import { parquet, rosette, roundRug, rug } from './floors';
 import { painting } from './paintings';
 import { cofferedCeiling, glassWall, onWalls, panelledWall, wallScreen } from './walls';
 
+const PLASTER = blend(COLOR.blush, COLOR.coral, 0.2);
+
 /** A rooftop bar at dusk: the city through a wall of glass, a fire, and strings of bulbs. */
 export function dressLounge(kit: Kit, zone: Zone): void {
   const { width, height, spawn } = zone;
@@ -28,8 +30,9 @@ export function dressLounge(kit: Kit, zone: Zone): void {
     if (kind === 'coffeeTable') rug(kit, [x, 0, z - 0.2], 4.6, 4.4, COLOR.cream, COLOR.mauve);
     if (kind === 'piano')
       roundRug(kit, [x, 0, z], 2.1, [
-        [COLOR.blush, 0.88],
-        [COLOR.plum, 1],
+        [COLOR.plum, 0.86],
+        [COLOR.brass, 0.89],
+        [COLOR.aubergine, 1],
       ]);
     if (kind === 'coffeeTable' || kind === 'piano') {
       for (const side of [-1, 0, 1])
@@ -54,15 +57,15 @@ export function dressLounge(kit: Kit, zone: Zone): void {
     }
   });
   onWalls(kit, zone, ['east'], (length) => {
-    panelledWall(kit, length, height, COLOR.cream, COLOR.teal);
-    painting(kit, [1, 2.1, 0], 2.3, 1.7, 0);
+    panelledWall(kit, length, height, PLASTER, COLOR.teal);
+    painting(kit, [1, 2.1, 0], 2.3, 1.7, 2);
     for (const side of SIDES) {
       painting(kit, [side * 7.2 + 0.4, 1.8, 0], 1.6, 2.1, side + 2);
       sconce(kit, [side * 4.8 + 1, 2.5, 0]);
     }
   });
   onWalls(kit, zone, ['south'], (length) => {
-    panelledWall(kit, length, height, COLOR.cream, COLOR.teal);
+    panelledWall(kit, length, height, PLASTER, COLOR.teal);
     wallScreen(kit, 2.8, 3.8);
     for (const side of SIDES) {
       painting(kit, [side * 5.6, 1.8, 0], 2.6, 1.8, side + 7);
