@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { pino, type Logger } from 'pino';
 import { HOUR } from '../protocol/limits';
 import { SignInCodes } from './auth/codes';
@@ -23,15 +25,18 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-function explainListenError(cause: NodeJS.ErrnoException, { HOST, PORT }: Settings): never {
-  const reasons: Record<string, string> = {
-    EADDRINUSE: `Port ${PORT} is in use. Stop what uses it, or set PORT to another number.`,
-    EACCES: `Port ${PORT} needs more rights. Set PORT to a number above 1023.`,
-  };
-  throw new Error(
-    reasons[cause.code ?? ''] ?? `HOST ${HOST} is not an address of this machine (${cause.code}).`,
-    { cause },
-  );
+/** Asked before the voice server starts, which by default would stumble over the same number first. */
+async function requireFreePort({ HOST, PORT }: Settings): Promise<void> {
+  const probe = createServer().listen(PORT, HOST);
+  await once(probe, 'listening').catch((cause: NodeJS.ErrnoException) => {
+    const reasons: Record<string, string> = {
+      EADDRINUSE: `Port ${PORT} is in use. Stop what uses it, or set PORT to another number.`,
+      EACCES: `Port ${PORT} needs more rights. Set PORT to a number above 1023.`,
+    };
+    const otherwise = `HOST ${HOST} is not an address of this machine (${cause.code}).`;
+    throw new Error(reasons[cause.code ?? ''] ?? otherwise, { cause });
+  });
+  probe.close();
 }
 
 function forgetExpiredHourly(database: Database, codes: SignInCodes, log: Logger): NodeJS.Timeout {
@@ -59,6 +64,7 @@ export async function startServer(
     const storage = await openStorage(settings.DATA_DIR);
     const { database } = storage;
     closers.push(() => storage.close());
+    await requireFreePort(settings);
 
     const codes = await SignInCodes.open(database);
     const housekeeping = forgetExpiredHourly(database, codes, log);
@@ -90,10 +96,8 @@ export async function startServer(
       () => gateway.close(),
     );
 
-    await app
-      // A deep queue, for when everyone reconnects in the same second.
-      .listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 })
-      .catch((error: NodeJS.ErrnoException) => explainListenError(error, settings));
+    // A deep queue, for when everyone reconnects in the same second.
+    await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
     return { database, close };
   } catch (error) {
     await close();

@@ -1,0 +1,110 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { MailServer } from '../testing/mail-server';
+import { newEmail, publishEvent, signUp } from '../testing/people';
+import { call } from '../testing/raw';
+import { scratchFolder, ServerProcess } from '../testing/server-process';
+import { until } from '../testing/visitor';
+import { expect, test } from './fixtures';
+
+test('a mail server that goes away gives a clear error, and its return needs no restart', async () => {
+  const mail = await MailServer.start();
+  const server = await ServerProcess.start(mail.settings);
+  const byMail = { url: server.url, codes: mail.codes };
+  try {
+    const { email } = await signUp(byMail);
+    expect(mail.messages).toMatchObject([{ to: [email] }]);
+    await mail.stop();
+    const waiting = newEmail();
+    // More often than an address may ask, since mail that never left must not count against it.
+    for (let tries = 0; tries < 7; tries++) {
+      expect(await call(server, 'POST /auth/code', { body: { email: waiting } })).toMatchObject({
+        status: 503,
+        body: { code: 'mail_unavailable', message: expect.stringContaining('mail server') },
+      });
+    }
+    await mail.listen();
+    expect((await signUp(byMail, 'Patient', waiting)).id).toBeTruthy();
+    expect(server.output.join('\n')).not.toContain('Sign-in code');
+  } finally {
+    await Promise.all([server.stop(), mail.stop()]);
+  }
+});
+
+test('a full disk refuses the write, damages nothing, and needs no restart once there is space', async ({
+  enter,
+}) => {
+  test.skip(process.getuid?.() !== 0, 'Mounting a small disk needs root');
+  const disk = scratchFolder();
+  execFileSync('mount', ['-t', 'tmpfs', '-o', 'size=4m', 'tmpfs', disk]);
+  const server = await ServerProcess.start({ DATA_DIR: join(disk, 'data') });
+  try {
+    const [host, guest] = [await signUp(server), await signUp(server)];
+    const event = await publishEvent(host);
+    const visitor = await enter(host, event.id);
+    const say = (body: string) =>
+      visitor.live.sendChat({ id: `message-${body}`, channel: 'event', body });
+    await say('before');
+
+    expect(() => writeFileSync(join(disk, 'filler'), Buffer.alloc(5_000_000))).toThrow('ENOSPC');
+    const refusal = {
+      code: 'storage_unavailable',
+      message: expect.stringContaining('disk is full'),
+    };
+    await expect(say('during')).rejects.toMatchObject(refusal);
+    await expect(guest.api.join(event.joinCode!)).rejects.toMatchObject(refusal);
+    await visitor.goTo({ zoneId: 'lounge' });
+    expect((await host.api.event(event.id)).seatsTaken).toBe(1);
+
+    rmSync(join(disk, 'filler'));
+    await say('after');
+    expect((await guest.api.join(event.joinCode!)).seatsTaken).toBe(2);
+    expect((await guest.api.messages(event.id)).items).toMatchObject([
+      { body: 'after', seq: 2 },
+      { body: 'before', seq: 1 },
+    ]);
+    await server.kill('SIGKILL');
+    const database = new Sqlite(join(server.dataDir, 'foyer.db'));
+    expect(database.pragma('integrity_check', { simple: true })).toBe('ok');
+    database.close();
+  } finally {
+    await server.stop();
+    execFileSync('umount', ['--lazy', disk]);
+    rmSync(disk, { recursive: true });
+  }
+});
+
+test('SIGTERM closes cleanly, and people come back when the server does', async ({
+  server,
+  enter,
+}) => {
+  const host = await signUp(server);
+  const visitor = await enter(host, (await publishEvent(host)).id);
+  expect(await server.kill('SIGTERM')).toBe(0);
+  expect(existsSync(join(server.dataDir, 'foyer.db-wal'))).toBe(false);
+  await until(() => visitor.live.status.state === 'reconnecting');
+  await server.launch();
+  await until(() => visitor.live.status.state === 'live');
+});
+
+test('a second server on the same data or port, or a bad setting, gets one clear line', async ({
+  server,
+}) => {
+  const refusal = (settings: Record<string, string>) =>
+    ServerProcess.start(settings).then(
+      (started) => started.stop(),
+      (error: Error) => error.message,
+    );
+  const port = String(server.port);
+  expect(await refusal({ DATA_DIR: server.dataDir })).toMatch(
+    /^foyer: DATA_DIR .* another Foyer server is using it$/,
+  );
+  expect(await refusal({ PORT: port })).toMatch(new RegExp(`^foyer: Port ${port} is in use.*$`));
+  expect(await refusal({ VOICE_PORT: port })).toMatch(
+    new RegExp(`^foyer: UDP port ${port}.* in use.*$`),
+  );
+  expect(await refusal({ PORT: 'many' })).toBe('foyer: PORT must be a number from 1 to 65535');
+  expect((await call(server, 'GET /health')).status).toBe(200);
+});
