@@ -118,8 +118,13 @@ export class VoiceClient {
     this.send(speechPacket({ ...options, sequence: ++this.sequence }));
   }
 
+  /** As on any network, a packet that cannot be sent is lost. */
   send(bytes: Buffer) {
-    this.track.sendMessageBinary(bytes);
+    try {
+      this.track.sendMessageBinary(bytes);
+    } catch {
+      // The server closed the connection, or the packet is too damaged to encrypt.
+    }
   }
 
   close() {

@@ -11,7 +11,9 @@ export const talkingChromium = (extraArgs: string[] = []) =>
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-audio-capture=${SPEECH}`,
     '--disable-3d-apis',
-    '--disable-features=WebRtcHideLocalIpsWithMdns',
+    // Nothing leaves the machine, mDNS included. This replaces Playwright's own list of features.
+    '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch,AimEnabled',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ...extraArgs,
   ]);
 

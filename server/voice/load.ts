@@ -2,15 +2,25 @@ import { MAX_STREAMS } from './router';
 
 const SATURATED = 0.9;
 const RELAXED = 0.75;
+/** A burst of new connections, or a hiccup of the machine, is over before this. */
+const PATIENCE_SECONDS = 3;
+/** So few streams are not what keeps the process busy. */
 const MIN_STREAMS = 200;
-const GROWTH = 100;
 
-/**
- * The stream limit for the next second, given the share of the last one that the process was busy.
- * A slow or shared machine saturates well below MAX_STREAMS, and would then delay everyone.
- */
-export function nextStreamLimit(limit: number, streams: number, busyShare: number): number {
-  if (busyShare > SATURATED)
-    return Math.max(MIN_STREAMS, Math.floor(0.8 * Math.min(limit, streams)));
-  return busyShare < RELAXED ? Math.min(MAX_STREAMS, limit + GROWTH) : limit;
+/** Finds how many streams this machine can carry. A slow or shared one saturates below MAX_STREAMS. */
+export class StreamLimit {
+  private limit = MAX_STREAMS;
+  private saturatedSeconds = 0;
+
+  /** Takes the share of the last second that the process was busy, and gives the limit for the next. */
+  next(streams: number, busyShare: number): number {
+    const saturated = busyShare > SATURATED && streams > MIN_STREAMS;
+    this.saturatedSeconds = saturated ? this.saturatedSeconds + 1 : 0;
+    if (this.saturatedSeconds >= PATIENCE_SECONDS) {
+      this.limit = Math.max(MIN_STREAMS, Math.floor(0.8 * Math.min(this.limit, streams)));
+    } else if (busyShare < RELAXED) {
+      this.limit = Math.min(MAX_STREAMS, Math.floor(1.15 * this.limit));
+    }
+    return this.limit;
+  }
 }

@@ -2,7 +2,7 @@ import { lookup } from 'node:dns/promises';
 import { SECOND } from '../../protocol/limits';
 import { Forwarder } from './forwarder';
 import type { Command, ProcessSettings, Report } from './ipc';
-import { nextStreamLimit } from './load';
+import { StreamLimit } from './load';
 import { planNetwork } from './network';
 import { holdPort } from './port';
 
@@ -25,11 +25,12 @@ async function serve({ host, port, publicIp }: ProcessSettings): Promise<void> {
   });
   setInterval(() => forwarder.tick(performance.now()), TICK_MS);
 
+  const limit = new StreamLimit();
   let usage = performance.eventLoopUtilization();
   setInterval(() => {
     const { utilization } = performance.eventLoopUtilization(usage);
     usage = performance.eventLoopUtilization();
-    router.chatterLimit = nextStreamLimit(router.chatterLimit, router.streams, utilization);
+    router.chatterLimit = limit.next(router.streams, utilization);
     report({ type: 'heartbeat', streams: router.streams, shed: router.shed });
   }, SECOND);
   report({ type: 'ready' });
