@@ -1,5 +1,17 @@
+import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-export default defineConfig({
-  build: { outDir: 'dist/web', rolldownOptions: { input: ['world/index.html'] } },
-});
+// A `.web` twin wins over the phone's file of the same name.
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+export default defineConfig(({ mode }) => ({
+  plugins: [react()],
+  define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
+  resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  build: {
+    outDir: 'dist/web',
+    chunkSizeWarningLimit: 1200,
+    rolldownOptions: { input: { app: 'index.html', world: 'world/index.html' } },
+  },
+}));

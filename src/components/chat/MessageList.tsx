@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import type { Channel, Outgoing } from '../../../client/chat-log';
+import type { ChatMessage } from '../../../protocol/chat';
+import { space } from '../../styles/theme';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { EmptyState, Loading } from '../ui/States';
+import { MessageRow, OutgoingRow } from './MessageRows';
+
+interface Props {
+  channel: Channel;
+  outbox: readonly Outgoing[];
+  selfId: string;
+  hostId: string | null;
+  emptyText: string;
+  onLoadOlder: () => void;
+  onRetry: (id: string) => void;
+  onDiscard: (id: string) => void;
+  onHide: ((message: ChatMessage) => void) | null;
+}
+
+export function MessageList(props: Props): ReactNode {
+  const { channel, outbox, selfId, hostId, emptyText, onLoadOlder, onRetry, onDiscard } = props;
+  const { t } = useTranslation();
+  const { messages, history } = channel;
+  const rows = [...[...outbox].reverse(), ...messages];
+  if (rows.length === 0 && history === 'ready') {
+    return <EmptyState title={t('chat.empty')} text={emptyText} />;
+  }
+
+  const failed = (
+    <Notice tone="rose" text={t('chat.historyFailed')}>
+      <Button compact label={t('common.retry')} onPress={onLoadOlder} />
+    </Notice>
+  );
+  return (
+    <FlatList
+      inverted
+      role="log"
+      // Older pages would otherwise be read out as if they had just arrived.
+      aria-live="off"
+      aria-label={t('chat.messages')}
+      tabIndex={0}
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item }) =>
+        'seq' in item ? (
+          <MessageRow
+            message={item}
+            own={item.senderId === selfId}
+            fromHost={item.senderId !== null && item.senderId === hostId}
+            onHide={props.onHide}
+          />
+        ) : (
+          <OutgoingRow
+            outgoing={item}
+            onRetry={() => onRetry(item.id)}
+            onDiscard={() => onDiscard(item.id)}
+          />
+        )
+      }
+      ListFooterComponent={
+        history === 'failed' ? failed : history === 'loading' ? <Loading /> : undefined
+      }
+      onEndReached={() => history === 'ready' && onLoadOlder()}
+      initialNumToRender={12}
+      windowSize={7}
+      maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.edge, paddingVertical: space.sm },
+});

@@ -1,0 +1,100 @@
+import { useMemo, type ReactNode } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EVENT_TYPES } from '../../../protocol/event';
+import { movedEnd, type EventFormOutput } from '../../hooks/forms/eventForm';
+import { zoneLabel } from '../../hooks/text/times';
+import { shared } from '../../styles/shared';
+import { space } from '../../styles/theme';
+import type { EventFormValues, InputProps } from '../../types/forms';
+import { DateTimeField } from '../forms/DateTimeField';
+import { FormText } from '../forms/FormText';
+import { Select } from '../forms/Select';
+
+type Form = UseFormReturn<EventFormValues, unknown, EventFormOutput>;
+
+function useInput({ control }: Form, name: keyof EventFormValues): Omit<InputProps, 'label'> {
+  const { field, fieldState } = useController({ control, name });
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+}
+
+interface Props {
+  form: Form;
+  timeZones: readonly string[] | undefined;
+  onSubmit: () => void;
+}
+
+export function EventFields({ form, timeZones, onSubmit }: Props): ReactNode {
+  const { t } = useTranslation();
+  const type = useInput(form, 'type');
+  const start = useInput(form, 'startsAt');
+  const end = useInput(form, 'endsAt');
+  const zone = useInput(form, 'timeZone');
+
+  // The device may know its zone by a name that the server's list lacks.
+  const zones = useMemo(
+    () =>
+      [...new Set([zone.value, ...(timeZones ?? [])])]
+        .sort()
+        .map((value) => ({ value, label: zoneLabel(value) })),
+    [timeZones, zone.value],
+  );
+
+  // The end follows the start until the user has set it.
+  const changeStart = (startsAt: string): void => {
+    start.onChange(startsAt);
+    const { startsAt: first = '', endsAt: last = '' } = form.formState.defaultValues ?? {};
+    const moved = movedEnd({ startsAt: first, endsAt: last }, startsAt);
+    if (moved && !form.getFieldState('endsAt').isTouched) form.setValue('endsAt', moved);
+    if (form.formState.isSubmitted) void form.trigger('endsAt');
+  };
+  const changeEnd = (endsAt: string): void =>
+    form.setValue('endsAt', endsAt, {
+      shouldTouch: true,
+      shouldDirty: true,
+      shouldValidate: form.formState.isSubmitted,
+    });
+
+  return (
+    <>
+      <FormText
+        control={form.control}
+        name="title"
+        label={t('eventForm.title')}
+        onSubmitEditing={onSubmit}
+      />
+      <DateTimeField label={t('eventForm.starts')} {...start} onChange={changeStart} />
+      <DateTimeField label={t('eventForm.ends')} {...end} onChange={changeEnd} />
+      <Select
+        label={t('eventForm.timeZone')}
+        hint={t('eventForm.timeZoneHint')}
+        options={zones}
+        {...zone}
+      />
+      <View style={styles.pair}>
+        <View style={styles.type}>
+          <Select
+            label={t('eventForm.type')}
+            options={EVENT_TYPES.map((value) => ({ value, label: t(`event.types.${value}`) }))}
+            {...type}
+          />
+        </View>
+        <View style={shared.grow}>
+          <FormText
+            control={form.control}
+            name="capacity"
+            label={t('eventForm.capacity')}
+            inputMode="numeric"
+            onSubmitEditing={onSubmit}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.md },
+  type: { flex: 1.6 },
+});

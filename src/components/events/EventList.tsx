@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
+import { scheduleOf, type EventView } from '../../../protocol/event';
+import { eventStatus } from '../../../protocol/event-rules';
+import { sizes, space } from '../../styles/theme';
+import { Heading } from '../ui/Text';
+import { EventRow } from './EventRow';
+
+const SECTIONS = ['live', 'published', 'draft', 'ended'] as const;
+
+interface Props {
+  events: readonly EventView[];
+  now: number;
+  header: ReactElement;
+  empty: ReactElement | undefined;
+  footer: ReactElement | undefined;
+  onOpen: (event: EventView) => void;
+  onEndReached: () => void;
+}
+
+export function EventList(props: Props): ReactNode {
+  const { events, now, header, empty, footer, onOpen, onEndReached } = props;
+  const { t } = useTranslation();
+  const sections = SECTIONS.map((key) => ({
+    key,
+    data: events.filter((event) => eventStatus(scheduleOf(event), now) === key),
+  })).filter(({ data }) => data.length > 0);
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={(event) => event.id}
+      renderSectionHeader={({ section: { key } }) => (
+        <Heading
+          level={2}
+          variant="overline"
+          tone={key === 'live' ? 'spotlight' : 'quiet'}
+          style={styles.section}
+        >
+          {t(`home.sections.${key}`)}
+        </Heading>
+      )}
+      renderItem={({ item, section }) => (
+        <EventRow event={item} status={section.key} onPress={() => onOpen(item)} />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
+      initialNumToRender={16}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.column + 2 * space.edge,
+    alignSelf: 'center',
+    paddingHorizontal: space.edge,
+    paddingBottom: space.xl,
+  },
+  section: { paddingTop: space.edge, paddingBottom: space.md, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import type { EventView } from '../../../protocol/event';
+import type { EventStatus } from '../../../protocol/event-rules';
+import { ticketDate, timeSpan } from '../../hooks/text/times';
+import { shared } from '../../styles/shared';
+import { colors, radius, space } from '../../styles/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const STUB_WIDTH = 68;
+const NOTCH = 12;
+
+interface Props {
+  event: EventView;
+  status: EventStatus;
+  onPress: () => void;
+}
+
+/** A ticket: the date on its stub, then the title, time and host. */
+export function EventRow({ event, status, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { month, day } = ticketDate(event.startsAt);
+  const live = status === 'live';
+  const host = event.role === 'organizer' ? t('home.youHost') : event.organizerName;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.ticket, pressed && styles.pressed]}
+    >
+      <View style={[styles.stub, live && styles.liveStub]}>
+        <Text variant="overline" tone={live ? 'house' : status === 'published' ? 'brass' : 'quiet'}>
+          {month}
+        </Text>
+        <Text variant="heading" tone={live ? 'house' : 'text'}>
+          {day}
+        </Text>
+      </View>
+      <View style={[styles.notch, { top: -NOTCH / 2 }]} />
+      <View style={[styles.notch, { bottom: -NOTCH / 2 }]} />
+      <View style={[shared.grow, styles.words]}>
+        <Text variant="strong" numberOfLines={2}>
+          {event.title}
+        </Text>
+        <Text variant="caption" tone="quiet" numberOfLines={2}>
+          {[timeSpan(event), host].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <Icon name="forward" tone="quiet" size={20} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticket: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: space.sm,
+    paddingRight: space.md,
+    overflow: 'hidden',
+    borderRadius: radius.medium,
+    backgroundColor: colors.seat,
+  },
+  pressed: { backgroundColor: colors.raised },
+  stub: {
+    minWidth: STUB_WIDTH,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.md,
+    backgroundColor: colors.raised,
+  },
+  liveStub: { backgroundColor: colors.spotlight },
+  notch: {
+    position: 'absolute',
+    left: STUB_WIDTH - NOTCH / 2,
+    width: NOTCH,
+    height: NOTCH,
+    borderRadius: NOTCH / 2,
+    backgroundColor: colors.house,
+  },
+  words: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm, gap: 2 },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shared } from '../../styles/shared';
+import { space } from '../../styles/theme';
+import type { Invitation } from '../../types/events';
+import { Button } from '../ui/Button';
+import { IconLine } from '../ui/IconLine';
+import { ErrorNotice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+
+export function InviteCard({
+  code,
+  url,
+  localOnly,
+  copyState,
+  copy,
+  share,
+}: Invitation): ReactNode {
+  const { t } = useTranslation();
+  const copied = copyState === 'copied';
+  return (
+    <View style={shared.card}>
+      <View style={styles.words}>
+        <Text variant="overline" tone="quiet" center>
+          {t('invite.code')}
+        </Text>
+        <Text variant="code" tone="brass" center selectable testID="join-code">
+          {code}
+        </Text>
+        <Text variant="caption" tone="quiet" center selectable>
+          {url}
+        </Text>
+      </View>
+      <View style={shared.wrap}>
+        <Button
+          icon={copied ? 'check' : 'copy'}
+          label={t(copied ? 'invite.copied' : 'invite.copy')}
+          onPress={copy}
+          style={styles.button}
+        />
+        {share && (
+          <Button icon="share" label={t('invite.share')} onPress={share} style={styles.button} />
+        )}
+      </View>
+      {copyState === 'failed' && <ErrorNotice text={t('invite.copyFailed')} />}
+      {localOnly && <IconLine icon="alert" text={t('invite.localOnly')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ words: { gap: space.xs }, button: { flexGrow: 1 } });

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { joinRequestSchema } from '../../../protocol/join-code';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
+import { shared } from '../../styles/shared';
+import { colors, space } from '../../styles/theme';
+import { useIsWide } from '../../styles/useIsWide';
+import { FormText } from '../forms/FormText';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/Notice';
+import { Spotlight } from '../ui/Spotlight';
+import { Heading, Text } from '../ui/Text';
+
+interface Props {
+  disabled: boolean;
+  onJoin: (code: string) => Promise<void>;
+}
+
+export function JoinCard({ disabled, onJoin }: Props): ReactNode {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const { form, submit, busy, error } = useSchemaForm(
+    joinRequestSchema,
+    { code: '' },
+    async ({ code }) => {
+      await onJoin(code);
+      form.reset();
+    },
+  );
+  const join = t('home.join');
+  return (
+    <View style={[shared.card, styles.card, wide && styles.tall]}>
+      <Spotlight />
+      <View style={styles.words}>
+        <Heading level={2} variant={wide ? 'display' : 'title'} center>
+          {t('home.joinTitle')}
+        </Heading>
+        <Text tone="quiet" center>
+          {t('home.joinText')}
+        </Text>
+      </View>
+      <FormText
+        control={form.control}
+        name="code"
+        label={t('home.joinField')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+        style={styles.code}
+        beside={
+          <Button kind="main" label={join} busy={busy} disabled={disabled} onPress={submit} />
+        }
+      />
+      <ErrorNotice text={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', paddingTop: space.xxl },
+  tall: { flex: 1, justifyContent: 'center', padding: space.xxl, gap: space.xl },
+  words: { gap: space.xs },
+  code: { backgroundColor: colors.house, color: colors.brass, fontWeight: '700', letterSpacing: 3 },
+});

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Scenario } from '../../../protocol/venue/types';
+import { IconLine } from '../ui/IconLine';
+
+export function VenueLine({ scenario: { name, zones } }: { scenario: Scenario }): ReactNode {
+  const { t } = useTranslation();
+  const text = t('event.venue', { name, zones: zones.map((zone) => zone.name).join(', ') });
+  return <IconLine icon="pin" text={text} />;
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { shared } from '../../styles/shared';
+import { colors, radius, sizes, space } from '../../styles/theme';
+import { Text } from '../ui/Text';
+import { Field } from './Field';
+
+interface Props<Value> {
+  label: string;
+  /** An option with a colour is drawn as a swatch, and its label is only spoken. */
+  options: readonly { value: Value; label: string; color?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Choices<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
+  return (
+    <Field label={label}>
+      <View role="radiogroup" aria-label={label} style={shared.wrap}>
+        {options.map((option) => {
+          const checked = option.value === value;
+          return (
+            <Pressable
+              key={option.label}
+              role="radio"
+              aria-label={option.label}
+              aria-checked={checked}
+              onPress={() => onChange(option.value)}
+              style={({ pressed }) => [
+                option.color ? styles.swatch : styles.chip,
+                checked && (option.color ? styles.checkedSwatch : styles.checkedChip),
+                pressed && shared.pressed,
+              ]}
+            >
+              {option.color ? (
+                <View style={[styles.paint, { backgroundColor: option.color }]} />
+              ) : (
+                <Text variant="strong" tone={checked ? 'house' : 'text'}>
+                  {option.label}
+                </Text>
+              )}
+            </Pressable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    backgroundColor: colors.raised,
+  },
+  checkedChip: { backgroundColor: colors.text },
+  swatch: {
+    width: sizes.control,
+    height: sizes.control,
+    padding: 3,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  checkedSwatch: { borderColor: colors.text },
+  paint: { flex: 1, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.line },
+});

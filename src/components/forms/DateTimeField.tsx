@@ -1,0 +1,51 @@
+import { DateTime } from 'luxon';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import DateTimePicker from 'react-native-modal-datetime-picker';
+import { fromWallTime, toWallTime } from '../../hooks/forms/wallTime';
+import { shared } from '../../styles/shared';
+import type { InputProps } from '../../types/forms';
+import { Text } from '../ui/Text';
+import { Chevron } from './Chevron';
+import { Field } from './Field';
+
+/** Edits a wall time. The picker runs in UTC, where the device's summer time cannot shift it. */
+export function DateTimeField({ label, value, onChange, error, hint }: InputProps): ReactNode {
+  const [open, setOpen] = useState(false);
+  const time = fromWallTime(value, 'utc');
+  const shown = time.toLocaleString(DateTime.DATETIME_MED_WITH_WEEKDAY);
+  const confirm = (date: Date): void => {
+    setOpen(false);
+    onChange(toWallTime(DateTime.fromJSDate(date, { zone: 'utc' })));
+  };
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-valuetext={shown}
+        onPress={() => setOpen(true)}
+        style={({ pressed }) => [
+          shared.field,
+          styles.button,
+          !!error && shared.invalidField,
+          pressed && shared.pressed,
+        ]}
+      >
+        <Text>{shown}</Text>
+        <Chevron />
+      </Pressable>
+      <DateTimePicker
+        isVisible={open}
+        mode="datetime"
+        timeZoneName="UTC"
+        isDarkModeEnabled
+        date={time.toJSDate()}
+        onConfirm={confirm}
+        onCancel={() => setOpen(false)}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ button: { justifyContent: 'center' } });

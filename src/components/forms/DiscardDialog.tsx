@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../ui/Confirm';
+
+interface Props {
+  asking: boolean;
+  discard: () => void;
+  stay: () => void;
+}
+
+export function DiscardDialog({ asking, discard, stay }: Props): ReactNode {
+  const { t } = useTranslation();
+  if (!asking) return null;
+  const question = t('questions.discard', { returnObjects: true });
+  return <ConfirmDialog {...question} onConfirm={discard} onCancel={stay} />;
+}

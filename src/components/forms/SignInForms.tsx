@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
+import { codeRequestSchema, verifyRequestSchema } from '../../../protocol/auth';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
+import { serverAddressSchema } from '../../hooks/session/serverAddress';
+import { shared } from '../../styles/shared';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/Notice';
+import { FormText } from './FormText';
+
+const emailFormSchema = z.object({ ...codeRequestSchema.shape, server: serverAddressSchema });
+
+interface EmailFormProps {
+  server: string;
+  askForServer: boolean;
+  onSubmit: (values: { email: string; server: string }) => Promise<void>;
+}
+
+export function EmailForm({ server, askForServer, onSubmit }: EmailFormProps): ReactNode {
+  const { t } = useTranslation();
+  const schema = askForServer ? emailFormSchema : emailFormSchema.extend({ server: z.string() });
+  const { form, submit, busy, error } = useSchemaForm(schema, { email: '', server }, onSubmit);
+  const address = { autoCapitalize: 'none', autoCorrect: false, onSubmitEditing: submit } as const;
+  return (
+    <View style={shared.stack}>
+      {askForServer && (
+        <FormText
+          {...address}
+          control={form.control}
+          name="server"
+          label={t('signIn.server')}
+          hint={t('signIn.serverHint')}
+          inputMode="url"
+        />
+      )}
+      <FormText
+        {...address}
+        control={form.control}
+        name="email"
+        label={t('signIn.email')}
+        inputMode="email"
+        autoComplete="email"
+        enterKeyHint="send"
+      />
+      <ErrorNotice text={error} />
+      <Button kind="main" label={t('signIn.sendCode')} busy={busy} onPress={submit} />
+    </View>
+  );
+}
+
+interface CodeFormProps {
+  email: string;
+  onSubmit: (values: { email: string; code: string }) => Promise<void>;
+}
+
+export function CodeForm({ email, onSubmit }: CodeFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { form, submit, busy, error } = useSchemaForm(
+    verifyRequestSchema,
+    { email, code: '' },
+    onSubmit,
+  );
+  return (
+    <View style={shared.stack}>
+      <FormText
+        control={form.control}
+        name="code"
+        label={t('signIn.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+        style={styles.code}
+      />
+      <ErrorNotice text={error} />
+      <Button kind="main" label={t('signIn.signIn')} busy={busy} onPress={submit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontSize: 24, fontWeight: '700', letterSpacing: 8, textAlign: 'center' },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shared } from '../../styles/shared';
+import { space } from '../../styles/theme';
+import type { Microphone, Watchable } from '../../types/world';
+import { Button } from '../ui/Button';
+import { IconLine } from '../ui/IconLine';
+import { Text } from '../ui/Text';
+import { LevelMeter } from './LevelMeter';
+
+interface Props {
+  microphone: Microphone;
+  level: Watchable<number>;
+  tone: 'left' | 'right' | 'done';
+  onTestTone: () => void;
+}
+
+export function SoundCheck({ microphone, level, tone, onTestTone }: Props): ReactNode {
+  const { t } = useTranslation();
+  const checking = microphone.state !== 'off';
+  return (
+    <View style={styles.check}>
+      <IconLine icon="earphones" text={t('lobby.earphones')} />
+      <View style={shared.wrap}>
+        <Button
+          compact
+          icon="microphone"
+          label={t(checking ? 'lobby.stopCheck' : 'lobby.checkMicrophone')}
+          onPress={checking ? microphone.close : microphone.open}
+          style={styles.button}
+        />
+        <Button
+          compact
+          icon="sound"
+          label={t(`lobby.tone.${tone}`)}
+          onPress={onTestTone}
+          style={styles.button}
+        />
+      </View>
+      {checking && (
+        <View style={shared.tightStack}>
+          <LevelMeter level={level} />
+          <Text variant="caption" tone="quiet" center>
+            {t(microphone.state === 'on' ? 'lobby.saySomething' : 'lobby.allowMicrophone')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  check: { gap: space.md },
+  button: { flexGrow: 1, paddingHorizontal: space.md },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Person } from '../../../protocol/people';
+import { shared } from '../../styles/shared';
+import type { Moderation } from '../../types/events';
+import type { Action } from '../../types/forms';
+import { Button } from '../ui/Button';
+import { ConfirmButton } from '../ui/Confirm';
+import { ErrorNotice } from '../ui/Notice';
+
+interface Props {
+  person: Person;
+  moderate: Action<Moderation>;
+}
+
+/** What the host can do about one attendee. */
+export function HostActions({ person, moderate }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { muted, presenter, displayName: name } = person;
+  const run = (change: Moderation) => () => moderate.run(change);
+  return (
+    <View style={shared.tightStack}>
+      <ErrorNotice text={moderate.error} />
+      {person.removed ? (
+        <Button label={t('host.readmit')} onPress={run('readmit')} />
+      ) : (
+        <>
+          <Button
+            icon={muted ? 'microphone' : 'muted'}
+            label={t(muted ? 'host.allow' : 'host.mute')}
+            onPress={run({ muted: !muted })}
+          />
+          <Button
+            icon="star"
+            label={t(presenter ? 'host.demote' : 'host.promote')}
+            onPress={run({ presenter: !presenter })}
+          />
+          <ConfirmButton
+            label={t('host.remove')}
+            question={{
+              ...t('questions.remove', { returnObjects: true }),
+              title: t('questions.remove.title', { name }),
+            }}
+            action={{ run: run('remove'), busy: false, error: null }}
+          />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Person } from '../../../protocol/people';
+import { Tag } from '../ui/Badge';
+
+export const jobOf = ({ title, company }: Person): string =>
+  [title, company].filter(Boolean).join(' · ');
+
+export function PersonTags({ person }: { person: Person }): ReactNode {
+  const { t } = useTranslation();
+  if (person.removed) return <Tag label={t('people.removed')} tone="rose" />;
+  const role = person.role === 'organizer' ? 'host' : person.presenter ? 'presenter' : null;
+  return (
+    <>
+      {role && <Tag label={t(`people.${role}`)} tone="brass" />}
+      {person.muted && <Tag label={t('people.muted')} tone="rose" />}
+    </>
+  );
+}

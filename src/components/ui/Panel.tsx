@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shared } from '../../styles/shared';
+import { colors, radius, sizes, space } from '../../styles/theme';
+import { useIsWide } from '../../styles/useIsWide';
+import { IconButton } from './Button';
+import { TopBar } from './Screen';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  onBack?: () => void;
+  /** Takes a fixed height, for a list. Otherwise the sheet is as high as its content. */
+  tall?: boolean;
+  /** Beside the close button. */
+  action?: ReactNode;
+  /** Under the title. */
+  notice?: ReactNode;
+  children: ReactNode;
+}
+
+/** A sheet from the bottom on a phone, a column on the right on a tablet. */
+export function Panel(props: Props): ReactNode {
+  const { title, onClose, onBack, tall, action, notice, children } = props;
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const { top, right, bottom } = useSafeAreaInsets();
+  const shape = wide
+    ? [styles.column, { marginRight: right + space.md, marginBottom: bottom + space.md }]
+    : [styles.sheet, tall && styles.tall, { paddingBottom: bottom }];
+  const buttons = (
+    <>
+      {action}
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+    </>
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={shared.fill}>
+        <View style={[styles.area, { paddingTop: top + space.md }]}>
+          <View style={[styles.panel, shape]}>
+            <TopBar title={title} onBack={onBack} action={buttons} />
+            <View style={styles.notice}>{notice}</View>
+            {children}
+          </View>
+          {/* Last, so that the focus starts inside the panel. Close does its job for keyboards. */}
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, justifyContent: 'flex-end' },
+  outside: { position: 'absolute', inset: 0, cursor: 'auto' },
+  panel: { zIndex: 1, backgroundColor: colors.house, overflow: 'hidden' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    paddingTop: space.xs,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  tall: { height: '80%', minHeight: 280 },
+  column: { flex: 1, width: sizes.sidePanel, alignSelf: 'flex-end', borderRadius: radius.sheet },
+  notice: { paddingHorizontal: space.edge, paddingBottom: space.sm, gap: space.sm },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { shared } from '../../styles/shared';
+import { colors, radius, sizes, space } from '../../styles/theme';
+import type { Option } from '../../types/forms';
+import { CountBadge } from './Badge';
+import { Text } from './Text';
+
+interface Props<Value extends string> {
+  tabs: readonly (Option<Value> & { count?: number })[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Tabs<Value extends string>({ tabs, value, onChange }: Props<Value>): ReactNode {
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {tabs.map((tab) => (
+        <Pressable
+          key={tab.value}
+          role="tab"
+          aria-selected={tab.value === value}
+          onPress={() => onChange(tab.value)}
+          style={({ pressed }) => [
+            styles.tab,
+            tab.value === value && styles.selected,
+            pressed && shared.pressed,
+          ]}
+        >
+          <Text variant="strong" tone={tab.value === value ? 'text' : 'quiet'} numberOfLines={1}>
+            {tab.label}
+          </Text>
+          <CountBadge count={tab.count ?? 0} />
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.seat },
+  tab: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: sizes.target,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  selected: { backgroundColor: colors.raised, borderColor: colors.line },
+});

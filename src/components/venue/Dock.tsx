@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { shared } from '../../styles/shared';
+import { colors, radius, sizes, space, type Tone } from '../../styles/theme';
+import { CountBadge } from '../ui/Badge';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+export interface DockControl {
+  icon: IconName;
+  caption: string;
+  /** What a screen reader says, when that is more than the caption. */
+  label?: string;
+  ground?: Tone;
+  tone?: Tone;
+  count?: number;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export function DockButton(props: DockControl): ReactNode {
+  const { icon, caption, label, ground = 'raised', tone, count = 0, disabled, onPress } = props;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label ?? caption}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.button, pressed && shared.pressed]}
+    >
+      <View
+        style={[styles.circle, { backgroundColor: colors[ground] }, disabled && shared.disabled]}
+      >
+        <Icon name={icon} tone={tone} />
+        <View style={styles.badge}>
+          <CountBadge count={count} />
+        </View>
+      </View>
+      <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {caption}
+      </Text>
+    </Pressable>
+  );
+}
+
+export const Dock = ({ children }: { children: ReactNode }): ReactNode => (
+  <View style={styles.dock}>{children}</View>
+);
+
+const styles = StyleSheet.create({
+  dock: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    paddingHorizontal: space.xs,
+    paddingTop: 10,
+    paddingBottom: 6,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.veil,
+  },
+  button: { flex: 1, alignItems: 'center', gap: 2, borderRadius: radius.small },
+  circle: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  badge: { position: 'absolute', top: -4, right: -6 },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { Headcount, Place } from '../../../protocol/socket';
+import type { Scenario } from '../../../protocol/venue/types';
+import { shared } from '../../styles/shared';
+import { colors, radius, space } from '../../styles/theme';
+import type { Action } from '../../types/forms';
+import { Icon } from '../ui/Icon';
+import { ErrorNotice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { FloorPlan } from './FloorPlan';
+
+interface Props {
+  scenario: Scenario;
+  place: Place | undefined;
+  headcount: Headcount;
+  goTo: Action<{ zoneId: string }>;
+}
+
+export function ZoneMap({ scenario, place, headcount, goTo }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollView contentContainerStyle={[shared.panelBody, shared.tightStack]}>
+      <ErrorNotice text={goTo.error} />
+      {scenario.zones.map((zone) => {
+        const here = zone.id === place?.zoneId;
+        return (
+          <Pressable
+            key={zone.id}
+            role="button"
+            disabled={here}
+            onPress={() => goTo.busy || goTo.run({ zoneId: zone.id })}
+            style={({ pressed }) => [styles.zone, here && styles.here, pressed && shared.pressed]}
+          >
+            <FloorPlan zone={zone} you={here ? place.spot : undefined} />
+            <View style={shared.grow}>
+              <Text variant="heading">{zone.name}</Text>
+              <Text variant="caption" tone="quiet">
+                {t('map.people', { count: headcount.zones[zone.id] ?? 0 })}
+              </Text>
+              {here && (
+                <Text variant="label" tone="spotlight">
+                  {t('map.here')}
+                </Text>
+              )}
+            </View>
+            {!here && <Icon name="forward" tone="quiet" size={20} />}
+          </Pressable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  zone: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    padding: space.md,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.seat,
+    backgroundColor: colors.seat,
+  },
+  here: { borderColor: colors.line },
+});

@@ -1,0 +1,28 @@
+import { focusManager } from '@tanstack/react-query';
+import { Platform } from 'react-native';
+import { check, openSettings, PERMISSIONS, request } from 'react-native-permissions';
+import type { MicrophonePermission } from '../../types/world';
+
+const MICROPHONE =
+  Platform.OS === 'ios' ? PERMISSIONS.IOS.MICROPHONE : PERMISSIONS.ANDROID.RECORD_AUDIO;
+
+/** Reports the permission now, and again whenever the user may be back from the settings. */
+export function watchMicrophonePermission(
+  report: (permission: MicrophonePermission) => void,
+): () => void {
+  const look = async (): Promise<void> => {
+    const status = await check(MICROPHONE);
+    // This library's "denied" means that the user can still be asked.
+    report(status === 'granted' ? 'granted' : status === 'blocked' ? 'denied' : 'undecided');
+  };
+  void look();
+  return focusManager.subscribe((focused) => {
+    if (focused) void look();
+  });
+}
+
+/** Whether the 3D page may go on to open the microphone. */
+export const askForMicrophone = async (): Promise<boolean> =>
+  (await request(MICROPHONE)) === 'granted';
+
+export const openMicrophoneSettings: (() => void) | null = () => void openSettings('application');

@@ -1,0 +1,105 @@
+import { t } from 'i18next';
+import { DateTime } from 'luxon';
+import * as z from 'zod';
+import {
+  eventInputSchema,
+  type EventInput,
+  type EventPatch,
+  type EventView,
+} from '../../../protocol/event';
+import { LIMITS, MINUTE } from '../../../protocol/limits';
+import { compact } from '../../../protocol/text';
+import type { EventFormValues } from '../../types/forms';
+import { zoneLabel } from '../text/times';
+import { fromWallTime, toWallTime } from './wallTime';
+
+const QUARTER_HOUR = 15 * MINUTE;
+type TimeField = 'startsAt' | 'endsAt';
+export type EventFormOutput = z.output<typeof eventInputSchema>;
+
+export function newEventValues(now: number, timeZone: string): EventFormValues {
+  const nextQuarter = (Math.floor(now / QUARTER_HOUR) + 1) * QUARTER_HOUR;
+  const start = DateTime.fromMillis(nextQuarter, { zone: timeZone });
+  return {
+    title: '',
+    type: 'meeting',
+    startsAt: toWallTime(start),
+    endsAt: toWallTime(start.plus({ hours: 1 })),
+    timeZone,
+    capacity: String(LIMITS.capacity.default),
+  };
+}
+
+export function eventValues(event: EventView): EventFormValues {
+  const { title, type, timeZone } = event;
+  const wall = (iso: string): string => toWallTime(DateTime.fromISO(iso, { zone: timeZone }));
+  return {
+    title,
+    type,
+    startsAt: wall(event.startsAt),
+    endsAt: wall(event.endsAt),
+    timeZone,
+    capacity: String(event.capacity),
+  };
+}
+
+/** The end that keeps the event's length when its start moves; null if a time is unfinished. */
+export function movedEnd(before: Record<TimeField, string>, startsAt: string): string | null {
+  const read = (wall: string): DateTime => fromWallTime(wall, 'utc');
+  const times = [before.startsAt, before.endsAt, startsAt].map(read);
+  if (!times.every((time) => time.isValid)) return null;
+  return toWallTime(read(startsAt).plus(read(before.endsAt).diff(read(before.startsAt))));
+}
+
+/** Turns what was typed into the API's input, and checks that with the API's own schema. */
+export function eventFormSchema(event?: EventView): z.ZodType<EventFormOutput, EventFormValues> {
+  const saved = event && eventValues(event);
+  return z
+    .custom<EventFormValues>()
+    .transform((values, context): EventInput => {
+      const instant = (field: TimeField): string => {
+        // An untouched time keeps its seconds, and its side of an hour that autumn repeats.
+        if (event && saved?.[field] === values[field] && saved.timeZone === values.timeZone) {
+          return event[field];
+        }
+        const iso = fromWallTime(values[field], values.timeZone).toUTC().toISO();
+        if (iso) return iso;
+        const message = fromWallTime(values[field], 'utc').isValid
+          ? t('eventForm.skippedTime', { zone: zoneLabel(values.timeZone) })
+          : t('eventForm.missingTime');
+        context.addIssue({ code: 'custom', path: [field], message });
+        return '';
+      };
+      return {
+        ...values,
+        type: values.type as EventInput['type'],
+        startsAt: instant('startsAt'),
+        endsAt: instant('endsAt'),
+        capacity: Number(compact(values.capacity)),
+      };
+    })
+    .pipe(eventInputSchema);
+}
+
+/** Only what the user changed, so that a save does not undo a change made on another device. */
+export function changedFields(input: EventFormOutput, event: EventView): EventPatch {
+  const names = Object.keys(eventValues(event)) as (keyof EventFormValues)[];
+  const changed = names.filter((name) => input[name] !== event[name]);
+  return Object.fromEntries(changed.map((name) => [name, input[name]]));
+}
+
+/** The poster for what is typed so far. A time that is unfinished shows as it started. */
+export function posterPreview(
+  values: EventFormValues,
+  start: EventFormValues,
+): Pick<EventView, 'title' | 'type' | 'timeZone' | TimeField> {
+  const instant = (field: TimeField): string =>
+    fromWallTime(values[field], values.timeZone).toISO() ?? start[field];
+  return {
+    title: values.title.trim() || t('eventForm.untitled'),
+    type: values.type as EventView['type'],
+    timeZone: values.timeZone,
+    startsAt: instant('startsAt'),
+    endsAt: instant('endsAt'),
+  };
+}

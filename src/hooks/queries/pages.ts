@@ -1,0 +1,13 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import type { Page } from '../../../protocol/paging';
+
+export const paging = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
+};
+
+/** A list can shift between two pages, which then share an item. */
+export function uniqueItems<Item extends { id: string }>(data: InfiniteData<Page<Item>>): Item[] {
+  const items = data.pages.flatMap((page) => page.items);
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}

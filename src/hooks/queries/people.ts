@@ -1,0 +1,96 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { MINUTE, SECOND } from '../../../protocol/limits';
+import type { Person } from '../../../protocol/people';
+import type { Action } from '../../types/forms';
+import type { Moderation } from '../../types/events';
+import { useApi } from '../session/SessionProvider';
+import { useAction } from '../useAction';
+import { paging, uniqueItems } from './pages';
+
+const REFRESH_GAP_MS = 2 * SECOND;
+const peopleKey = (eventId: string): string[] => ['people', eventId];
+
+/** Refetches after `signal` changes, but no more often than the gap, however busy the event. */
+function useRefetchOn(signal: unknown, refetch: () => unknown, gapMs: number): void {
+  const last = useRef({ signal, at: Date.now() });
+  useEffect(() => {
+    if (signal === last.current.signal) return;
+    const timer = setTimeout(
+      () => {
+        last.current = { signal, at: Date.now() };
+        refetch();
+      },
+      Math.max(0, last.current.at + gapMs - Date.now()),
+    );
+    return () => clearTimeout(timer);
+  }, [signal, refetch, gapMs]);
+}
+
+/** `changes` is any value that changes when people come, go or move. */
+export function usePeople(
+  eventId: string,
+  search: string,
+  changes: unknown,
+): UseInfiniteQueryResult<Person[]> {
+  const api = useApi();
+  const people = useInfiniteQuery({
+    queryKey: [...peopleKey(eventId), 'list', search],
+    queryFn: ({ pageParam }) => api.people(eventId, { search, cursor: pageParam }),
+    ...paging,
+    select: uniqueItems<Person>,
+    placeholderData: keepPreviousData,
+    // A list that was scrolled far is not kept, since a refetch asks for all its pages again.
+    gcTime: 0,
+  });
+  const hundreds = Math.ceil((people.data?.length ?? 0) / 100);
+  useRefetchOn(changes, people.refetch, REFRESH_GAP_MS * Math.max(1, hundreds * hundreds));
+  return people;
+}
+
+export function usePerson(
+  eventId: string,
+  personId: string,
+  listed: Person | undefined,
+  changes: unknown,
+): UseQueryResult<Person> {
+  const api = useApi();
+  const person = useQuery({
+    queryKey: [...peopleKey(eventId), 'one', personId],
+    queryFn: () => api.person(eventId, personId),
+    placeholderData: listed,
+    gcTime: MINUTE,
+  });
+  useRefetchOn(changes, person.refetch, REFRESH_GAP_MS);
+  return person;
+}
+
+export function useModerate(eventId: string, personId: string): Action<Moderation> {
+  const api = useApi();
+  const queries = useQueryClient();
+  const send = (change: Moderation): Promise<Person> => {
+    if (change === 'remove') return api.removePerson(eventId, personId);
+    if (change === 'readmit') return api.readmitPerson(eventId, personId);
+    return api.updatePerson(eventId, personId, change);
+  };
+  return useAction(async (change: Moderation) => {
+    queries.setQueryData([...peopleKey(eventId), 'one', personId], await send(change));
+    void queries.invalidateQueries({ queryKey: [...peopleKey(eventId), 'list'] });
+  });
+}
+
+export function useMuteRoom(eventId: string): Action<boolean> {
+  const api = useApi();
+  const queries = useQueryClient();
+  return useAction(async (muted: boolean) => {
+    await api.muteRoom(eventId, muted);
+    void queries.invalidateQueries({ queryKey: peopleKey(eventId) });
+  });
+}

@@ -1,0 +1,1 @@
+export const fixedServer: string | null = location.origin;

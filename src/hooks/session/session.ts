@@ -1,0 +1,57 @@
+import { QueryClient } from '@tanstack/react-query';
+import { Api } from '../../../client/api';
+import { failureCode } from '../../../client/failure';
+import { DAY } from '../../../protocol/limits';
+import { storage } from '../device/storage';
+import { clearUserStorage } from '../device/userStorage';
+import { Store } from '../store';
+import { fixedServer } from './fixedServer';
+import { openTokenVault } from './tokenVault';
+
+const SERVER_KEY = 'foyer.server';
+export const CACHE_LIFETIME_MS = 14 * DAY;
+
+/** Which server the app talks to, and whether it is signed in there. */
+export class Session {
+  /** Null until the device's storage is read. `baseUrl` is empty until a server is chosen. */
+  readonly state = new Store<{ api: Api; signedIn: boolean } | null>(null);
+
+  // Calls are made even offline, so that they fail with a message and do not wait unseen.
+  readonly queries = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        gcTime: CACHE_LIFETIME_MS,
+        retry: (failures, error) => failures < 1 && failureCode(error) === 'network',
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  async restore(): Promise<void> {
+    await this.connect(fixedServer ?? (await storage.getItem(SERVER_KEY)) ?? '');
+  }
+
+  async chooseServer(server: string): Promise<Api> {
+    const current = this.state.get()?.api;
+    if (current?.baseUrl === server) return current;
+    await storage.setItem(SERVER_KEY, server);
+    return this.connect(server);
+  }
+
+  private async connect(server: string): Promise<Api> {
+    const publish = (): void => {
+      const signedIn = api.tokens.get() !== null;
+      const before = this.state.get();
+      if (before?.api === api && before.signedIn === signedIn) return;
+      this.state.set({ api, signedIn });
+      // Cleared on the way in too: whatever was cached belongs to whoever was here before.
+      if (before) this.queries.clear();
+      if (before?.signedIn) void clearUserStorage();
+    };
+    const api = new Api(server, await openTokenVault(server, publish));
+    publish();
+    return api;
+  }
+}

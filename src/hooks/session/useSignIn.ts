@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import * as z from 'zod';
+import { codeReplySchema } from '../../../protocol/auth';
+import { MINUTE } from '../../../protocol/limits';
+import { readStored, writeStored } from '../device/userStorage';
+import { useSession } from './SessionProvider';
+
+const STORED_AS = 'sentCode';
+const CODE_LIFETIME_MS = 10 * MINUTE;
+
+const sentCodeSchema = codeReplySchema.extend({ email: z.string(), sentAt: z.number() });
+export type SentCode = z.infer<typeof sentCodeSchema>;
+
+interface SignIn {
+  sent: SentCode | null;
+  requestCode: (request: { email: string; server: string }) => Promise<void>;
+  verify: (request: { email: string; code: string }) => Promise<void>;
+  startOver: () => void;
+}
+
+export function useSignIn(): SignIn {
+  const { session, api } = useSession();
+  const [sent, setSent] = useState<SentCode | null>(null);
+  const remember = (code: SentCode | null): void => {
+    setSent(code);
+    writeStored(STORED_AS, code);
+  };
+
+  // A phone may close the app while its user is away reading the mail.
+  useEffect(() => {
+    void readStored(STORED_AS, sentCodeSchema).then((code) => {
+      if (code && Date.now() - code.sentAt < CODE_LIFETIME_MS) setSent(code);
+    });
+  }, []);
+
+  return {
+    sent,
+    async requestCode({ email, server }) {
+      const { delivery } = await (await session.chooseServer(server)).requestCode(email);
+      remember({ email, delivery, sentAt: Date.now() });
+    },
+    async verify({ email, code }) {
+      await api.signIn(email, code);
+      remember(null);
+    },
+    startOver: () => remember(null),
+  };
+}

@@ -1,0 +1,13 @@
+import type { EventView } from '../../../protocol/event';
+import { MINUTE } from '../../../protocol/limits';
+import type { Action } from '../../types/forms';
+import { useEventCalls } from '../queries/events';
+import { useAction } from '../useAction';
+
+export const EXTENSION_MINUTES = 15;
+
+export function useExtend({ id, endsAt }: EventView): Action {
+  const calls = useEventCalls();
+  const later = new Date(Date.parse(endsAt) + EXTENSION_MINUTES * MINUTE).toISOString();
+  return useAction(() => calls.update(id, { endsAt: later }));
+}

@@ -1,0 +1,50 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { Microphone, MicrophoneProblem } from '../../types/world';
+import {
+  askForMicrophone,
+  openMicrophoneSettings,
+  watchMicrophonePermission,
+} from '../device/microphonePermission';
+import { useStore } from '../store';
+import type { WorldLink } from './worldLink';
+
+export function useMicrophone(world: WorldLink): Microphone {
+  const { microphone } = useStore(world.status).voice;
+  // It outlasts the attempt that found it, so that the venue knows what the lobby learned.
+  const [problem, setProblem] = useState<MicrophoneProblem | null>(null);
+  const wanted = useRef(false);
+
+  useEffect(
+    () =>
+      world.on('voiceState', ({ microphone: state }) => {
+        if (state === 'on') setProblem(null);
+        else if (state !== 'off' && state !== 'starting') setProblem(state);
+      }),
+    [world],
+  );
+  useEffect(
+    () =>
+      watchMicrophonePermission((permission) => {
+        if (permission === 'denied') setProblem('denied');
+        if (permission === 'granted') setProblem((known) => (known === 'denied' ? null : known));
+      }),
+    [],
+  );
+
+  const open = useCallback(() => {
+    wanted.current = true;
+    void askForMicrophone().then((allowed) => {
+      if (!allowed) setProblem('denied');
+      // The host may have muted the user while the system's question was on screen.
+      else if (wanted.current) world.set({ type: 'microphone', data: true });
+    });
+  }, [world]);
+
+  const close = useCallback(() => {
+    wanted.current = false;
+    world.set({ type: 'microphone', data: false });
+  }, [world]);
+
+  const state = microphone === 'on' || microphone === 'starting' ? microphone : 'off';
+  return { state, problem, open, close, openSettings: openMicrophoneSettings };
+}

@@ -1,0 +1,111 @@
+import mitt from 'mitt';
+import {
+  fromWorldSchema,
+  readBridgeMessage,
+  type FromWorld,
+  type ToWorld,
+  type VoiceState,
+} from '../../../protocol/bridge';
+import { PROTOCOL_VERSION, SECOND } from '../../../protocol/limits';
+import type { WorldHost } from '../../types/world';
+import { Store } from '../store';
+
+/** How long after its load a page may stay silent before it is loaded again. */
+export const READY_GRACE_MS = 4 * SECOND;
+
+type Incoming = { [Message in FromWorld as Message['type']]: Message['data'] };
+type Setting = Extract<
+  ToWorld,
+  { type: 'preview' | 'event' | 'insets' | 'controls' | 'microphone' }
+>;
+
+export interface WorldStatus {
+  /** Goes up when the page has to be loaded anew: use it as the view's key. */
+  generation: number;
+  view: Incoming['view'];
+  voice: VoiceState;
+  tone: Incoming['testTone'];
+  outdated: boolean;
+}
+
+const FRESH_PAGE = {
+  view: 'loading',
+  voice: { microphone: 'off', link: 'idle', soundBlocked: false },
+  tone: 'done',
+} as const;
+
+/** The app's end of the bridge. It outlives the page, and tells each new one what it missed. */
+export class WorldLink implements WorldHost {
+  readonly status = new Store<WorldStatus>({ ...FRESH_PAGE, generation: 0, outdated: false });
+  readonly microphoneLevel = new Store(0);
+
+  private readonly incoming = mitt<Incoming>();
+  private readonly settings = new Map<Setting['type'], Setting>();
+  private post: ((text: string) => void) | null = null;
+  private ready = false;
+  private watchdog: ReturnType<typeof setTimeout> | undefined;
+
+  on<Type extends keyof Incoming>(
+    type: Type,
+    listener: (data: Incoming[Type]) => void,
+  ): () => void {
+    this.incoming.on(type, listener);
+    return () => this.incoming.off(type, listener);
+  }
+
+  /** Dropped while no page listens. */
+  send(message: ToWorld): void {
+    if (this.ready) this.post?.(JSON.stringify(message));
+  }
+
+  /** Sent now, and again to every page that starts later. */
+  set(setting: Setting): void {
+    this.settings.set(setting.type, setting);
+    this.send(setting);
+  }
+
+  attach = (post: ((text: string) => void) | null): void => {
+    this.post = post;
+    this.ready = false;
+    clearTimeout(this.watchdog);
+  };
+
+  loadEnded = (): void => {
+    clearTimeout(this.watchdog);
+    if (!this.ready) this.watchdog = setTimeout(this.restart, READY_GRACE_MS);
+  };
+
+  restart = (): void => {
+    this.ready = false;
+    this.status.patch({ ...FRESH_PAGE, generation: this.status.get().generation + 1 });
+  };
+
+  receive = (text: unknown): void => {
+    let message: FromWorld;
+    try {
+      message = readBridgeMessage(fromWorldSchema, text);
+    } catch (error) {
+      return console.warn('Refused a message from the 3D page:', error);
+    }
+    if (message.type === 'ready') this.greet(message.data.protocol);
+    if (!this.ready) return;
+    if (message.type === 'view') this.status.patch({ view: message.data });
+    if (message.type === 'testTone') this.status.patch({ tone: message.data });
+    if (message.type === 'microphoneLevel') this.microphoneLevel.set(message.data);
+    if (message.type === 'voiceState') this.noteVoice(message.data);
+    this.incoming.emit(message.type, message.data);
+  };
+
+  private greet(protocol: number): void {
+    clearTimeout(this.watchdog);
+    this.ready = protocol === PROTOCOL_VERSION;
+    this.status.patch({ ...FRESH_PAGE, outdated: !this.ready });
+    for (const setting of this.settings.values()) this.send(setting);
+  }
+
+  private noteVoice(voice: VoiceState): void {
+    // After a failure the button shows "muted", so a later page must not open the microphone.
+    if (!['off', 'starting', 'on'].includes(voice.microphone)) this.settings.delete('microphone');
+    this.status.patch({ voice });
+  }
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useMeQuery } from '../hooks/queries/me';
+import { useSession } from '../hooks/session/SessionProvider';
+import { MeContext } from '../hooks/session/useMe';
+import { AvatarBuilder } from '../screens/AvatarScreen';
+import { PendingScreen } from '../screens/PendingScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import type { Routes } from '../types/navigation';
+
+interface Props {
+  /** The join link that waits behind the gate, if any. */
+  invitation: Routes['Join'] | undefined;
+  children: ReactNode;
+}
+
+/**
+ * Stands in for the stack until the user is signed in and has an avatar. The stack keeps its route
+ * meanwhile, and a browser its address, so a join link survives both steps and a reload.
+ */
+export function Gate({ invitation, children }: Props): ReactNode {
+  const { signedIn } = useSession();
+  return signedIn ? <Member>{children}</Member> : <SignInScreen invitation={invitation} />;
+}
+
+function Member({ children }: { children: ReactNode }): ReactNode {
+  const query = useMeQuery();
+  const me = query.data;
+  if (!me) return <PendingScreen query={query} />;
+  return (
+    <MeContext value={me}>{me.avatar && me.displayName ? children : <AvatarBuilder />}</MeContext>
+  );
+}

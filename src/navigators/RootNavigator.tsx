@@ -1,0 +1,89 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../hooks/session/SessionProvider';
+import { AvatarScreen } from '../screens/AvatarScreen';
+import { CreateEventScreen, EditEventScreen } from '../screens/EventFormScreen';
+import { EventScreen } from '../screens/EventScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { JoinScreen } from '../screens/JoinScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { VenueScreen } from '../screens/venue/VenueScreen';
+import { colors } from '../styles/theme';
+import type { Routes } from '../types/navigation';
+import { Gate } from './Gate';
+import { linking } from './linking';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.house, card: colors.house },
+};
+
+export function RootNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigationContainerRef<Routes>();
+  const { signedIn } = useSession();
+  const wasSignedIn = useRef(signedIn);
+
+  // Whoever signs in next starts at Home, unless a join link is waiting for them.
+  useEffect(() => {
+    const signedOut = wasSignedIn.current && !signedIn;
+    wasSignedIn.current = signedIn;
+    if (signedOut && navigation.isReady() && navigation.getCurrentRoute()?.name !== 'Join') {
+      navigation.reset({ routes: [{ name: 'Home' }] });
+    }
+  }, [navigation, signedIn]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => {
+          const join = state.routes.find((route) => route.name === 'Join');
+          return <Gate invitation={join?.params as Routes['Join'] | undefined}>{children}</Gate>;
+        }}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen
+          name="CreateEvent"
+          component={CreateEventScreen}
+          options={{ title: t('eventForm.create') }}
+        />
+        <Stack.Screen
+          name="EditEvent"
+          component={EditEventScreen}
+          options={{ title: t('eventForm.edit') }}
+        />
+        <Stack.Screen name="Event" component={EventScreen} />
+        {/* The joystick sits where the swipe back starts. */}
+        <Stack.Screen name="Venue" component={VenueScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen
+          name="Profile"
+          component={ProfileScreen}
+          options={{ title: t('profile.title') }}
+        />
+        <Stack.Screen
+          name="Avatar"
+          component={AvatarScreen}
+          options={{ title: t('avatar.title') }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

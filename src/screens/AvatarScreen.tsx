@@ -1,0 +1,110 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { randomAvatar } from '../../protocol/avatar';
+import { profileInputSchema } from '../../protocol/profile';
+import { AvatarOptions } from '../components/avatar/AvatarOptions';
+import { BuilderLayout } from '../components/avatar/BuilderLayout';
+import { Portrait } from '../components/avatar/Portrait';
+import { DiscardDialog } from '../components/forms/DiscardDialog';
+import { FormText } from '../components/forms/FormText';
+import { Button, IconButton } from '../components/ui/Button';
+import { ErrorNotice } from '../components/ui/Notice';
+import { Frame, TopBar } from '../components/ui/Screen';
+import { WorldView } from '../components/world/WorldView';
+import { suggestName } from '../hooks/forms/suggestName';
+import { useDiscardGuard } from '../hooks/forms/useDiscardGuard';
+import { useSchemaForm } from '../hooks/forms/useSchemaForm';
+import { useSaveMe } from '../hooks/queries/me';
+import { useApi } from '../hooks/session/SessionProvider';
+import { useMe } from '../hooks/session/useMe';
+import { useWorld } from '../hooks/world/useWorld';
+import { shared } from '../styles/shared';
+import type { ScreenProps } from '../types/navigation';
+
+const nameSchema = profileInputSchema.pick({ displayName: true });
+
+interface BuilderProps {
+  /** All are missing on the first sign-in, when the builder is not on the stack. */
+  onBack?: () => void;
+  onSaved?: () => void;
+  onChanged?: (changed: boolean) => void;
+}
+
+export function AvatarBuilder({ onBack, onSaved, onChanged }: BuilderProps): ReactNode {
+  const { t } = useTranslation();
+  const { baseUrl } = useApi();
+  const me = useMe();
+  const saveMe = useSaveMe();
+  const [first] = useState(() => me.avatar ?? randomAvatar());
+  const [avatar, setAvatar] = useState(first);
+  const [world, { generation, view }] = useWorld();
+  const { form, submit, busy, error } = useSchemaForm(
+    nameSchema,
+    { displayName: me.displayName ?? suggestName(me.email) },
+    (profile) => saveMe(profile, avatar).then(onSaved),
+  );
+  const changed = avatar !== first || form.formState.isDirty;
+
+  useEffect(() => world.set({ type: 'preview', data: avatar }), [world, avatar]);
+  useEffect(() => onChanged?.(changed), [onChanged, changed]);
+
+  const preview = (
+    <>
+      <View style={[StyleSheet.absoluteFill, view !== 'ready' && styles.unseen]}>
+        <WorldView key={generation} server={baseUrl} host={world} title={t('avatar.preview')} />
+      </View>
+      {view !== 'ready' && <Portrait avatar={avatar} size={140} />}
+    </>
+  );
+  return (
+    <Frame>
+      <TopBar title={t(onBack ? 'avatar.title' : 'avatar.firstTitle')} onBack={onBack} />
+      <BuilderLayout
+        preview={preview}
+        previewAction={
+          <IconButton
+            icon="shuffle"
+            ground="raised"
+            label={t('avatar.shuffle')}
+            onPress={() => setAvatar(randomAvatar())}
+          />
+        }
+        footer={
+          <View style={shared.tightStack}>
+            <ErrorNotice text={error} />
+            <Button kind="main" label={t('common.save')} busy={busy} onPress={submit} />
+          </View>
+        }
+      >
+        <FormText
+          control={form.control}
+          name="displayName"
+          label={t('profile.name')}
+          autoComplete="name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          submitBehavior="blurAndSubmit"
+        />
+        <AvatarOptions avatar={avatar} onChange={setAvatar} />
+      </BuilderLayout>
+    </Frame>
+  );
+}
+
+export function AvatarScreen({ navigation }: ScreenProps<'Avatar'>): ReactNode {
+  const [changed, setChanged] = useState(false);
+  const guard = useDiscardGuard(changed);
+  const leaveSaved = (): void => {
+    guard.release();
+    navigation.goBack();
+  };
+  return (
+    <>
+      <AvatarBuilder onBack={navigation.goBack} onSaved={leaveSaved} onChanged={setChanged} />
+      <DiscardDialog {...guard} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ unseen: { opacity: 0 } });

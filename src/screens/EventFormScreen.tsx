@@ -1,0 +1,104 @@
+import { DateTime } from 'luxon';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EventView } from '../../protocol/event';
+import { MINUTE } from '../../protocol/limits';
+import { DEFAULT_SCENARIO, scenarioById } from '../../protocol/venue/scenarios';
+import { EventFields } from '../components/events/EventFields';
+import { Poster } from '../components/events/Poster';
+import { VenueLine } from '../components/events/VenueLine';
+import { DiscardDialog } from '../components/forms/DiscardDialog';
+import { Button } from '../components/ui/Button';
+import { ErrorNotice } from '../components/ui/Notice';
+import { Screen } from '../components/ui/Screen';
+import {
+  changedFields,
+  eventFormSchema,
+  eventValues,
+  newEventValues,
+  posterPreview,
+  type EventFormOutput,
+} from '../hooks/forms/eventForm';
+import { useDiscardGuard } from '../hooks/forms/useDiscardGuard';
+import { useSchemaForm } from '../hooks/forms/useSchemaForm';
+import { useNow } from '../hooks/queries/clock';
+import { useEvent, useEventCalls, useTimeZones } from '../hooks/queries/events';
+import { useMe } from '../hooks/session/useMe';
+import { useIsWide } from '../styles/useIsWide';
+import type { ScreenProps } from '../types/navigation';
+import { PendingScreen } from './PendingScreen';
+
+interface FormProps {
+  /** Missing for a new event. */
+  event?: EventView;
+  save: (input: EventFormOutput, opened?: EventView) => Promise<EventView>;
+  onSaved: (event: EventView) => void;
+  onBack: () => void;
+}
+
+function EventForm({ event, save, onSaved, onBack }: FormProps): ReactNode {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const now = useNow(MINUTE);
+  const organizerName = useMe().displayName;
+  // The form stays with the event as it was opened, whatever a refetch brings.
+  const [opened] = useState(event);
+  const [start] = useState(() =>
+    opened ? eventValues(opened) : newEventValues(now, DateTime.local().zoneName),
+  );
+  const { form, submit, busy, error } = useSchemaForm(
+    eventFormSchema(opened),
+    start,
+    async (input) => {
+      const saved = await save(input, opened);
+      guard.release();
+      onSaved(saved);
+    },
+  );
+  const guard = useDiscardGuard(form.formState.isDirty);
+  const poster = wide && { ...posterPreview(form.watch(), start), organizerName };
+
+  return (
+    <Screen
+      title={t(opened ? 'eventForm.edit' : 'eventForm.create')}
+      onBack={onBack}
+      aside={poster && <Poster event={poster} status={opened?.status ?? 'draft'} level={2} />}
+      footer={
+        <>
+          <ErrorNotice text={error} />
+          <Button kind="main" label={t('common.save')} busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <EventFields form={form} timeZones={useTimeZones()} onSubmit={submit} />
+      <VenueLine scenario={opened ? scenarioById(opened.scenarioId) : DEFAULT_SCENARIO} />
+      <DiscardDialog {...guard} />
+    </Screen>
+  );
+}
+
+export function CreateEventScreen({ navigation }: ScreenProps<'CreateEvent'>): ReactNode {
+  return (
+    <EventForm
+      save={useEventCalls().create}
+      onSaved={({ id }) => navigation.replace('Event', { id })}
+      onBack={navigation.goBack}
+    />
+  );
+}
+
+export function EditEventScreen({ navigation, route }: ScreenProps<'EditEvent'>): ReactNode {
+  const { id } = route.params;
+  const query = useEvent(id);
+  const calls = useEventCalls();
+  const event = query.data;
+  if (!event) return <PendingScreen query={query} onHome={() => navigation.popToTop()} />;
+  return (
+    <EventForm
+      event={event}
+      save={(input, opened = event) => calls.update(id, changedFields(input, opened))}
+      onSaved={() => navigation.popTo('Event', { id })}
+      onBack={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { scheduleOf, type EventView } from '../../protocol/event';
+import { eventStatus } from '../../protocol/event-rules';
+import { SECOND } from '../../protocol/limits';
+import { scenarioById } from '../../protocol/venue/scenarios';
+import { InviteCard } from '../components/events/InviteCard';
+import { Poster } from '../components/events/Poster';
+import { VenueLine } from '../components/events/VenueLine';
+import { Button } from '../components/ui/Button';
+import { ConfirmButton } from '../components/ui/Confirm';
+import { IconLine } from '../components/ui/IconLine';
+import { ErrorNotice, Notice } from '../components/ui/Notice';
+import { Screen } from '../components/ui/Screen';
+import { useIsOnline } from '../hooks/device/useIsOnline';
+import { useNow } from '../hooks/queries/clock';
+import { useEvent, useEventCalls } from '../hooks/queries/events';
+import { failureText } from '../hooks/text/failureText';
+import { useAction } from '../hooks/useAction';
+import { useInvitation } from '../hooks/useInvitation';
+import { shared } from '../styles/shared';
+import type { ScreenProps } from '../types/navigation';
+import { PendingScreen } from './PendingScreen';
+
+export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useEvent(route.params.id, useIsFocused());
+  const online = useIsOnline();
+  if (!query.data) return <PendingScreen query={query} onHome={() => navigation.popToTop()} />;
+  const trouble = online ? query.error && failureText(query.error) : t('home.offlineText');
+  return <EventDetails navigation={navigation} event={query.data} trouble={trouble} />;
+}
+
+interface Props extends Pick<ScreenProps<'Event'>, 'navigation'> {
+  event: EventView;
+  /** Why what is shown may be out of date. Nothing can be changed meanwhile. */
+  trouble: string | null;
+}
+
+function EventDetails({ navigation, event, trouble }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { id, role, seatsTaken, capacity } = event;
+  const status = eventStatus(scheduleOf(event), useNow(5 * SECOND));
+  const invitation = useInvitation(event);
+  const calls = useEventCalls();
+  const goHome = (): void => navigation.popToTop();
+  const publish = useAction(() => calls.publish(id));
+  const exits = {
+    deleteDraft: useAction(() => calls.deleteDraft(id), goHome),
+    end: useAction(() => calls.end(id)),
+    leave: useAction(() => calls.leave(id), goHome),
+  };
+
+  const hosting = role === 'organizer';
+  const open = status === 'published' || status === 'live';
+  const exit = !hosting ? 'leave' : status === 'draft' ? 'deleteDraft' : open ? 'end' : null;
+  const disabled = trouble !== null;
+
+  const editButton = hosting && status !== 'ended' && (
+    <Button
+      compact
+      kind="plain"
+      icon="edit"
+      label={t('event.edit')}
+      disabled={disabled}
+      onPress={() => navigation.navigate('EditEvent', { id })}
+    />
+  );
+  const footer = status !== 'ended' && (
+    <>
+      <ErrorNotice text={open ? null : publish.error} />
+      <Button
+        kind="main"
+        label={t(open ? 'event.toLobby' : 'event.publish')}
+        busy={publish.busy}
+        disabled={disabled}
+        onPress={open ? () => navigation.navigate('Venue', { id }) : publish.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      onBack={navigation.goBack}
+      action={editButton}
+      aside={<Poster event={event} status={status} />}
+      footer={footer}
+    >
+      <Notice text={trouble} />
+      {status === 'draft' && <Notice tone="quiet" icon="hide" text={t('event.draftText')} />}
+      {open && invitation && <InviteCard {...invitation} />}
+      <View style={shared.card}>
+        <IconLine icon="people" text={t('event.seats', { taken: seatsTaken, capacity })} />
+        <VenueLine scenario={scenarioById(event.scenarioId)} />
+      </View>
+      {exit && (
+        <ConfirmButton
+          key={exit}
+          label={t(`event.${exit}`)}
+          question={t(`questions.${exit}`, { returnObjects: true })}
+          action={exits[exit]}
+          disabled={disabled}
+        />
+      )}
+    </Screen>
+  );
+}

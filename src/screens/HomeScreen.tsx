@@ -1,0 +1,96 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { failureCode } from '../../client/failure';
+import { SECOND } from '../../protocol/limits';
+import { EventList } from '../components/events/EventList';
+import { HomeLayout } from '../components/events/HomeLayout';
+import { JoinCard } from '../components/events/JoinCard';
+import { Button } from '../components/ui/Button';
+import { Notice } from '../components/ui/Notice';
+import { EmptyState, Loading } from '../components/ui/States';
+import { Heading } from '../components/ui/Text';
+import { useIsOnline } from '../hooks/device/useIsOnline';
+import { useNow } from '../hooks/queries/clock';
+import { useEventCalls, useEvents } from '../hooks/queries/events';
+import { useMe } from '../hooks/session/useMe';
+import { failureText } from '../hooks/text/failureText';
+import { shared } from '../styles/shared';
+import { space } from '../styles/theme';
+import { useIsWide } from '../styles/useIsWide';
+import type { ScreenProps } from '../types/navigation';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const { avatar } = useMe();
+  const now = useNow(15 * SECOND);
+  const events = useEvents(useIsFocused());
+  const calls = useEventCalls();
+  const offline = !useIsOnline() || (!!events.error && failureCode(events.error) === 'network');
+  const readOnly = offline || events.isError;
+
+  const joinCard = (
+    <JoinCard
+      disabled={readOnly}
+      onJoin={async (code) => navigation.navigate('Venue', { id: (await calls.join(code)).id })}
+    />
+  );
+  const header = (
+    <View style={shared.stack}>
+      {readOnly && (
+        <Notice
+          title={t(offline ? 'home.offline' : 'errors.loadTitle')}
+          text={offline ? t('home.offlineText') : failureText(events.error)}
+        >
+          <Button
+            compact
+            label={t('common.retry')}
+            busy={events.isFetching}
+            onPress={() => void events.refetch()}
+          />
+        </Notice>
+      )}
+      {!wide && joinCard}
+      <View style={[shared.wrap, styles.listTitle]}>
+        <Heading level={2} variant="heading">
+          {t('home.myEvents')}
+        </Heading>
+        <Button
+          compact
+          icon="plus"
+          label={t('eventForm.create')}
+          disabled={readOnly}
+          onPress={() => navigation.navigate('CreateEvent')}
+        />
+      </View>
+    </View>
+  );
+  const empty = <EmptyState title={t('home.empty')} text={t('home.emptyText')} />;
+
+  return (
+    <HomeLayout avatar={avatar} onProfile={() => navigation.navigate('Profile')} aside={joinCard}>
+      <EventList
+        events={events.data ?? []}
+        now={now}
+        header={header}
+        empty={events.data ? empty : undefined}
+        footer={events.isLoading || events.isFetchingNextPage ? <Loading /> : undefined}
+        onOpen={({ id }) => navigation.navigate('Event', { id })}
+        onEndReached={() => {
+          if (events.hasNextPage && !readOnly) void events.fetchNextPage({ cancelRefetch: false });
+        }}
+      />
+    </HomeLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  listTitle: {
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: space.sm,
+    paddingLeft: space.xs,
+  },
+});

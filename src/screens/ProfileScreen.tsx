@@ -1,0 +1,98 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SECOND } from '../../protocol/limits';
+import { profileInputSchema, type Me, type ProfileInput } from '../../protocol/profile';
+import { Portrait } from '../components/avatar/Portrait';
+import { DiscardDialog } from '../components/forms/DiscardDialog';
+import { FormText } from '../components/forms/FormText';
+import { Button } from '../components/ui/Button';
+import { ConfirmButton } from '../components/ui/Confirm';
+import { ErrorNotice, Notice } from '../components/ui/Notice';
+import { Screen } from '../components/ui/Screen';
+import { Spotlight } from '../components/ui/Spotlight';
+import { Text } from '../components/ui/Text';
+import { useDiscardGuard } from '../hooks/forms/useDiscardGuard';
+import { useSchemaForm } from '../hooks/forms/useSchemaForm';
+import { useSaveMe } from '../hooks/queries/me';
+import { useApi } from '../hooks/session/SessionProvider';
+import { useMe } from '../hooks/session/useMe';
+import { useAction } from '../hooks/useAction';
+import { useFlash } from '../hooks/useFlash';
+import { shared } from '../styles/shared';
+import { space } from '../styles/theme';
+import { useIsWide } from '../styles/useIsWide';
+import type { ScreenProps } from '../types/navigation';
+
+const valuesOf = ({ displayName, title, company }: Me): ProfileInput => ({
+  displayName: displayName ?? '',
+  title: title ?? '',
+  company: company ?? '',
+});
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const api = useApi();
+  const me = useMe();
+  const saveMe = useSaveMe();
+  const [saved, flashSaved] = useFlash(3 * SECOND);
+  const { form, submit, busy, error } = useSchemaForm(
+    profileInputSchema,
+    valuesOf(me),
+    async (profile) => {
+      await saveMe(profile);
+      form.reset(profile);
+      flashSaved();
+    },
+  );
+  const { control, formState } = form;
+  const guard = useDiscardGuard(formState.isDirty);
+  // The Avatar Builder, on top of this screen, can change the name too.
+  useEffect(() => form.reset(valuesOf(me), { keepDirtyValues: true }), [form, me]);
+
+  const signOut = useAction(api.signOut);
+  const deleteAccount = useAction(api.deleteAccount);
+
+  const card = (
+    <View style={[shared.card, styles.card, wide && styles.tallCard]}>
+      <Spotlight />
+      <Portrait avatar={me.avatar} size={wide ? 160 : 88} />
+      <Text variant="caption" tone="quiet" center style={styles.email}>
+        {me.email}
+      </Text>
+      <Button
+        compact
+        label={t('profile.editAvatar')}
+        onPress={() => navigation.navigate('Avatar')}
+      />
+    </View>
+  );
+  const text = { control, onSubmitEditing: submit, autoCapitalize: 'words' } as const;
+  return (
+    <Screen title={t('profile.title')} onBack={navigation.goBack} aside={card}>
+      <FormText {...text} name="displayName" label={t('profile.name')} autoComplete="name" />
+      <FormText {...text} name="title" label={t('profile.jobTitle')} />
+      <FormText {...text} name="company" label={t('profile.company')} hint={t('profile.hint')} />
+      <ErrorNotice text={error} />
+      <Button kind="main" label={t('common.save')} busy={busy} onPress={submit} />
+      {saved && <Notice tone="mint" icon="check" text={t('profile.saved')} />}
+      <View style={[shared.tightStack, styles.account]}>
+        <Button label={t('profile.signOut')} busy={signOut.busy} onPress={signOut.run} />
+        <ConfirmButton
+          label={t('profile.delete')}
+          question={t('questions.deleteAccount', { returnObjects: true })}
+          action={deleteAccount}
+        />
+      </View>
+      <DiscardDialog {...guard} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', justifyContent: 'center', gap: space.md, overflow: 'hidden' },
+  tallCard: { minHeight: 480 },
+  email: { alignSelf: 'stretch' },
+  account: { paddingTop: space.lg },
+});

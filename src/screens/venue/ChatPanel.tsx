@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EVENT_CHANNEL, type ChatMessage } from '../../../protocol/chat';
+import type { EventView } from '../../../protocol/event';
+import { findZone, scenarioById } from '../../../protocol/venue/scenarios';
+import { Composer } from '../../components/chat/Composer';
+import { MessageList } from '../../components/chat/MessageList';
+import { ConfirmDialog } from '../../components/ui/Confirm';
+import { ErrorNotice } from '../../components/ui/Notice';
+import { Tabs } from '../../components/ui/Tabs';
+import { useApi } from '../../hooks/session/SessionProvider';
+import { useMe } from '../../hooks/session/useMe';
+import { useStore } from '../../hooks/store';
+import { useAction } from '../../hooks/useAction';
+import { useChat, useDraft, useUnread } from '../../hooks/venue/useChat';
+import type { Visit } from '../../hooks/venue/visit';
+import { shared } from '../../styles/shared';
+import { space } from '../../styles/theme';
+
+export function ChatPanel({ event, visit }: { event: EventView; visit: Visit }): ReactNode {
+  const { t } = useTranslation();
+  const api = useApi();
+  const selfId = useMe().id;
+  const { zoneId } = useStore(visit.state);
+  const { inZone, setInZone, channel, outbox, loadOlder } = useChat(visit);
+  const [hiding, setHiding] = useState<ChatMessage | null>(null);
+  const hide = useAction((id: string) => api.hideMessage(event.id, id));
+  const scenario = scenarioById(event.scenarioId);
+  const zone = (findZone(scenario, zoneId ?? '') ?? scenario.zones[0]).name;
+  const audience = inZone ? 'zone' : 'event';
+
+  return (
+    <View style={shared.fill}>
+      <View style={styles.tabs}>
+        <Tabs
+          tabs={[
+            { value: 'event', label: t('chat.everyone'), count: useUnread(visit, EVENT_CHANNEL) },
+            { value: 'zone', label: zone, count: useUnread(visit, zoneId) },
+          ]}
+          value={audience}
+          onChange={(value) => setInZone(value === 'zone')}
+        />
+        <ErrorNotice text={hide.error} />
+      </View>
+      <MessageList
+        key={audience}
+        channel={channel}
+        outbox={outbox}
+        selfId={selfId}
+        hostId={event.ownerId}
+        emptyText={t(`chat.emptyText.${audience}`, { zone })}
+        onLoadOlder={loadOlder}
+        onRetry={(id) => visit.chat.retry(id)}
+        onDiscard={(id) => visit.chat.discard(id)}
+        onHide={event.role === 'organizer' ? setHiding : null}
+      />
+      <DraftComposer visit={visit} placeholder={t(`chat.placeholder.${audience}`, { zone })} />
+      {hiding && (
+        <ConfirmDialog
+          {...t('questions.hide', { returnObjects: true })}
+          onCancel={() => setHiding(null)}
+          onConfirm={() => {
+            hide.run(hiding.id);
+            setHiding(null);
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Apart from the panel, so that typing does not redraw the list. */
+function DraftComposer({ visit, placeholder }: { visit: Visit; placeholder: string }): ReactNode {
+  return <Composer {...useDraft(visit)} placeholder={placeholder} />;
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: space.edge, paddingBottom: space.xs, gap: space.sm },
+});

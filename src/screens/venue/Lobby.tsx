@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { scheduleOf } from '../../../protocol/event';
+import { doorsOpenAt, doorsState } from '../../../protocol/event-rules';
+import { SECOND } from '../../../protocol/limits';
+import { Playbill } from '../../components/events/Poster';
+import { Toggle } from '../../components/forms/Toggle';
+import { LOBBY_COLUMN, LobbySheet } from '../../components/lobby/LobbySheet';
+import { SoundCheck } from '../../components/lobby/SoundCheck';
+import { Button } from '../../components/ui/Button';
+import { Panel } from '../../components/ui/Panel';
+import { Text } from '../../components/ui/Text';
+import { ListenOnlyNotice, MicrophoneHelp } from '../../components/venue/ListenOnlyNotice';
+import { useNow } from '../../hooks/queries/clock';
+import { useStore } from '../../hooks/store';
+import { countdown } from '../../hooks/text/times';
+import { useWorldInsets } from '../../hooks/world/useWorld';
+import { shared } from '../../styles/shared';
+import { useIsWide } from '../../styles/useIsWide';
+import type { VenueParts } from './parts';
+
+export function Lobby(props: VenueParts & { onEnter: () => void }): ReactNode {
+  const { event, world, microphone, onLeave, onEnter } = props;
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const { tone } = useStore(world.status);
+  const [speakAtEntry, setSpeakAtEntry] = useState(false);
+  const [helping, setHelping] = useState(false);
+  const [covered, setCovered] = useState(0);
+  useWorldInsets(world, { top: 0, right: wide ? LOBBY_COLUMN : 0, bottom: covered, left: 0 });
+
+  const now = useNow(SECOND);
+  const schedule = scheduleOf(event);
+  const doors = doorsState(schedule, now);
+  const closedText =
+    doors === 'ended' || event.status === 'draft'
+      ? t(doors === 'ended' ? 'exit.ended.title' : 'lobby.draft')
+      : t('lobby.doorsOpenIn', { time: countdown(doorsOpenAt(schedule.startsAt) - now) });
+
+  const enter = (): void => {
+    if (speakAtEntry) microphone.open();
+    else microphone.close();
+    world.send({ type: 'resumeAudio', data: null });
+    onEnter();
+  };
+
+  const footer = (
+    <>
+      {doors !== 'open' && (
+        <Text role="timer" variant="strong" tone="brass" center>
+          {closedText}
+        </Text>
+      )}
+      <Button kind="main" label={t('lobby.enter')} disabled={doors !== 'open'} onPress={enter} />
+    </>
+  );
+  return (
+    <LobbySheet onBack={onLeave} onCover={setCovered} footer={footer}>
+      <Playbill event={event} variant={wide ? 'display' : 'heading'} />
+      <View style={shared.tightStack}>
+        <SoundCheck
+          microphone={microphone}
+          level={world.microphoneLevel}
+          tone={tone}
+          onTestTone={() => world.send({ type: 'testTone', data: null })}
+        />
+        {microphone.problem ? (
+          <ListenOnlyNotice microphone={microphone} onHelp={() => setHelping(true)} />
+        ) : (
+          <Toggle label={t('lobby.speakAtEntry')} value={speakAtEntry} onChange={setSpeakAtEntry} />
+        )}
+      </View>
+      {helping && (
+        <Panel title={t('panels.microphone')} onClose={() => setHelping(false)}>
+          <MicrophoneHelp />
+        </Panel>
+      )}
+    </LobbySheet>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EventView } from '../../../protocol/event';
+import type { Person } from '../../../protocol/people';
+import type { Destination } from '../../../protocol/socket';
+import { scenarioById } from '../../../protocol/venue/scenarios';
+import { IconButton } from '../../components/ui/Button';
+import { Panel } from '../../components/ui/Panel';
+import { MicrophoneHelp } from '../../components/venue/ListenOnlyNotice';
+import type { microphoneControl } from '../../components/venue/microphoneControl';
+import { ConnectionNotice } from '../../components/venue/VenueNotices';
+import { ZoneMap } from '../../components/venue/ZoneMap';
+import { useStore } from '../../hooks/store';
+import { useAction } from '../../hooks/useAction';
+import type { Visit } from '../../hooks/venue/visit';
+import { ChatPanel } from './ChatPanel';
+import { HostEndWarning, HostPanel } from './HostPanel';
+import { PeoplePanel, PersonPanel } from './PeoplePanel';
+
+export type OpenPanel =
+  | { kind: 'chat' | 'people' | 'map' | 'host' | 'microphone' }
+  /** `listed` is the row that was tapped in People; a tap on an avatar gives only the id. */
+  | { kind: 'person'; id: string; listed?: Person };
+
+interface Props {
+  panel: OpenPanel;
+  show: (panel: OpenPanel | null) => void;
+  event: EventView;
+  visit: Visit;
+  muteButton: ReturnType<typeof microphoneControl>;
+}
+
+/** The one open panel. It covers the dock, so it carries the mute button and urgent notices. */
+export function Panels({ panel, show, event, visit, muteButton }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { status, headcount, standing } = useStore(visit.state);
+  const [search, setSearch] = useState('');
+  const close = (): void => show(null);
+  const goTo = useAction((destination: Destination) => visit.live.goTo(destination), close);
+  const scenario = scenarioById(event.scenarioId);
+  const people = { event, changes: headcount, goTo };
+  const { kind } = panel;
+
+  return (
+    <Panel
+      title={t(`panels.${kind}`)}
+      tall={kind === 'chat' || kind === 'people'}
+      onClose={close}
+      onBack={kind === 'person' && panel.listed ? () => show({ kind: 'people' }) : undefined}
+      action={<IconButton ground="raised" {...muteButton} />}
+      notice={
+        <>
+          <ConnectionNotice state={status.state} />
+          {event.role === 'organizer' && kind !== 'host' && <HostEndWarning event={event} />}
+        </>
+      }
+    >
+      {kind === 'chat' && <ChatPanel event={event} visit={visit} />}
+      {kind === 'people' && (
+        <PeoplePanel
+          {...people}
+          search={search}
+          onSearch={setSearch}
+          onOpen={(listed) => show({ kind: 'person', id: listed.id, listed })}
+        />
+      )}
+      {kind === 'person' && <PersonPanel {...people} id={panel.id} listed={panel.listed} />}
+      {kind === 'map' && (
+        <ZoneMap scenario={scenario} place={visit.live.place} headcount={headcount} goTo={goTo} />
+      )}
+      {kind === 'host' && <HostPanel event={event} roomMuted={standing.roomMuted} onDone={close} />}
+      {kind === 'microphone' && <MicrophoneHelp />}
+    </Panel>
+  );
+}

@@ -1,0 +1,130 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import type { EventView } from '../../../protocol/event';
+import type { Person } from '../../../protocol/people';
+import { findZone, scenarioById } from '../../../protocol/venue/scenarios';
+import { TextField } from '../../components/forms/TextField';
+import { HostActions } from '../../components/people/HostActions';
+import { PersonCard } from '../../components/people/PersonCard';
+import { PersonRow } from '../../components/people/PersonRow';
+import { Button } from '../../components/ui/Button';
+import { ErrorNotice, Notice } from '../../components/ui/Notice';
+import { EmptyState, Loading } from '../../components/ui/States';
+import { useModerate, usePeople, usePerson } from '../../hooks/queries/people';
+import { useMe } from '../../hooks/session/useMe';
+import { failureText } from '../../hooks/text/failureText';
+import { useDebounced } from '../../hooks/useDebounced';
+import { shared } from '../../styles/shared';
+import { space } from '../../styles/theme';
+import type { Action } from '../../types/forms';
+
+interface CommonProps {
+  event: EventView;
+  /** Changes whenever people come, go or move. */
+  changes: unknown;
+  goTo: Action<{ personId: string }>;
+}
+
+const zoneNameOf = (event: EventView, { zoneId }: Person): string | undefined =>
+  findZone(scenarioById(event.scenarioId), zoneId ?? '')?.name;
+
+function LoadFailure({ query }: { query: Pick<UseQueryResult, 'error' | 'refetch'> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="rose" text={query.error && failureText(query.error)}>
+      <Button compact label={t('common.retry')} onPress={() => void query.refetch()} />
+    </Notice>
+  );
+}
+
+interface PeopleProps extends CommonProps {
+  search: string;
+  onSearch: (search: string) => void;
+  onOpen: (person: Person) => void;
+}
+
+export function PeoplePanel(props: PeopleProps): ReactNode {
+  const { event, changes, goTo, search, onSearch, onOpen } = props;
+  const { t } = useTranslation();
+  const selfId = useMe().id;
+  const people = usePeople(event.id, useDebounced(search.trim(), 200), changes);
+  const nobody = <EmptyState title={t('people.nobody')} text={t('people.nobodyText')} />;
+  return (
+    <View style={shared.fill}>
+      <View style={styles.search}>
+        <TextField
+          label={t('people.search')}
+          hideLabel
+          placeholder={t('people.searchHint')}
+          inputMode="search"
+          autoCorrect={false}
+          maxLength={200}
+          value={search}
+          onChange={onSearch}
+        />
+        <ErrorNotice text={goTo.error} />
+        <LoadFailure query={people} />
+      </View>
+      <FlatList
+        testID="people"
+        data={people.data}
+        keyExtractor={(person) => person.id}
+        renderItem={({ item }) => (
+          <PersonRow
+            person={item}
+            isSelf={item.id === selfId}
+            zoneName={zoneNameOf(event, item)}
+            onOpen={onOpen}
+            onGoTo={goTo.run}
+          />
+        )}
+        ListEmptyComponent={people.data ? nobody : undefined}
+        ListFooterComponent={
+          people.isLoading || people.isFetchingNextPage ? <Loading /> : undefined
+        }
+        onEndReached={() => {
+          if (people.hasNextPage && !people.isFetchingNextPage) void people.fetchNextPage();
+        }}
+        initialNumToRender={10}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </View>
+  );
+}
+
+export function PersonPanel(props: CommonProps & { id: string; listed?: Person }): ReactNode {
+  const { event, changes, goTo, id, listed } = props;
+  const { t } = useTranslation();
+  const isSelf = useMe().id === id;
+  const query = usePerson(event.id, id, listed, changes);
+  const moderate = useModerate(event.id, id);
+  const person = query.data;
+  return (
+    <ScrollView contentContainerStyle={[shared.panelBody, shared.tightStack]}>
+      <LoadFailure query={query} />
+      {query.isLoading && <Loading />}
+      {person && <PersonCard person={person} zoneName={zoneNameOf(event, person)} />}
+      <ErrorNotice text={goTo.error} />
+      {person?.zoneId && !isSelf && (
+        <Button
+          kind="main"
+          label={t('people.goTo')}
+          busy={goTo.busy}
+          onPress={() => goTo.run({ personId: id })}
+        />
+      )}
+      {person && event.role === 'organizer' && !isSelf && (
+        <HostActions person={person} moderate={moderate} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.edge, paddingBottom: space.sm, gap: space.sm },
+  list: { paddingHorizontal: space.edge, paddingBottom: space.edge },
+});

@@ -1,0 +1,78 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CloseReason } from '../../../client/live-connection';
+import type { EventView } from '../../../protocol/event';
+import { Button } from '../../components/ui/Button';
+import { MessageScreen } from '../../components/ui/States';
+import { WorldView } from '../../components/world/WorldView';
+import { useEvent } from '../../hooks/queries/events';
+import { useApi } from '../../hooks/session/SessionProvider';
+import { useVisit } from '../../hooks/venue/useVisit';
+import { useMicrophone } from '../../hooks/world/useMicrophone';
+import { useWorld } from '../../hooks/world/useWorld';
+import { colors } from '../../styles/theme';
+import type { ScreenProps } from '../../types/navigation';
+import { PendingScreen } from '../PendingScreen';
+import { Hud } from './Hud';
+import { Lobby } from './Lobby';
+
+export function VenueScreen({ navigation, route }: ScreenProps<'Venue'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useEvent(route.params.id, true);
+  const [exit, setExit] = useState<CloseReason | null>(null);
+  const event = query.data;
+  const goHome = (): void => navigation.popToTop();
+  useEffect(() => navigation.setOptions({ title: event?.title }), [navigation, event?.title]);
+
+  if (!event) return <PendingScreen query={query} onHome={goHome} />;
+  if (!exit)
+    return <Venue key={event.id} event={event} onExit={setExit} onLeave={navigation.goBack} />;
+
+  const backToLobby = (): void => {
+    setExit(null);
+    void query.refetch();
+  };
+  return (
+    <MessageScreen {...t(`exit.${exit}`, { returnObjects: true })}>
+      {(exit === 'replaced' || exit === 'not_open') && (
+        <Button label={t('exit.backToLobby')} onPress={backToLobby} />
+      )}
+      <Button kind="main" label={t('common.home')} onPress={goHome} />
+    </MessageScreen>
+  );
+}
+
+interface VenueProps {
+  event: EventView;
+  onExit: (reason: CloseReason) => void;
+  onLeave: () => void;
+}
+
+/** One 3D page from the lobby to the exit, with the lobby or the controls over it. */
+function Venue({ event, onExit, onLeave }: VenueProps): ReactNode {
+  const { t } = useTranslation();
+  const { baseUrl } = useApi();
+  const [world, { generation, outdated }] = useWorld();
+  const microphone = useMicrophone(world);
+  const { visit, enter } = useVisit(event.id, world, onExit);
+  const { title, scenarioId } = event;
+
+  useEffect(
+    () => world.set({ type: 'event', data: { title, scenarioId } }),
+    [world, title, scenarioId],
+  );
+  useEffect(() => {
+    if (outdated) onExit('outdated_app');
+  }, [outdated, onExit]);
+
+  const parts = { event, world, microphone, onLeave };
+  return (
+    <View role="main" style={styles.stage}>
+      <WorldView key={generation} server={baseUrl} host={world} title={t('venue.view')} />
+      {visit ? <Hud {...parts} visit={visit} /> : <Lobby {...parts} onEnter={enter} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flex: 1, backgroundColor: colors.seat } });

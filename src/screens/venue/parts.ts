@@ -1,0 +1,11 @@
+import type { EventView } from '../../../protocol/event';
+import type { WorldLink } from '../../hooks/world/worldLink';
+import type { Microphone } from '../../types/world';
+
+/** What the lobby hands on to the venue's controls. */
+export interface VenueParts {
+  event: EventView;
+  world: WorldLink;
+  microphone: Microphone;
+  onLeave: () => void;
+}

@@ -1,0 +1,34 @@
+export interface Option<Value extends string = string> {
+  value: Value;
+  label: string;
+}
+
+/** What every input takes, so that FormField can drive any of them. */
+export interface InputProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  error?: string;
+  hint?: string;
+}
+
+export interface SelectProps extends InputProps {
+  options: readonly Option[];
+}
+
+/** The event form as typed. Its times are a wall clock's in `timeZone`, as in 2027-03-28T10:00. */
+export interface EventFormValues {
+  title: string;
+  type: string;
+  startsAt: string;
+  endsAt: string;
+  timeZone: string;
+  capacity: string;
+}
+
+/** Something that a button starts and the server may refuse. */
+export interface Action<Input = void> {
+  run: (input: Input) => void;
+  busy: boolean;
+  error: string | null;
+}

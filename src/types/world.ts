@@ -1,0 +1,36 @@
+import type { VoiceState } from '../../protocol/bridge';
+
+/** What a WebView or an iframe tells its owner about the 3D page in it. */
+export interface WorldHost {
+  /** Gives the way to post to the page; null when the view goes away. */
+  attach: (post: ((text: string) => void) | null) => void;
+  receive: (text: unknown) => void;
+  /** The load is over, whether or not it worked. */
+  loadEnded: () => void;
+  restart: () => void;
+}
+
+export interface WorldViewProps {
+  server: string;
+  host: WorldHost;
+  title: string;
+}
+
+export type MicrophonePermission = 'granted' | 'denied' | 'undecided';
+export type MicrophoneProblem = Exclude<VoiceState['microphone'], 'off' | 'starting' | 'on'>;
+
+export interface Microphone {
+  /** What it is really doing. */
+  state: 'off' | 'starting' | 'on';
+  problem: MicrophoneProblem | null;
+  open: () => void;
+  close: () => void;
+  /** Null in a browser, whose settings a page cannot open. */
+  openSettings: (() => void) | null;
+}
+
+/** A value that changes too often to pass down as a prop. */
+export interface Watchable<Value> {
+  get: () => Value;
+  subscribe: (listener: () => void) => () => void;
+}
