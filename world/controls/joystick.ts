@@ -31,7 +31,10 @@ export class Joystick {
       beforeChange();
       this.release();
     });
-    window.addEventListener('blur', () => this.release());
+    window.addEventListener('blur', () => {
+      // The other thumb on one of the app's buttons takes the focus, and should not end the walk.
+      if (!window.frameElement?.ownerDocument.hasFocus()) this.release();
+    });
   }
 
   show(visible: boolean, enabled: boolean, insets: { left: number; bottom: number }): void {

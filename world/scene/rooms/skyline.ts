@@ -33,13 +33,11 @@ function drawSky(drawing: CanvasRenderingContext2D): void {
   drawing.fillStyle = '#FFC0A038';
   for (let cloud = 0; cloud < 22; cloud++) {
     drawing.beginPath();
-    drawing.roundRect(
-      noise(cloud + 0.2) * (WIDTH - 300),
+    const [x, y] = [
+      150 + noise(cloud + 0.2) * (WIDTH - 300),
       HORIZON - 70 - noise(cloud + 0.7) * 150,
-      90 + noise(cloud) * 200,
-      9,
-      5,
-    );
+    ];
+    drawing.ellipse(x, y, 50 + noise(cloud) * 100, 6, 0, 0, 2 * Math.PI);
     drawing.fill();
   }
 }
