@@ -43,7 +43,7 @@ body {
   box-sizing: border-box;
   max-width: 200px;
   padding: 0 9px;
-  border: 1.5px solid transparent;
+  border: 1.5px solid #fbf4ee40;
   border-radius: 12px;
   background: #1b1023e6;
   color: #fbf4ee;
@@ -91,9 +91,9 @@ body {
   box-sizing: border-box;
   width: 130px;
   height: 130px;
-  border: 2px solid #fbf4ee73;
+  border: 2px solid #fbf4ee99;
   border-radius: 50%;
-  background: #1b102359;
+  background: #1b102380;
   cursor: pointer;
   touch-action: none;
 }
@@ -107,7 +107,7 @@ body {
   position: absolute;
   inset: 35px;
   border-radius: 50%;
-  background: #fbf4eed9;
+  background: #fbf4eeeb;
   pointer-events: none;
   transition: transform 120ms ease-out;
 }

@@ -65,7 +65,7 @@ export const conferenceTable: Model = (kit, width, depth) => {
 
 export const lectern: Model = (kit, width, depth) => {
   box(kit, COLOR.walnut, [0, 0, 0], [width, 0.08, depth]);
-  box(kit, COLOR.cream, [0, 0.08, 0], [width - 0.16, 1, depth - 0.14]);
+  box(kit, COLOR.plum, [0, 0.08, 0], [width - 0.16, 1, depth - 0.14]);
   for (const x of spread(5, width - 0.24))
     shape(kit, COLOR.brass, [x, 0.16, depth / 2 - 0.06], rectangle(0.03, 0.8 - Math.abs(x) * 1.4));
   kit.at([0, 1.08, 0], 0, () => box(kit, COLOR.walnut, [0, 0, 0], [width, 0.06, depth]), -0.2);

@@ -1,6 +1,6 @@
 import type { Zone } from '../../../protocol/venue/types';
 import { blend, shade, type Rgb } from '../colors';
-import { chandelier, sconce } from '../furniture/lights';
+import { bulb, chandelier, sconce } from '../furniture/lights';
 import type { Kit } from '../kit/kit';
 import { COLOR, noise, SIDES, spread } from '../kit/palette';
 import { box, panel, rectangle, shape } from '../kit/shapes';
@@ -47,6 +47,9 @@ export function dressMeetingRoom(kit: Kit, zone: Zone): void {
     [COLOR.plum, 1],
   ]);
   cofferedCeiling(kit, zone, COLOR.plum, COLOR.walnut, 3);
+  for (const x of spread(8, zone.width)) {
+    for (const z of spread(8, zone.depth)) bulb(kit, [x, height - 0.08, z], 0.035);
+  }
   chandelier(kit, [0, 3.8, -1.2], height, [1.4]);
 
   onWalls(kit, zone, ['north'], (length) => {
