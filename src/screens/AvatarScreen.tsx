@@ -18,7 +18,7 @@ import { useSchemaForm } from '../hooks/forms/useSchemaForm';
 import { useSaveMe } from '../hooks/queries/me';
 import { useApi } from '../hooks/session/SessionProvider';
 import { useMe } from '../hooks/session/useMe';
-import { useWorld } from '../hooks/world/useWorld';
+import { useWorld } from '../hooks/bridge/useWorld';
 import { shared } from '../styles/shared';
 import type { ScreenProps } from '../types/navigation';
 

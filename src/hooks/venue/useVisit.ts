@@ -4,7 +4,7 @@ import type { CloseReason } from '../../../client/live-connection';
 import { patchCachedEvent } from '../queries/events';
 import { useApi } from '../session/SessionProvider';
 import { useMe } from '../session/useMe';
-import type { WorldLink } from '../world/worldLink';
+import type { WorldLink } from '../bridge/worldLink';
 import { Visit } from './visit';
 
 /** `visit` is null in the lobby. `onExit` says why the server ended it. */

@@ -8,7 +8,7 @@ import { SECOND } from '../../../protocol/limits';
 import { placeSchema, type Headcount, type Standing } from '../../../protocol/socket';
 import { readStored, writeStored } from '../device/userStorage';
 import { Store } from '../store';
-import type { WorldLink } from '../world/worldLink';
+import type { WorldLink } from '../bridge/worldLink';
 
 const SAVE_EVERY_MS = 3 * SECOND;
 

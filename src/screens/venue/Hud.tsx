@@ -20,7 +20,7 @@ import { useStore } from '../../hooks/store';
 import { useFlash } from '../../hooks/useFlash';
 import { useUnread } from '../../hooks/venue/useChat';
 import type { Visit } from '../../hooks/venue/visit';
-import { useWorldInsets } from '../../hooks/world/useWorld';
+import { useWorldInsets } from '../../hooks/bridge/useWorld';
 import { useIsWide } from '../../styles/useIsWide';
 import { HostEndWarning } from './HostPanel';
 import { Panels, type OpenPanel } from './Panels';

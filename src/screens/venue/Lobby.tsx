@@ -15,7 +15,7 @@ import { ListenOnlyNotice, MicrophoneHelp } from '../../components/venue/ListenO
 import { useNow } from '../../hooks/queries/clock';
 import { useStore } from '../../hooks/store';
 import { countdown } from '../../hooks/text/times';
-import { useWorldInsets } from '../../hooks/world/useWorld';
+import { useWorldInsets } from '../../hooks/bridge/useWorld';
 import { shared } from '../../styles/shared';
 import { useIsWide } from '../../styles/useIsWide';
 import type { VenueParts } from './parts';

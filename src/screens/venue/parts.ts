@@ -1,5 +1,5 @@
 import type { EventView } from '../../../protocol/event';
-import type { WorldLink } from '../../hooks/world/worldLink';
+import type { WorldLink } from '../../hooks/bridge/worldLink';
 import type { Microphone } from '../../types/world';
 
 /** What the lobby hands on to the venue's controls. */
