@@ -13,7 +13,12 @@ const COLLEAGUES = [
   ['Sofía Marín', 'Head of Design', 'Northwind', 'Good morning from Madrid!'],
   ['张伟', 'Platform Engineer', 'Contoso', 'Will the roadmap be shared afterwards?'],
   ['محمد الأحمد', 'Sales Director', 'Northwind', 'مرحباً بالجميع'],
-  ['Maximiliane von Hohenzollern-Sigmaringen', 'Vice President, International Partnerships', 'Fabrikam', 'W'.repeat(70)],
+  [
+    'Maximiliane von Hohenzollern-Sigmaringen',
+    'Vice President, International Partnerships',
+    'Fabrikam',
+    'W'.repeat(70),
+  ],
 ] as const;
 
 const startingIn = (ms: number, length = HOUR) => ({

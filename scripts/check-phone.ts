@@ -25,8 +25,11 @@ function bundle(platform: string, path: string): string[] {
     ...['bundle', '--platform', platform, '--dev', 'false', '--entry-file', 'index.js'],
     ...['--bundle-output', path, '--sourcemap-output', `${path}.map`, '--max-workers', '2'],
   ]);
-  const { sources } = readJson<{ sources: string[] }>(`${path}.map`);
-  const strays = sources.filter((source) => /\.web\.tsx?$|react-native-web[/\\]|react-dom/.test(source));
+  const { sections } = readJson<{ sections: { map: { sources: string[] } }[] }>(`${path}.map`);
+  const sources = sections.flatMap(({ map }) => map.sources);
+  const strays = sources.filter((source) =>
+    /\.web\.tsx?$|react-native-web[/\\]|react-dom/.test(source),
+  );
   assert.deepEqual(strays, [], `Browser code got into the ${platform} bundle`);
   console.log(`${platform}: release bundle, ${kilobytes(path)}`);
   return sources.map((source) => source.replaceAll('\\', '/'));
@@ -35,7 +38,9 @@ function bundle(platform: string, path: string): string[] {
 function compileBytecode(platform: string, path: string): void {
   const build = HERMES_BUILDS[process.platform];
   if (!build || (process.platform === 'linux' && process.arch !== 'x64')) {
-    return console.log(`${platform}: Hermes SKIPPED, no compiler for ${process.platform}/${process.arch}`);
+    return console.log(
+      `${platform}: Hermes SKIPPED, no compiler for ${process.platform}/${process.arch}`,
+    );
   }
   const compiler = join(MODULES, 'hermes-compiler/hermesc', build);
   run(compiler, ['-emit-binary', '-O', '-w', '-out', `${path}.hbc`, path]);
@@ -44,7 +49,9 @@ function compileBytecode(platform: string, path: string): void {
 
 /** The bundled packages that have native code, React Native itself aside. */
 function nativePackages(sources: string[]): string[] {
-  const names = sources.flatMap((source) => /node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? []);
+  const names = sources.flatMap(
+    (source) => /node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? [],
+  );
   return [...new Set(names)].filter(
     (name) =>
       name !== 'react-native' &&

@@ -51,7 +51,7 @@ export function AvatarBuilder({ onBack, onSaved, onChanged }: BuilderProps): Rea
 
   const preview = (
     <>
-      <View style={[StyleSheet.absoluteFill, view !== 'ready' && styles.unseen]}>
+      <View style={[StyleSheet.absoluteFill, view !== 'ready' && shared.unseen]}>
         <WorldView key={generation} server={baseUrl} host={world} title={t('avatar.preview')} />
       </View>
       {view !== 'ready' && <Portrait avatar={avatar} size={140} />}
@@ -106,5 +106,3 @@ export function AvatarScreen({ navigation }: ScreenProps<'Avatar'>): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ unseen: { opacity: 0 } });

@@ -68,6 +68,15 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
       onPress={() => navigation.navigate('EditEvent', { id })}
     />
   );
+  const exitButton = exit && (
+    <ConfirmButton
+      key={exit}
+      label={t(`event.${exit}`)}
+      question={t(`questions.${exit}`, { returnObjects: true })}
+      action={exits[exit]}
+      disabled={disabled}
+    />
+  );
   const footer = status !== 'ended' && (
     <>
       <ErrorNotice text={open ? null : publish.error} />
@@ -87,6 +96,7 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
       action={editButton}
       aside={<Poster event={event} status={status} />}
       footer={footer}
+      exit={exitButton}
     >
       <Notice text={trouble} />
       {status === 'draft' && <Notice tone="quiet" icon="hide" text={t('event.draftText')} />}
@@ -95,15 +105,6 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
         <IconLine icon="people" text={t('event.seats', { taken: seatsTaken, capacity })} />
         <VenueLine scenario={scenarioById(event.scenarioId)} />
       </View>
-      {exit && (
-        <ConfirmButton
-          key={exit}
-          label={t(`event.${exit}`)}
-          question={t(`questions.${exit}`, { returnObjects: true })}
-          action={exits[exit]}
-          disabled={disabled}
-        />
-      )}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ body,
 body {
   overflow: hidden;
   overscroll-behavior: none;
+  text-wrap: pretty;
 }
 
 #root {

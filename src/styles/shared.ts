@@ -30,6 +30,7 @@ export const shared = StyleSheet.create({
   invalidField: { borderColor: colors.rose },
   panelBody: { paddingHorizontal: space.edge, paddingBottom: space.edge, gap: space.lg },
   pressed: { opacity: 0.7 },
+  unseen: { opacity: 0 },
   disabled: { opacity: 0.45 },
   /** Touches beside its children reach the 3D page underneath. */
   passThrough: { pointerEvents: 'box-none' },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { DEFAULT_AVATAR, HAIR_COLORS, SKIN_TONES, type Avatar } from '../../../protocol/avatar';
 import { colors } from '../../styles/theme';
 
@@ -33,6 +33,8 @@ const COLLARS: Record<Avatar['outfit'], string> = {
   dress: 'M17 34.5h14a7 6 0 0 1-14 0z',
 };
 
+const EYES = 'M20.5 23h.01M27.5 23h.01';
+
 const SHOULDERS: Record<Avatar['body'], number> = { slim: 14, regular: 16, broad: 18.5 };
 
 /** An avatar's head and shoulders, flat, for lists and for devices with no 3D view. */
@@ -54,8 +56,8 @@ export function Portrait({ avatar, size }: { avatar: Avatar | null; size: number
         {scarf && <Path d={back} fill={hairFill} />}
         <Path d="M15 21a9 9.5 0 0 1 18 0v1.5a9 9.5 0 0 1-18 0z" fill={skin} />
         {front && <Path d={front} fill={hairFill} />}
-        <Circle cx={20.5} cy={23} r={1.1} fill={colors.house} />
-        <Circle cx={27.5} cy={23} r={1.1} fill={colors.house} />
+        <Path d={EYES} stroke={colors.text} strokeWidth={3.2} strokeLinecap="round" />
+        <Path d={EYES} stroke={colors.house} strokeWidth={2.1} strokeLinecap="round" />
         <Path d="M21.5 27q2.5 2 5 0" fill="none" stroke={colors.house} strokeLinecap="round" />
       </Svg>
     </View>

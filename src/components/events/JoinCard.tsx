@@ -8,6 +8,7 @@ import { colors, space } from '../../styles/theme';
 import { useIsWide } from '../../styles/useIsWide';
 import { FormText } from '../forms/FormText';
 import { Button } from '../ui/Button';
+import { Logo } from '../ui/Logo';
 import { ErrorNotice } from '../ui/Notice';
 import { Spotlight } from '../ui/Spotlight';
 import { Heading, Text } from '../ui/Text';
@@ -33,6 +34,7 @@ export function JoinCard({ disabled, onJoin }: Props): ReactNode {
     <View style={[shared.card, styles.card, wide && styles.tall]}>
       <Spotlight />
       <View style={styles.words}>
+        {wide && <Logo size={88} />}
         <Heading level={2} variant={wide ? 'display' : 'title'} center>
           {t('home.joinTitle')}
         </Heading>
@@ -62,6 +64,6 @@ export function JoinCard({ disabled, onJoin }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', paddingTop: space.xxl },
   tall: { flex: 1, justifyContent: 'center', padding: space.xxl, gap: space.xl },
-  words: { gap: space.xs },
+  words: { alignItems: 'center', gap: space.sm },
   code: { backgroundColor: colors.house, color: colors.brass, fontWeight: '700', letterSpacing: 3 },
 });

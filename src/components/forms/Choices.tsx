@@ -35,7 +35,7 @@ export function Choices<Value>({ label, options, value, onChange }: Props<Value>
               {option.color ? (
                 <View style={[styles.paint, { backgroundColor: option.color }]} />
               ) : (
-                <Text variant="strong" tone={checked ? 'house' : 'text'}>
+                <Text variant="label" tone={checked ? 'house' : 'text'}>
                   {option.label}
                 </Text>
               )}
@@ -49,16 +49,18 @@ export function Choices<Value>({ label, options, value, onChange }: Props<Value>
 
 const styles = StyleSheet.create({
   chip: {
-    minHeight: sizes.control,
+    minHeight: sizes.target,
     justifyContent: 'center',
-    paddingHorizontal: space.lg,
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: space.md,
     borderRadius: radius.pill,
     backgroundColor: colors.raised,
   },
   checkedChip: { backgroundColor: colors.text },
   swatch: {
-    width: sizes.control,
-    height: sizes.control,
+    width: sizes.target,
+    height: sizes.target,
     padding: 3,
     borderRadius: radius.pill,
     borderWidth: 2,

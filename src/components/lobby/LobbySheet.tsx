@@ -63,7 +63,12 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: LOBBY_COLUMN, alignSelf: 'flex-end' },
   beam: { position: 'absolute', top: 0, left: 0, right: 0, height: '48%' },
   content: { paddingHorizontal: space.edge, paddingTop: space.xl, gap: space.lg },
-  wideContent: { flexGrow: 1, justifyContent: 'center', padding: space.xxl, gap: space.xxl },
+  wideContent: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xxl,
+    gap: space.xxl,
+  },
   footer: { paddingHorizontal: space.edge, paddingVertical: space.md, gap: space.sm },
-  wideFooter: { padding: space.xxl, paddingTop: 0 },
+  wideFooter: { paddingHorizontal: space.xxl, paddingBottom: space.xxl },
 });

@@ -43,10 +43,12 @@ interface ScreenProps extends TopBarProps {
   aside?: ReactNode;
   /** The main action. On a phone it stays in view under the column. */
   footer?: ReactNode;
+  /** The way out, such as Delete: last in the column. */
+  exit?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ aside, footer, children, ...bar }: ScreenProps): ReactNode {
+export function Screen({ aside, footer, exit, children, ...bar }: ScreenProps): ReactNode {
   const wide = useIsWide();
   return (
     <Frame>
@@ -57,6 +59,7 @@ export function Screen({ aside, footer, children, ...bar }: ScreenProps): ReactN
           <View style={[shared.stack, wide && styles.column]}>
             {children}
             {wide && footer}
+            {exit}
           </View>
         </View>
       </ScrollView>
@@ -77,6 +80,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    width: '100%',
+    maxWidth: 1060,
+    alignSelf: 'center',
     minHeight: 64,
     paddingHorizontal: space.sm,
   },

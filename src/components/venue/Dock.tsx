@@ -32,19 +32,20 @@ export function DockButton(props: DockControl): ReactNode {
         style={[styles.circle, { backgroundColor: colors[ground] }, disabled && shared.disabled]}
       >
         <Icon name={icon} tone={tone} />
-        <View style={styles.badge}>
-          <CountBadge count={count} />
-        </View>
       </View>
       <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {caption}
       </Text>
+      <View style={styles.badge}>
+        <CountBadge count={count} />
+      </View>
     </Pressable>
   );
 }
 
-export const Dock = ({ children }: { children: ReactNode }): ReactNode => (
-  <View style={styles.dock}>{children}</View>
+/** Behind a panel it is unseen, but stays mounted so that the focus can come back to it. */
+export const Dock = ({ unseen, children }: { unseen: boolean; children: ReactNode }): ReactNode => (
+  <View style={[styles.dock, unseen && shared.unseen]}>{children}</View>
 );
 
 const styles = StyleSheet.create({
@@ -67,5 +68,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  badge: { position: 'absolute', top: -4, right: -6 },
+  badge: { position: 'absolute', top: -4, left: '50%', marginLeft: 10 },
 });

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { Microphone } from '../../types/world';
 import type { DockControl } from './Dock';
 
-/** The mute button: its caption is the true state, and its label says what a tap does. */
+/** The mute button: its icon and colour are the true state, and its words say what a tap does. */
 export function microphoneControl(
   { state, open, close }: Microphone,
   mutedByHost: boolean,
@@ -11,7 +11,7 @@ export function microphoneControl(
     return {
       icon: 'muted',
       tone: 'rose',
-      caption: t('microphone.states.off'),
+      caption: t(mutedByHost ? 'microphone.muted' : 'microphone.unmute'),
       label: t(mutedByHost ? 'microphone.locked' : 'microphone.unmute'),
       disabled: mutedByHost,
       onPress: open,
@@ -21,7 +21,7 @@ export function microphoneControl(
     icon: 'microphone',
     ground: state === 'on' ? 'mint' : 'brass',
     tone: 'house',
-    caption: t(`microphone.states.${state}`),
+    caption: t('microphone.mute'),
     label: t('microphone.mute'),
     onPress: close,
   };

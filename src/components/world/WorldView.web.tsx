@@ -9,7 +9,7 @@ const FILL: CSSProperties = {
   height: '100%',
   border: 0,
   // With the same scheme as the page inside, the frame is see-through until that has drawn.
-  colorScheme: 'normal',
+  colorScheme: 'light',
 };
 
 export function WorldView({ server, host, title }: WorldViewProps): ReactNode {

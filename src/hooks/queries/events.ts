@@ -23,7 +23,7 @@ export function useEvents(onScreen: boolean): UseInfiniteQueryResult<EventView[]
   const api = useApi();
   return useInfiniteQuery({
     queryKey: LIST,
-    queryFn: ({ pageParam }) => api.events({ cursor: pageParam }),
+    queryFn: ({ pageParam }) => api.events({ cursor: pageParam ?? undefined }),
     ...paging,
     select: uniqueItems<EventView>,
     enabled: onScreen,

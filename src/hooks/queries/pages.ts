@@ -2,7 +2,8 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { Page } from '../../../protocol/paging';
 
 export const paging = {
-  initialPageParam: undefined as string | undefined,
+  // Null, since undefined would not come back from the stored cache as it went in.
+  initialPageParam: null as string | null,
   getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
 };
 

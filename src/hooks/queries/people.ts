@@ -43,7 +43,7 @@ export function usePeople(
   const api = useApi();
   const people = useInfiniteQuery({
     queryKey: [...peopleKey(eventId), 'list', search],
-    queryFn: ({ pageParam }) => api.people(eventId, { search, cursor: pageParam }),
+    queryFn: ({ pageParam }) => api.people(eventId, { search, cursor: pageParam ?? undefined }),
     ...paging,
     select: uniqueItems<Person>,
     placeholderData: keepPreviousData,

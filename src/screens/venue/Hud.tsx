@@ -92,7 +92,7 @@ export function Hud(props: VenueParts & { visit: Visit }): ReactNode {
     </>
   );
   const dock = (
-    <Dock>
+    <Dock unseen={!walking}>
       <DockButton {...muteButton} />
       <DockButton
         icon="clap"
