@@ -12,3 +12,8 @@ export function cpuMs(pid: number) {
   const MS_PER_TICK = 10;
   return (Number(fields[11]) + Number(fields[12])) * MS_PER_TICK;
 }
+
+/** All that a process has written so far, which for a server at rest is what it sent. */
+export function writtenBytes(pid: number) {
+  return Number(/wchar: (\d+)/.exec(readFileSync(`/proc/${pid}/io`, 'utf8'))![1]);
+}
