@@ -16,8 +16,8 @@ const SPEED_STEP = WALK_SPEED / SPEED_STEPS;
 
 const MIN_SEND_INTERVAL_MS = 100;
 const MAX_SEND_INTERVAL_MS = 1000;
-const MAX_POSITION_ERROR = 0.1;
-const MAX_YAW_ERROR = (10 * Math.PI) / 180;
+const MAX_POSITION_ERROR = 0.18;
+const MAX_YAW_ERROR = (20 * Math.PI) / 180;
 /** A walker who has been silent for this long has lost the network, and is left standing. */
 export const MAX_PREDICTION_MS = 1500;
 

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Socket } from 'socket.io';
+import * as z from 'zod';
 import { chatDraftSchema } from '../../protocol/chat';
 import {
   destinationSchema,
@@ -16,6 +17,8 @@ import type { VoiceService } from '../voice/types';
 import type { Attendee } from './attendee';
 import type { Venue } from './venue';
 import type { Venues } from './venues';
+
+const compiledPosition = z.compile(positionSchema);
 
 interface Sender {
   venue: Venue;
@@ -42,7 +45,7 @@ export class Handlers {
     // Positions are nearly all of the traffic, so they take a path with no promise on it.
     socket.on('pos', (input: unknown) => {
       try {
-        sender.venue.move(sender.attendee, parseInput(positionSchema, input));
+        sender.venue.move(sender.attendee, parseInput(compiledPosition, input));
       } catch (error) {
         socket.emit('refused', explain(error, this.log));
       }

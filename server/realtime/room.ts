@@ -6,7 +6,7 @@ import type { Audience } from './audience';
 import { Batcher } from './batcher';
 
 /** The server's CPU follows the number of frames, and a position's delay is at most one tick. */
-export const TICK_MS = 120;
+export const TICK_MS = 130;
 
 export type RoomSnapshot = Pick<Redirect, 'zoneId' | 'instance' | 'selfSlot' | 'peers' | 'frame'>;
 
