@@ -1,16 +1,21 @@
 import type { Frame } from '@playwright/test';
+import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { chromiumOptions } from '../../testing/chromium';
 
 /** Made with espeak-ng. Noise suppression would remove a plain tone. */
 const SPEECH = fileURLToPath(new URL('speech.wav', import.meta.url));
 
-/** Chromium with speech in its microphone, and no WebGL to take the CPU that audio needs. */
+const hasOnlyLoopback = Object.values(networkInterfaces()).every((entries) =>
+  entries?.every(({ internal }) => internal),
+);
+
+/** Chromium with speech in its microphone. */
 export const talkingChromium = (extraArgs: string[] = []) =>
   chromiumOptions([
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-audio-capture=${SPEECH}`,
-    '--disable-3d-apis',
+    ...(hasOnlyLoopback ? ['--allow-loopback-in-peer-connection'] : []),
     // Nothing leaves the machine, mDNS included. This replaces Playwright's own list of features.
     '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch,AimEnabled',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
@@ -103,6 +108,11 @@ export const listen = (world: Frame, seconds = 1.5) =>
       peak: Math.max(...blocks.map(({ peak }) => peak)),
       /** The level of each twelfth of a second or so. */
       levels: blocks.map(({ energy }) => Math.sqrt(energy[0]! + energy[1]!)),
+      /** The louder side of each sound, in order and without repeats. */
+      sides: blocks
+        .filter(({ peak }) => peak > 0.01)
+        .map(({ energy }) => (energy[0]! > energy[1]! ? 'left' : 'right'))
+        .filter((side, index, all) => side !== all[index - 1]),
       packets: Math.max(0, (await countPackets()) - packetsBefore),
     };
   }, seconds);

@@ -7,6 +7,7 @@ import { reachableAddresses, type VoiceNetwork } from './network';
 import { Peer } from './peer';
 import { Router } from './router';
 import { FIRST_SSRC, readOffer, writeAnswer, type Endpoint } from './sdp';
+import type { SideDoor } from './side-door';
 import type { VoicePlacement } from './types';
 import { Uplink } from './uplink';
 
@@ -31,6 +32,7 @@ export class Forwarder {
   constructor(
     private readonly network: VoiceNetwork,
     private readonly port: number,
+    private readonly sideDoor: SideDoor | null,
     private readonly report: (report: Report) => void,
   ) {}
 
@@ -90,6 +92,7 @@ export class Forwarder {
         CONNECT_TIMEOUT_MS,
       ),
     });
+    this.sideDoor?.admit(peer.credentials);
     const endpoints = ownSocket ? peer.endpoints() : this.sharedEndpoints();
     const sdp = writeAnswer(offer, peer.credentials, endpoints);
     this.report({ type: 'signal', id, signal: { kind: 'answer', sdp } });
@@ -98,7 +101,8 @@ export class Forwarder {
   private sharedEndpoints(): Endpoint[] {
     const { address } = this.network;
     const addresses = address ? [address] : reachableAddresses(networkInterfaces());
-    return addresses.map((each) => ({ address: each, port: this.port }));
+    const ports = this.sideDoor ? [this.port, this.sideDoor.port] : [this.port];
+    return ports.flatMap((port) => addresses.map((each) => ({ address: each, port })));
   }
 
   private open(id: number): void {
@@ -136,6 +140,7 @@ export class Forwarder {
     clearTimeout(client.connectTimer);
     this.clients.delete(client.id);
     this.router.remove(client);
+    this.sideDoor?.dismiss(client.peer.credentials);
     client.peer.close();
   }
 

@@ -6,6 +6,8 @@ export interface ProcessSettings {
   host: string;
   port: number;
   publicIp?: string;
+  /** Whether any client could come through a TURN server. */
+  usesTurn: boolean;
 }
 
 /** Sent to the voice process in batches. `id` stands for one offer and the connection that it makes. */

@@ -10,7 +10,7 @@ export interface VoiceNetwork {
   isLocal: boolean;
 }
 
-const LOOPBACK = '127.0.0.1';
+export const LOOPBACK = '127.0.0.1';
 const rangeOf = (address: string): string => ipaddr.process(address).range();
 
 /** Voice is open to the network only when HTTP is, or when it was given a public address. */

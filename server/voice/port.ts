@@ -1,5 +1,5 @@
 import { IceUdpMuxListener } from 'node-datachannel';
-import { createSocket } from 'node:dgram';
+import { createSocket, type Socket } from 'node:dgram';
 import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -8,12 +8,27 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const BUSY_RETRIES = 15;
 const RETRY_DELAY_MS = 100;
 
-async function tryBinding(port: number, address: string | undefined): Promise<void> {
-  const probe = createSocket(address && isIPv6(address) ? 'udp6' : 'udp4');
-  try {
-    await once(probe.bind(port, address), 'listening');
-  } finally {
-    await new Promise<void>((resolve) => probe.close(resolve));
+function explain(port: number, code: string | undefined): string {
+  if (code === 'EADDRNOTAVAIL') return `HOST is not an address of this machine (${code}).`;
+  const problem = code === 'EADDRINUSE' ? 'is already in use' : `cannot be opened (${code})`;
+  return `UDP port ${port}, for voice, ${problem}. Set PORT, or VOICE_PORT alone, to another number.`;
+}
+
+/** With no address, it takes every IPv4 interface. Rejects with one clear line. */
+export async function openPort(port: number, address: string | undefined): Promise<Socket> {
+  for (let retries = 0; ; retries++) {
+    const socket = createSocket(address && isIPv6(address) ? 'udp6' : 'udp4');
+    try {
+      await once(socket.bind(port, address), 'listening');
+      return socket;
+    } catch (cause) {
+      socket.close();
+      const { code } = cause as NodeJS.ErrnoException;
+      if (code !== 'EADDRINUSE' || retries === BUSY_RETRIES) {
+        throw new Error(explain(port, code), { cause });
+      }
+      await sleep(RETRY_DELAY_MS);
+    }
   }
 }
 
@@ -25,22 +40,7 @@ export async function holdPort(
   port: number,
   address: string | undefined,
 ): Promise<IceUdpMuxListener> {
-  for (let retries = 0; ; retries++) {
-    try {
-      await tryBinding(port, address);
-      break;
-    } catch (cause) {
-      const { code } = cause as NodeJS.ErrnoException;
-      const busy = code === 'EADDRINUSE';
-      if (!busy || retries === BUSY_RETRIES) {
-        const problem = busy ? 'is already in use' : `cannot be opened (${code})`;
-        throw new Error(`UDP port ${port}, for voice, ${problem}. Set VOICE_PORT to another.`, {
-          cause,
-        });
-      }
-      await sleep(RETRY_DELAY_MS);
-    }
-  }
+  await once((await openPort(port, address)).close(), 'close');
   const listener = new IceUdpMuxListener(port, address);
   listener.onUnhandledStunRequest(() => {});
   return listener;

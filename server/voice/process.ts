@@ -1,10 +1,12 @@
 import { lookup } from 'node:dns/promises';
+import { isIPv6 } from 'node:net';
 import { SECOND } from '../../protocol/limits';
 import { Forwarder } from './forwarder';
 import type { Command, ProcessSettings, Report } from './ipc';
 import { StreamLimit } from './load';
-import { planNetwork } from './network';
-import { holdPort } from './port';
+import { LOOPBACK, planNetwork } from './network';
+import { holdPort, openPort } from './port';
+import { SideDoor } from './side-door';
 
 const TICK_MS = 100;
 
@@ -12,13 +14,19 @@ const TICK_MS = 100;
 const die = (): void => void process.kill(process.pid, 'SIGKILL');
 const report = (message: Report): void => void process.send?.(message, (error) => error && die());
 
-async function serve({ host, port, publicIp }: ProcessSettings): Promise<void> {
-  const network = planNetwork((await lookup(host)).address, publicIp);
+async function serve({ host, port, publicIp, usesTurn }: ProcessSettings): Promise<void> {
+  const { address } = await lookup(host).catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(`HOST ${host} is not an address of this machine (${cause.code}).`, { cause });
+  });
+  const network = planNetwork(address, publicIp);
   const heldPort = await holdPort(port, network.bindAddress);
   // This also keeps it from being collected.
   process.on('exit', () => heldPort.stop());
 
-  const forwarder = new Forwarder(network, port, report);
+  const voicePort = { address: network.bindAddress ?? LOOPBACK, port };
+  const sideAddress = network.bindAddress ?? (isIPv6(publicIp ?? '') ? '::' : undefined);
+  const sideDoor = usesTurn ? new SideDoor(await openPort(port + 1, sideAddress), voicePort) : null;
+  const forwarder = new Forwarder(network, port, sideDoor, report);
   const { router } = forwarder;
   process.on('message', (commands: Command[]) => {
     for (const command of commands) forwarder.obey(command);

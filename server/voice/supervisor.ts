@@ -31,8 +31,9 @@ export class Supervisor {
 
   /** Resolves once the process holds its port. */
   start(): Promise<void> {
-    const { processPath, host, port, publicIp } = this.options;
-    const settings: ProcessSettings = { host, port, publicIp };
+    const { processPath, host, port, publicIp, iceServers } = this.options;
+    const usesTurn = iceServers.flatMap(({ urls }) => urls).some((url) => url.startsWith('turn'));
+    const settings: ProcessSettings = { host, port, publicIp, usesTurn };
     const child = fork(processPath, [JSON.stringify(settings)], { execArgv: [] });
     this.child = child;
     let silentSeconds = 0;
