@@ -51,13 +51,15 @@ function filesUnder(path) {
     .flatMap((name) => filesUnder(join(path, name)));
 }
 
+/** @typedef {{ stamp: string, inputs: string[], salt?: string }} Step */
+
 /**
  * Does the work unless `stamp` shows that it was done for these very inputs.
- * @param {{ title: string, stamp: string, inputs: string[], salt?: string }} step
+ * @param {Step} step
  * @param {() => void | Promise<void>} work
  * @returns {Promise<void>}
  */
-export async function whenStale({ title, stamp, inputs, salt = '' }, work) {
+export async function whenStale({ stamp, inputs, salt = '' }, work) {
   const hash = createHash('sha256').update(salt);
   for (const file of inputs.flatMap((input) => filesUnder(join(ROOT, input)))) {
     hash.update(file.slice(ROOT.length)).update(readFileSync(file));
@@ -65,7 +67,6 @@ export async function whenStale({ title, stamp, inputs, salt = '' }, work) {
   const digest = hash.digest('hex');
   const stampPath = join(ROOT, stamp);
   if (existsSync(stampPath) && readFileSync(stampPath, 'utf8') === digest) return;
-  console.log(`${title}…`);
   rmSync(stampPath, { force: true });
   await work();
   mkdirSync(dirname(stampPath), { recursive: true });

@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 /** Collects the sign-in codes that a server with no mail prints. */
 export class CodeInbox {
   private readonly codes = new Map<string, string>();
-  private readonly arrivals = new EventEmitter();
+  private readonly arrivals = new EventEmitter().setMaxListeners(0);
 
   read(line: string) {
     const [, email, code] = /Sign-in code for (\S+): (\d{6})/.exec(line) ?? [];

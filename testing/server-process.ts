@@ -32,13 +32,14 @@ export class ServerProcess {
     readonly port: number,
     readonly dataDir: string,
     private readonly settings: Record<string, string>,
+    private readonly script: string,
   ) {
     this.url = `http://127.0.0.1:${port}`;
   }
 
-  static async start(settings: Record<string, string> = {}) {
+  static async start(settings: Record<string, string> = {}, script = CLI_PATH) {
     const port = Number(settings.PORT ?? (await freePort()));
-    const server = new ServerProcess(port, settings.DATA_DIR ?? scratchFolder(), settings);
+    const server = new ServerProcess(port, settings.DATA_DIR ?? scratchFolder(), settings, script);
     await server.launch();
     return server;
   }
@@ -51,7 +52,7 @@ export class ServerProcess {
       DATA_DIR: this.dataDir,
       ...this.settings,
     };
-    const child = (this.child = spawn(process.execPath, [CLI_PATH], { env }));
+    const child = (this.child = spawn(process.execPath, [this.script], { env, cwd: tmpdir() }));
     await new Promise<void>((resolve, reject) => {
       for (const input of [child.stdout, child.stderr]) {
         createInterface({ input }).on('line', (line) => {

@@ -1,0 +1,45 @@
+import { copyFileSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { sql } from 'kysely';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { Api } from '../../client/api';
+import { memoryTokenStore } from '../../client/http';
+import { skipTime, useServer } from '../../testing/in-process';
+import { scratchFolder } from '../../testing/server-process';
+import { databasePath, openStorage } from './database';
+
+// Each release adds a database that it wrote, and what it answered from it. They never change.
+const FIXTURES = new URL('fixtures/', import.meta.url);
+const releases = readdirSync(FIXTURES)
+  .filter((name) => name.endsWith('.db'))
+  .map((name) => name.slice(0, -3));
+
+describe.each(releases)('a database written by %s', (release) => {
+  const recorded = JSON.parse(readFileSync(new URL(`${release}.json`, FIXTURES), 'utf8'));
+  beforeAll(() => copyFileSync(new URL(`${release}.db`, FIXTURES), databasePath(server.dataDir)));
+  const server = useServer({ PUBLIC_URL: 'https://events.example.com' });
+
+  test('opens whole, keeps its users signed in, and takes new writes', async () => {
+    skipTime(Date.parse(recorded.madeAt) + 60_000 - Date.now());
+    const api = new Api(server.url, memoryTokenStore(recorded.tokens));
+    await api.refresh();
+    for (const [path, reply] of Object.entries<object>(recorded.replies)) {
+      expect(await api.signedIn('GET', path), path).toMatchObject(reply);
+    }
+    const visitor = await server.enter({ api, id: '', email: '', name: '' }, recorded.liveEventId);
+    expect(visitor.standing).toMatchObject({ roomMuted: true });
+    expect(
+      await visitor.live.sendChat({ id: 'after-upgrade', channel: 'event', body: 'Still here' }),
+    ).toMatchObject({ seq: 6 });
+  });
+});
+
+test('a database from a later release is refused', async ({ onTestFinished }) => {
+  const folder = scratchFolder();
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const storage = await openStorage(folder);
+  await sql`insert into kysely_migration values ('999-future', '2999-01-01')`.execute(
+    storage.database,
+  );
+  await storage.close();
+  await expect(openStorage(folder)).rejects.toThrow('written by a later version of Foyer');
+});
