@@ -63,9 +63,14 @@ export async function openLobby(page: Page, eventId: string) {
 
 /** The 3D page. Its `window.world` is a WorldState, with or without WebGL. */
 export async function worldFrame(page: Page) {
-  const frame = (await (await page.waitForSelector('iframe')).contentFrame())!;
-  await expect.poll(() => frame.evaluate(() => 'world' in window).catch(() => false)).toBe(true);
-  return frame;
+  // The app replaces a frame that failed to load, so it is looked up anew each time.
+  const current = () => page.mainFrame().childFrames()[0];
+  const hasStarted = () =>
+    current()
+      ?.evaluate(() => 'world' in window)
+      .catch(() => false);
+  await expect.poll(hasStarted).toBe(true);
+  return current()!;
 }
 
 /** Presses Enter in the lobby, and returns the 3D page once it has the room. */

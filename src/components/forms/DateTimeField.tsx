@@ -9,14 +9,13 @@ import { Text } from '../ui/Text';
 import { Chevron } from './Chevron';
 import { Field } from './Field';
 
-/** Edits a wall time. The picker runs in UTC, where the device's summer time cannot shift it. */
+/** Edits a wall time. Only the picker's digits count, so the device's own zone drops out. */
 export function DateTimeField({ label, value, onChange, error, hint }: InputProps): ReactNode {
   const [open, setOpen] = useState(false);
-  const time = fromWallTime(value, 'utc');
-  const shown = time.toLocaleString(DateTime.DATETIME_MED_WITH_WEEKDAY);
+  const shown = fromWallTime(value, 'utc').toLocaleString(DateTime.DATETIME_MED_WITH_WEEKDAY);
   const confirm = (date: Date): void => {
     setOpen(false);
-    onChange(toWallTime(DateTime.fromJSDate(date, { zone: 'utc' })));
+    onChange(toWallTime(DateTime.fromJSDate(date)));
   };
   return (
     <Field label={label} error={error} hint={hint}>
@@ -38,9 +37,8 @@ export function DateTimeField({ label, value, onChange, error, hint }: InputProp
       <DateTimePicker
         isVisible={open}
         mode="datetime"
-        timeZoneName="UTC"
         isDarkModeEnabled
-        date={time.toJSDate()}
+        date={DateTime.fromISO(value).toJSDate()}
         onConfirm={confirm}
         onCancel={() => setOpen(false)}
       />

@@ -10,15 +10,18 @@ import { Icon } from '../ui/Icon';
 import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { FloorPlan } from './FloorPlan';
+import { StageButton } from './StageButton';
 
 interface Props {
   scenario: Scenario;
   place: Place | undefined;
   headcount: Headcount;
   goTo: Action<{ zoneId: string }>;
+  /** Only for the host and presenters. */
+  takeStage: Action | null;
 }
 
-export function ZoneMap({ scenario, place, headcount, goTo }: Props): ReactNode {
+export function ZoneMap({ scenario, place, headcount, goTo, takeStage }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollView contentContainerStyle={[shared.panelBody, shared.tightStack]}>
@@ -49,6 +52,7 @@ export function ZoneMap({ scenario, place, headcount, goTo }: Props): ReactNode 
           </Pressable>
         );
       })}
+      {takeStage && <StageButton action={takeStage} />}
     </ScrollView>
   );
 }

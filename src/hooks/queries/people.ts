@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { MINUTE, SECOND } from '../../../protocol/limits';
+import { SECOND } from '../../../protocol/limits';
 import type { Person } from '../../../protocol/people';
 import type { Action } from '../../types/forms';
 import type { Moderation } from '../../types/events';
@@ -66,7 +66,7 @@ export function usePerson(
     queryKey: [...peopleKey(eventId), 'one', personId],
     queryFn: () => api.person(eventId, personId),
     placeholderData: listed,
-    gcTime: MINUTE,
+    gcTime: 0,
   });
   useRefetchOn(changes, person.refetch, REFRESH_GAP_MS);
   return person;

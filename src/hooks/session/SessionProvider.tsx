@@ -3,12 +3,12 @@ import type { Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import type { Api } from '../../../client/api';
-import { PROTOCOL_VERSION } from '../../../protocol/limits';
+import { DAY, PROTOCOL_VERSION } from '../../../protocol/limits';
 import { storage } from '../device/storage';
 import { userKey } from '../device/userStorage';
 import { watchDevice } from '../device/watchDevice';
 import { useStore } from '../store';
-import { CACHE_LIFETIME_MS, Session } from './session';
+import { Session } from './session';
 
 interface SessionValue {
   session: Session;
@@ -20,7 +20,7 @@ const SessionContext = createContext<SessionValue | null>(null);
 
 const persistOptions = {
   persister: createAsyncStoragePersister({ storage, key: userKey('cache'), throttleTime: 250 }),
-  maxAge: CACHE_LIFETIME_MS,
+  maxAge: 14 * DAY,
   buster: String(PROTOCOL_VERSION),
   dehydrateOptions: {
     // A query whose last fetch failed is kept too: its older data is what Home shows offline.

@@ -1,7 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { Api } from '../../../client/api';
 import { failureCode } from '../../../client/failure';
-import { DAY } from '../../../protocol/limits';
 import { storage } from '../device/storage';
 import { clearUserStorage } from '../device/userStorage';
 import { Store } from '../store';
@@ -9,7 +8,6 @@ import { fixedServer } from './fixedServer';
 import { openTokenVault } from './tokenVault';
 
 const SERVER_KEY = 'foyer.server';
-export const CACHE_LIFETIME_MS = 14 * DAY;
 
 /** Which server the app talks to, and whether it is signed in there. */
 export class Session {
@@ -22,10 +20,10 @@ export class Session {
       queries: {
         networkMode: 'always',
         refetchOnReconnect: true,
-        gcTime: CACHE_LIFETIME_MS,
+        gcTime: Infinity,
         retry: (failures, error) => failures < 1 && failureCode(error) === 'network',
       },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 

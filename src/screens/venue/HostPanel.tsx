@@ -8,36 +8,30 @@ import { Button } from '../../components/ui/Button';
 import { ConfirmButton } from '../../components/ui/Confirm';
 import { ErrorNotice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
+import { StageButton } from '../../components/venue/StageButton';
 import { EndWarning } from '../../components/venue/VenueNotices';
 import { useEventCalls } from '../../hooks/queries/events';
 import { useMuteRoom } from '../../hooks/queries/people';
-import { useApi } from '../../hooks/session/SessionProvider';
-import { useMe } from '../../hooks/session/useMe';
 import { clockTime } from '../../hooks/text/times';
 import { useAction } from '../../hooks/useAction';
 import { useInvitation } from '../../hooks/useInvitation';
 import { EXTENSION_MINUTES, useExtend } from '../../hooks/venue/useExtend';
 import { useMinutesLeft } from '../../hooks/venue/useMinutesLeft';
 import { shared } from '../../styles/shared';
+import type { Action } from '../../types/forms';
 
 interface Props {
   event: EventView;
   roomMuted: boolean;
-  onDone: () => void;
+  takeStage: Action;
 }
 
-export function HostPanel({ event, roomMuted, onDone }: Props): ReactNode {
+export function HostPanel({ event, roomMuted, takeStage }: Props): ReactNode {
   const { t } = useTranslation();
-  const api = useApi();
-  const selfId = useMe().id;
   const calls = useEventCalls();
   const muteRoom = useMuteRoom(event.id);
   const extend = useExtend(event);
   const end = useAction(() => calls.end(event.id));
-  const takeStage = useAction(
-    () => api.updatePerson(event.id, selfId, { presenter: true }),
-    onDone,
-  );
   const invitation = useInvitation(event);
   return (
     <ScrollView contentContainerStyle={[shared.panelBody, shared.tightStack]}>
@@ -57,13 +51,8 @@ export function HostPanel({ event, roomMuted, onDone }: Props): ReactNode {
             onPress={extend.run}
           />
         </View>
-        <Button
-          icon="star"
-          label={t('host.takeStage')}
-          busy={takeStage.busy}
-          onPress={takeStage.run}
-        />
-        <ErrorNotice text={muteRoom.error ?? extend.error ?? takeStage.error} />
+        <StageButton action={takeStage} />
+        <ErrorNotice text={muteRoom.error ?? extend.error} />
       </View>
       {invitation && <InviteCard {...invitation} />}
       <ConfirmButton

@@ -12,6 +12,7 @@ import { ConnectionNotice } from '../../components/venue/VenueNotices';
 import { ZoneMap } from '../../components/venue/ZoneMap';
 import { useStore } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
+import { goOnStage } from '../../hooks/venue/goOnStage';
 import type { Visit } from '../../hooks/venue/visit';
 import { ChatPanel } from './ChatPanel';
 import { HostEndWarning, HostPanel } from './HostPanel';
@@ -38,6 +39,7 @@ export function Panels({ panel, show, event, visit, muteButton }: Props): ReactN
   const close = (): void => show(null);
   const goTo = useAction((destination: Destination) => visit.live.goTo(destination), close);
   const scenario = scenarioById(event.scenarioId);
+  const takeStage = useAction(() => goOnStage(visit.live, scenario), close);
   const people = { event, changes: headcount, goTo };
   const { kind } = panel;
 
@@ -66,9 +68,17 @@ export function Panels({ panel, show, event, visit, muteButton }: Props): ReactN
       )}
       {kind === 'person' && <PersonPanel {...people} id={panel.id} listed={panel.listed} />}
       {kind === 'map' && (
-        <ZoneMap scenario={scenario} place={visit.live.place} headcount={headcount} goTo={goTo} />
+        <ZoneMap
+          scenario={scenario}
+          place={visit.live.place}
+          headcount={headcount}
+          goTo={goTo}
+          takeStage={standing.presenter ? takeStage : null}
+        />
       )}
-      {kind === 'host' && <HostPanel event={event} roomMuted={standing.roomMuted} onDone={close} />}
+      {kind === 'host' && (
+        <HostPanel event={event} roomMuted={standing.roomMuted} takeStage={takeStage} />
+      )}
       {kind === 'microphone' && <MicrophoneHelp />}
     </Panel>
   );

@@ -1,0 +1,111 @@
+import { randomId } from '../client/random-id';
+import { MINUTE } from '../protocol/limits';
+import { isOnStage } from '../protocol/venue/floor';
+import { PLAYHOUSE } from '../protocol/venue/playhouse';
+import { button, enterVenue, pressEnter, roomOf, words } from './support/pages';
+import { expect, test } from './support/test';
+
+const [HALL] = PLAYHOUSE.zones;
+
+test('the host mutes, promotes, removes and readmits someone', async ({ device, meeting }) => {
+  const { event, host, guest } = await meeting();
+  const hana = await device({ user: host });
+  const gus = await device({ user: guest });
+  await enterVenue(hana, event.id);
+  await enterVenue(gus, event.id);
+  await expect(button(gus, 'Host controls')).toBeHidden();
+  await button(hana, 'People').click();
+  await button(hana, /^Gus/).click();
+
+  await button(hana, 'Mute for everyone').click();
+  await expect(words(gus, 'The host muted you')).toBeVisible();
+  await expect(button(gus, 'Muted by the host')).toBeDisabled();
+  await button(hana, 'Allow to speak').click();
+  await expect(button(gus, 'Unmute')).toBeEnabled();
+
+  await button(hana, 'Make presenter').click();
+  await expect(words(gus, 'You are a presenter')).toBeVisible();
+  await expect.poll(async () => isOnStage(HALL, (await roomOf(gus)).self)).toBe(true);
+  await button(hana, 'Stop presenting').click();
+  await expect(words(gus, 'You are a presenter')).toBeHidden();
+
+  await button(hana, 'Remove from event').click();
+  await button(hana, 'Remove').click();
+  await expect(words(gus, 'The host removed you')).toBeVisible();
+  await gus.goto(`/join/${event.joinCode}`);
+  await expect(words(gus, 'You could not join')).toBeVisible();
+  await button(hana, 'Readmit').click();
+  await expect(button(hana, 'Remove from event')).toBeVisible();
+  await button(gus, 'Try again').click();
+  await pressEnter(gus);
+});
+
+test('the host mutes the room, hides a message and takes the stage', async ({
+  device,
+  meeting,
+  visit,
+}) => {
+  const { event, host, guest } = await meeting();
+  const gus = await visit(guest, event);
+  await gus.live.sendChat({ id: randomId(), channel: 'event', body: 'Something rude' });
+  const page = await device({ user: host });
+  await enterVenue(page, event.id);
+  await button(page, 'Chat').click();
+  await button(page, 'Hide message from Gus').click();
+  await button(page, 'Hide').click();
+  await expect(words(page, 'No messages yet')).toBeVisible();
+  expect((await guest.api.messages(event.id)).items).toEqual([]);
+  await button(page, 'Close').click();
+
+  await button(page, 'Host controls').click();
+  const muteRoom = page.getByRole('switch', { name: 'Mute the room' });
+  for (const muted of [true, false]) {
+    await muteRoom.press('Space');
+    await expect(muteRoom).toBeChecked({ checked: muted });
+    await expect.poll(() => gus.standing?.muted).toBe(muted);
+  }
+
+  const takeStage = async () => {
+    await button(page, 'Go on stage').click();
+    await expect.poll(async () => isOnStage(HALL, (await roomOf(page)).self)).toBe(true);
+    await expect
+      .poll(() => gus.sees(host).map(({ pose }) => isOnStage(HALL, pose)))
+      .toEqual([true]);
+  };
+  await takeStage();
+  await button(page, 'Map').click();
+  await button(page, /^Lounge/).click();
+  await expect.poll(() => roomOf(page)).toMatchObject({ zoneId: 'lounge' });
+  await button(page, 'Map').click();
+  await takeStage();
+});
+
+test('the host is warned of the end, extends, then ends it for all', async ({
+  device,
+  meeting,
+}) => {
+  const endsAt = Date.now() + 4 * MINUTE;
+  const { event, host, guest } = await meeting({ endsAt: new Date(endsAt).toISOString() });
+  const hana = await device({ user: host });
+  const gus = await device({ user: guest });
+  await enterVenue(hana, event.id);
+  await enterVenue(gus, event.id);
+  const warning = /^Ends in \d minutes$/;
+  await expect(words(hana, warning)).toBeVisible();
+  await expect(words(gus, warning)).toBeHidden();
+  await button(hana, 'Add 15 min').click();
+  await expect(words(hana, warning)).toBeHidden();
+  expect(Date.parse((await guest.api.event(event.id)).endsAt)).toBe(endsAt + 15 * MINUTE);
+
+  await host.api.updateEvent(event.id, { title: 'Overtime' });
+  await expect(gus.getByRole('heading', { name: 'Overtime' })).toBeVisible();
+
+  await button(hana, 'Host controls').click();
+  await button(hana, 'End event').click();
+  await button(hana, 'End for everyone').click();
+  for (const page of [hana, gus]) {
+    await expect(words(page, 'This event has ended')).toBeVisible();
+    await button(page, 'Back to Home').click();
+    await expect(words(page, 'Past')).toBeVisible();
+  }
+});

@@ -1,0 +1,181 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
+import * as Keychain from 'react-native-keychain';
+import * as Permissions from 'react-native-permissions';
+import { PROTOCOL_VERSION } from '../protocol/limits';
+import { newEmail, publishEvent, signUp, type User } from '../testing/people';
+import { ServerProcess } from '../testing/server-process';
+import { App } from './App';
+import { storage } from './hooks/device/storage';
+
+// The phone's own files against the real server. Only native code is stood in for.
+configure({ asyncUtilTimeout: 15_000 });
+const KEYCHAIN = { service: 'foyer.tokens' };
+let server: ServerProcess;
+
+beforeAll(async () => {
+  server = await ServerProcess.start();
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  // A real server answers when it will, so its updates cannot be wrapped in `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await storage.clear();
+  await Keychain.resetGenericPassword(KEYCHAIN);
+});
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+function launch(link: string | null = null) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
+  render(<App />);
+}
+
+async function launchAs(user: User, link?: string) {
+  await storage.setItem('foyer.server', server.url);
+  await Keychain.setGenericPassword(server.url, JSON.stringify(user.api.tokens.get()), KEYCHAIN);
+  launch(link);
+}
+
+const webView = () => screen.getByTestId('web-view');
+const posted = (type: string) =>
+  webView().props.posted.flatMap((message: any) => (message.type === type ? [message.data] : []));
+const fromPage = (type: string, data: unknown) =>
+  fireEvent(webView(), 'message', {
+    nativeEvent: { url: `${server.url}/world/`, data: JSON.stringify({ type, data }) },
+  });
+const pageStarts = () => fromPage('ready', { protocol: PROTOCOL_VERSION });
+
+async function openLobby() {
+  const host = await signUp(server);
+  const event = await publishEvent(host);
+  const guest = await signUp(server);
+  await launchAs(guest, `foyer://join/${event.joinCode}`);
+  await screen.findByRole('button', { name: 'Enter' });
+  return { host, guest, event };
+}
+
+test('a deep link fills in the server, and leads through sign-in to the lobby', async () => {
+  const event = await publishEvent(await signUp(server));
+  const email = newEmail();
+  launch(`foyer://join/${event.joinCode}?server=${encodeURIComponent(server.url)}`);
+  expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(server.url);
+  await type('Email', email);
+  await press('Send code');
+  await type('Six-digit code', await server.codes.take(email));
+  await press('Sign in');
+  await type('Your name', 'Ana');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Enter' });
+
+  const { password } = (await Keychain.getGenericPassword(KEYCHAIN)) as Keychain.UserCredentials;
+  const stored = JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+  expect(stored).not.toContain(JSON.parse(password).refreshToken);
+
+  screen.unmount();
+  launch();
+  await screen.findByText(event.title);
+  await press('Profile');
+  await press('Sign out');
+  expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(server.url);
+  expect(await Keychain.getGenericPassword(KEYCHAIN)).toBe(false);
+});
+
+test('a link to another server is not followed while signed in', async () => {
+  const user = await signUp(server);
+  const event = await publishEvent(await signUp(server));
+  await launchAs(user, `foyer://join/${event.joinCode}?server=http://127.0.0.1:1`);
+  await screen.findByText('This event is on another server');
+  expect((await user.api.events()).items).toEqual([]);
+  await press('Sign out and switch');
+  expect(await screen.findByLabelText('Server address')).toHaveDisplayValue('http://127.0.0.1:1');
+});
+
+test('the pickers set a time in the event’s zone, and the share sheet gets the link', async () => {
+  const user = await signUp(server);
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await launchAs(user);
+  await press('Create event');
+  await type('Title', 'Spring launch');
+  const zonePicker = () => screen.UNSAFE_getAllByProps({ darkTheme: true })[0]!;
+  await waitFor(() => expect(zonePicker().props.items.length).toBeGreaterThan(100));
+  await act(async () => zonePicker().props.onValueChange('Europe/Berlin'));
+  await press('Starts');
+  const wheel = await waitFor(() => screen.UNSAFE_getByType('DateTimePicker' as never));
+  fireEvent(wheel, 'change', { type: 'set' }, new Date(2099, 6, 1, 10, 0));
+  await press('Confirm');
+  await press('Save');
+  await press('Publish');
+  await press('Share');
+
+  const [event] = (await user.api.events()).items;
+  expect(event).toMatchObject({
+    startsAt: '2099-07-01T08:00:00.000Z',
+    endsAt: '2099-07-01T09:00:00.000Z',
+  });
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(event!.joinUrl!) });
+});
+
+test('a killed WebView is rebuilt with the room, and the host’s mute holds', async () => {
+  const { host, guest, event } = await openLobby();
+  pageStarts();
+  fireEvent.press(screen.getByRole('switch', { name: 'Enter with microphone on' }));
+  await press('Enter');
+  await waitFor(() => expect(posted('redirect')).toHaveLength(1));
+  expect(posted('microphone')).toEqual([true]);
+
+  for (const death of ['contentProcessDidTerminate', 'renderProcessGone']) {
+    fireEvent(webView(), death);
+    expect(webView().props.posted).toEqual([]);
+    pageStarts();
+    await waitFor(() => expect(posted('redirect')).toHaveLength(1));
+    expect(posted('event')).toEqual([{ title: event.title, scenarioId: event.scenarioId }]);
+    expect(posted('microphone')).toEqual([true]);
+  }
+
+  await host.api.updatePerson(event.id, guest.id, { muted: true });
+  await screen.findByText('The host muted you');
+  await host.api.updatePerson(event.id, guest.id, { muted: false });
+  await screen.findByRole('button', { name: 'Unmute' });
+  expect(posted('microphone')).toEqual([true, false]);
+
+  fromPage('tap', host.id);
+  await screen.findByRole('heading', { name: host.name });
+  expect(posted('controls')).toEqual([true, false]);
+});
+
+test('the venue freezes when the phone loses its network, and comes back with it', async () => {
+  await openLobby();
+  pageStarts();
+  await press('Enter');
+  await waitFor(() => expect(posted('redirect')).toHaveLength(1));
+  const report = jest.mocked(NetInfo.addEventListener).mock.lastCall![0];
+  act(() => report({ isConnected: false } as never));
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  expect(posted('freeze')).toHaveLength(1);
+  act(() => report({ isConnected: true } as never));
+  await waitFor(() => expect(posted('redirect')).toHaveLength(2));
+});
+
+test('a blocked microphone means listen-only, with a way to the settings', async () => {
+  jest.mocked(Permissions.check).mockResolvedValueOnce('blocked');
+  jest.mocked(Permissions.request).mockResolvedValueOnce('blocked');
+  await openLobby();
+  pageStarts();
+  await press('Enter');
+  await press('Unmute');
+  await press('Settings');
+  expect(screen.getByText('Listen-only')).toBeOnTheScreen();
+  expect(Permissions.openSettings).toHaveBeenCalledWith('application');
+  expect(posted('microphone')).toEqual([false]);
+});
+
+test('a 3D page of another version asks for an update', async () => {
+  await openLobby();
+  fromPage('ready', { protocol: PROTOCOL_VERSION + 1 });
+  expect(await screen.findByText('Foyer needs an update')).toBeOnTheScreen();
+});

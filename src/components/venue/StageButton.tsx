@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../../types/forms';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/Notice';
+
+export function StageButton({ action }: { action: Action }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button icon="star" label={t('host.takeStage')} busy={action.busy} onPress={action.run} />
+      <ErrorNotice text={action.error} />
+    </>
+  );
+}
