@@ -5,16 +5,8 @@ import { expect, test } from './voice-support/test';
 
 test('voice comes back after a crash of its process, a lost network and a server restart', async ({
   server,
-  meeting,
-  attend,
+  conversation: { speaker, listener },
 }) => {
-  const { event, host, guest } = await meeting();
-  const speaker = await (await attend(host, event)).unmute();
-  const listener = await attend(guest, event);
-  await speaker.standAt(0, 0);
-  await listener.standAt(0, 5);
-  await listener.hearsAt(2 / 3);
-
   const banner = listener.page.getByText(/The voice server is down/);
   const shown = banner.waitFor();
   signalVoiceProcess(server, 'SIGKILL');
@@ -38,15 +30,8 @@ test('voice comes back after a crash of its process, a lost network and a server
 });
 
 test('sound resumes after a suspended context, an unplugged microphone and a reloaded 3D page', async ({
-  meeting,
-  attend,
+  conversation: { speaker, listener },
 }) => {
-  const { event, host, guest } = await meeting();
-  const speaker = await (await attend(host, event)).unmute();
-  const listener = await attend(guest, event);
-  await speaker.standAt(0, 0);
-  await listener.standAt(0, 5);
-
   await listener.world.evaluate(() => (window as any).ears.context.suspend());
   await listener.hearsAt(2 / 3);
 

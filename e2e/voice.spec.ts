@@ -73,6 +73,18 @@ test('acceptance 6: with the microphone denied, a guest listens and is told how 
   await speaker.hearsAt(2 / 3);
 });
 
+test('volume glides when someone jumps', async ({ conversation: { listener } }) => {
+  await expect(async () => {
+    await listener.standAt(0, 5);
+    await listener.hearsAt(2 / 3);
+    const during = listener.listen();
+    await listener.standAt(0, 14);
+    // A step would fall inside one block of the recording at most.
+    const between = (await during).volumes.filter((volume) => volume > 0.08 && volume < 0.64);
+    expect(between.length).toBeGreaterThan(2);
+  }).toPass();
+});
+
 test('the stage and applause fill the hall and its mirror instances', async ({
   server,
   meeting,

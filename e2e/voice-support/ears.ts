@@ -108,6 +108,10 @@ export const listen = (world: Frame, seconds = 1.5) =>
       peak: Math.max(...blocks.map(({ peak }) => peak)),
       /** The level of each twelfth of a second or so. */
       levels: blocks.map(({ energy }) => Math.sqrt(energy[0]! + energy[1]!)),
+      /** Likewise the volume, where speech arrived. */
+      volumes: blocks
+        .filter(({ energy }) => energy[2]! > 0)
+        .map(({ energy }) => Math.sqrt((energy[0]! + energy[1]!) / energy[2]!)),
       /** The louder side of each sound, in order and without repeats. */
       sides: blocks
         .filter(({ peak }) => peak > 0.01)

@@ -8,6 +8,8 @@ import { talkingChromium } from './ears';
 interface Fixtures {
   /** Enters the venue on a new device, muted, and waits for voice to connect. */
   attend: (user: User, event: EventView, options?: DeviceOptions) => Promise<Attendee>;
+  /** A host who speaks at the middle of the hall, and a guest who hears it from 5 m. */
+  conversation: { speaker: Attendee; listener: Attendee };
 }
 
 export const test = base.extend<Fixtures>({
@@ -16,6 +18,15 @@ export const test = base.extend<Fixtures>({
     await use(async (user, event, options) =>
       Attendee.enter(await device({ user, ...options }), event.id),
     );
+  },
+  async conversation({ meeting, attend }, use) {
+    const { event, host, guest } = await meeting();
+    const speaker = await (await attend(host, event)).unmute();
+    const listener = await attend(guest, event);
+    await speaker.standAt(0, 0);
+    await listener.standAt(0, 5);
+    await listener.hearsAt(2 / 3);
+    await use({ speaker, listener });
   },
 });
 

@@ -27,7 +27,7 @@ beforeEach(async () => {
   };
   devices = Object.assign(new EventTarget(), { getUserMedia });
   vi.useFakeTimers();
-  vi.stubGlobal('navigator', { mediaDevices: devices });
+  vi.stubGlobal('navigator', { mediaDevices: devices, audioSession: { type: 'auto' } });
   microphone = new Microphone((next) => (state = next));
   microphone.watch();
   microphone.setWanted(true);
@@ -72,6 +72,13 @@ it('is off while the system mutes it, and is opened anew on return if that lasts
   microphone.resume();
   await settle();
   expect([state, liveTracks()]).toEqual(['on', 1]);
+});
+
+it('asks iOS for the session that ignores the silent switch whenever it is released', () => {
+  const { audioSession } = navigator as any;
+  expect(audioSession.type).toBe('play-and-record');
+  microphone.setWanted(false);
+  expect(audioSession.type).toBe('playback');
 });
 
 it('says why on a page without HTTPS', () => {

@@ -1,5 +1,6 @@
 import type { VoiceState } from '../../protocol/bridge';
 import { MINUTE } from '../../protocol/limits';
+import { setAudioSession } from './audio-session';
 
 export type MicrophoneState = VoiceState['microphone'];
 
@@ -24,6 +25,7 @@ export class Microphone {
 
   /** Reports what is known before any attempt, and follows devices and the permission from then on. */
   watch(): void {
+    setAudioSession('listening');
     if (!navigator.mediaDevices) return this.report(isSecureContext ? 'missing' : 'insecure');
     navigator.mediaDevices.addEventListener('devicechange', () => this.onDevicesChanged());
     navigator.permissions
@@ -42,6 +44,7 @@ export class Microphone {
     this.missingSince = null;
     if (wanted) return this.resume();
     this.release();
+    setAudioSession('listening');
     if (this.state !== 'denied' && this.state !== 'missing') this.report('off');
   }
 
@@ -58,6 +61,7 @@ export class Microphone {
     this.release();
     const { turn } = this;
     this.report('starting');
+    setAudioSession('talking');
     try {
       const [track] = (await navigator.mediaDevices.getUserMedia(CONSTRAINTS)).getAudioTracks();
       if (turn !== this.turn) return track?.stop();
@@ -82,9 +86,8 @@ export class Microphone {
 
   private release(): void {
     this.turn++;
-    if (!this.track) return;
-    this.track.onmute = this.track.onunmute = this.track.onended = null;
-    this.track.stop();
+    if (this.track) this.track.onmute = this.track.onunmute = this.track.onended = null;
+    this.track?.stop();
     this.track = null;
   }
 
