@@ -42,9 +42,12 @@ for (const viewport of SIZES) {
     await field(page, 'Six-digit code').fill(await server.codes.take(email));
     await audit(page, 'code');
     await button(page, 'Sign in').click();
-    for (const name of ['Body', 'Hair', 'Outfit']) {
-      await page.getByRole('tab', { name }).click();
-      await audit(page, `avatar-${name}`);
+    await expect(button(page, 'Shuffle')).toBeVisible();
+    await audit(page, 'avatar');
+    // A tablet shows every option at once, and has no tabs.
+    for (const tab of (await page.getByRole('tab').all()).slice(1)) {
+      await tab.click();
+      await audit(page, `avatar-${await tab.textContent()}`);
     }
     await button(page, 'Save').click();
     await expect(words(page, 'No events yet')).toBeVisible();

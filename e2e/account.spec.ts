@@ -78,6 +78,7 @@ test('the profile is saved, and unsaved changes are not lost without a question'
   await expect(words(page, 'Profile saved')).toBeVisible();
   expect(await user.api.me()).toMatchObject({ displayName: 'Ana Silva', company: 'Northwind' });
 
+  await field(page, 'Job title').fill('Never saved');
   await button(page, 'Edit avatar').click();
   await page.getByRole('radio', { name: 'Slim' }).click();
   await field(page, 'Your name').fill('Ana S.');
@@ -86,7 +87,7 @@ test('the profile is saved, and unsaved changes are not lost without a question'
   await expect(field(page, 'Your name')).toHaveValue('Ana S.');
   expect((await user.api.me()).avatar).toMatchObject({ body: 'slim' });
 
-  await field(page, 'Job title').fill('Never saved');
+  await expect(field(page, 'Job title')).toHaveValue('Never saved');
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(words(page, 'No events yet')).toBeVisible();

@@ -127,7 +127,7 @@ test('the draft, an unsent message and the zone survive a relaunch', async ({
 });
 
 test('history pages in as the list scrolls up', async ({ device, server, meeting, visit }) => {
-  const { event, guest } = await meeting();
+  const { event, host, guest } = await meeting();
   for (let talker = 0; talker < 7; talker++) {
     const visitor = await visit(await newMember(server, event), event);
     for (let line = 0; line < 10; line++) await say(visitor, `Line ${talker * 10 + line}`);
@@ -138,6 +138,16 @@ test('history pages in as the list scrolls up', async ({ device, server, meeting
   await expect(words(page, 'Line 69')).toBeInViewport();
   await expect(words(page, 'Line 0')).toBeHidden();
   await page.getByRole('log').hover();
+  await page.mouse.wheel(0, -400);
+  await expect(words(page, 'Line 69')).not.toBeInViewport();
+  await expect(words(page, 'Line 60')).toBeInViewport();
+
+  // News does not push away what is being read.
+  const hana = await visit(host, event);
+  for (let line = 0; line < 10; line++) await say(hana, `News ${line}`);
+  await expect(words(page, 'News 9')).toBeAttached();
+  await expect(words(page, 'Line 60')).toBeInViewport();
+
   await expect(async () => {
     await page.mouse.wheel(0, -800);
     await expect(words(page, 'Line 0')).toBeInViewport({ timeout: 200 });

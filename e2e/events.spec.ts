@@ -153,3 +153,21 @@ test('offline, Home shows the saved list read-only', async ({ device, meeting })
   await page.unroute('**/api/**');
   await expect(button(page, 'Create event')).toBeEnabled();
 });
+
+test('the browser’s Back button asks before it drops a half-made event', async ({
+  device,
+  server,
+}) => {
+  const page = await device({ user: await signUp(server) });
+  await page.goto('/');
+  await button(page, 'Create event').click();
+  await field(page, 'Title').fill('Half made');
+  await page.evaluate(() => history.back());
+  await button(page, 'Cancel').click();
+  await expect(field(page, 'Title')).toHaveValue('Half made');
+  await expect(page).toHaveURL('/create');
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard').click();
+  await expect(words(page, 'No events yet')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});

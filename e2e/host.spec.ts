@@ -21,6 +21,7 @@ test('the host mutes, promotes, removes and readmits someone', async ({ device, 
   await expect(words(gus, 'The host muted you')).toBeVisible();
   await expect(button(gus, 'Muted by the host')).toBeDisabled();
   await button(hana, 'Allow to speak').click();
+  await expect(words(gus, 'You may speak again')).toBeVisible();
   await expect(button(gus, 'Unmute')).toBeEnabled();
 
   await button(hana, 'Make presenter').click();

@@ -74,3 +74,19 @@ test('a clap reaches others, and hammering the button sends no more', async ({
   await expect.poll(() => heard).toBe(1);
   expect(sent).toBe(1);
 });
+
+test('by keyboard, a panel opens without touching the microphone, and gives the focus back', async ({
+  device,
+  meeting,
+}) => {
+  const { event, guest } = await meeting();
+  const page = await device({ user: guest });
+  await enterVenue(page, event.id);
+  await button(page, 'People').press('Enter');
+  const panel = page.getByRole('dialog', { name: 'People' });
+  await expect(panel.locator(':focus')).not.toHaveRole('button');
+  await page.keyboard.press('Tab');
+  await expect(panel.getByRole('button', { name: 'Unmute' })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'People')).toBeFocused();
+});

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { SessionProvider } from './hooks/session/SessionProvider';
 import { startI18n } from './hooks/text/i18n';
 import { RootNavigator } from './navigators/RootNavigator';
@@ -17,7 +18,9 @@ export function App(): ReactNode {
       >
         <StatusBar barStyle="light-content" />
         <SessionProvider>
-          <RootNavigator />
+          <ErrorBoundary>
+            <RootNavigator />
+          </ErrorBoundary>
         </SessionProvider>
       </SafeAreaProvider>
     </I18nextProvider>

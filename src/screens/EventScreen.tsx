@@ -56,6 +56,7 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
   const hosting = role === 'organizer';
   const open = status === 'published' || status === 'live';
   const exit = !hosting ? 'leave' : status === 'draft' ? 'deleteDraft' : open ? 'end' : null;
+  const inviting = hosting && status === 'published';
   const disabled = trouble !== null;
 
   const editButton = hosting && status !== 'ended' && (
@@ -81,7 +82,7 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
     <>
       <ErrorNotice text={open ? null : publish.error} />
       <Button
-        kind="main"
+        kind={inviting ? 'secondary' : 'main'}
         label={t(open ? 'event.toLobby' : 'event.publish')}
         busy={publish.busy}
         disabled={disabled}
@@ -100,7 +101,7 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
     >
       <Notice text={trouble} />
       {status === 'draft' && <Notice tone="quiet" icon="hide" text={t('event.draftText')} />}
-      {open && invitation && <InviteCard {...invitation} />}
+      {open && invitation && <InviteCard {...invitation} main={inviting} />}
       <View style={shared.card}>
         <IconLine icon="people" text={t('event.seats', { taken: seatsTaken, capacity })} />
         <VenueLine scenario={scenarioById(event.scenarioId)} />

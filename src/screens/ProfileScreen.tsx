@@ -20,7 +20,7 @@ import { useMe } from '../hooks/session/useMe';
 import { useAction } from '../hooks/useAction';
 import { useFlash } from '../hooks/useFlash';
 import { shared } from '../styles/shared';
-import { space } from '../styles/theme';
+import { colors, space } from '../styles/theme';
 import { useIsWide } from '../styles/useIsWide';
 import type { ScreenProps } from '../types/navigation';
 
@@ -63,6 +63,8 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
       </Text>
       <Button
         compact
+        icon="edit"
+        style={styles.edit}
         label={t('profile.editAvatar')}
         onPress={() => navigation.navigate('Avatar')}
       />
@@ -93,6 +95,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
 const styles = StyleSheet.create({
   card: { alignItems: 'center', justifyContent: 'center', gap: space.md, overflow: 'hidden' },
   tallCard: { minHeight: 480 },
+  edit: { backgroundColor: colors.house },
   email: { alignSelf: 'stretch' },
   account: { paddingTop: space.lg },
 });

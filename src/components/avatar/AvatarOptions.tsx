@@ -12,10 +12,12 @@ import {
   type Avatar,
 } from '../../../protocol/avatar';
 import { shared } from '../../styles/shared';
+import { useIsWide } from '../../styles/useIsWide';
 import { Choices } from '../forms/Choices';
 import { Tabs } from '../ui/Tabs';
 
 const PARTS = ['body', 'hair', 'outfit'] as const;
+type Part = (typeof PARTS)[number];
 
 interface Props {
   avatar: Avatar;
@@ -24,7 +26,9 @@ interface Props {
 
 export function AvatarOptions({ avatar, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const [part, setPart] = useState<(typeof PARTS)[number]>('body');
+  const [part, setPart] = useState<Part>('body');
+  const wide = useIsWide();
+  const shows = (name: Part): boolean => wide || name === part;
   const change = (patch: Partial<Avatar>): void => onChange({ ...avatar, ...patch });
   const hairColorNames = t('avatar.hairColors', { returnObjects: true });
 
@@ -42,12 +46,14 @@ export function AvatarOptions({ avatar, onChange }: Props): ReactNode {
 
   return (
     <View style={shared.stack}>
-      <Tabs
-        tabs={PARTS.map((value) => ({ value, label: t(`avatar.parts.${value}`) }))}
-        value={part}
-        onChange={setPart}
-      />
-      {part === 'body' && (
+      {!wide && (
+        <Tabs
+          tabs={PARTS.map((value) => ({ value, label: t(`avatar.parts.${value}`) }))}
+          value={part}
+          onChange={setPart}
+        />
+      )}
+      {shows('body') && (
         <>
           <Choices
             label={t('avatar.body')}
@@ -67,7 +73,7 @@ export function AvatarOptions({ avatar, onChange }: Props): ReactNode {
           />
         </>
       )}
-      {part === 'hair' && (
+      {shows('hair') && (
         <>
           <Choices
             label={t('avatar.hair')}
@@ -87,7 +93,7 @@ export function AvatarOptions({ avatar, onChange }: Props): ReactNode {
           />
         </>
       )}
-      {part === 'outfit' && (
+      {shows('outfit') && (
         <>
           <Choices
             label={t('avatar.outfit')}

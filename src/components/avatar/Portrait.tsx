@@ -56,8 +56,14 @@ export function Portrait({ avatar, size }: { avatar: Avatar | null; size: number
         {scarf && <Path d={back} fill={hairFill} />}
         <Path d="M15 21a9 9.5 0 0 1 18 0v1.5a9 9.5 0 0 1-18 0z" fill={skin} />
         {front && <Path d={front} fill={hairFill} />}
-        <Path d={EYES} stroke={colors.text} strokeWidth={3.2} strokeLinecap="round" />
-        <Path d={EYES} stroke={colors.house} strokeWidth={2.1} strokeLinecap="round" />
+        <Path
+          d={EYES}
+          stroke={colors.text}
+          strokeOpacity={0.45}
+          strokeWidth={3.1}
+          strokeLinecap="round"
+        />
+        <Path d={EYES} stroke={colors.house} strokeWidth={2.3} strokeLinecap="round" />
         <Path d="M21.5 27q2.5 2 5 0" fill="none" stroke={colors.house} strokeLinecap="round" />
       </Svg>
     </View>

@@ -9,14 +9,20 @@ import { IconLine } from '../ui/IconLine';
 import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
+interface Props extends Invitation {
+  /** Inviting is the screen's main action. */
+  main?: boolean;
+}
+
 export function InviteCard({
+  main,
   code,
   url,
   localOnly,
   copyState,
   copy,
   share,
-}: Invitation): ReactNode {
+}: Props): ReactNode {
   const { t } = useTranslation();
   const copied = copyState === 'copied';
   return (
@@ -34,13 +40,20 @@ export function InviteCard({
       </View>
       <View style={shared.wrap}>
         <Button
+          kind={main && !share ? 'main' : 'secondary'}
           icon={copied ? 'check' : 'copy'}
           label={t(copied ? 'invite.copied' : 'invite.copy')}
           onPress={copy}
           style={styles.button}
         />
         {share && (
-          <Button icon="share" label={t('invite.share')} onPress={share} style={styles.button} />
+          <Button
+            kind={main ? 'main' : 'secondary'}
+            icon="share"
+            label={t('invite.share')}
+            onPress={share}
+            style={styles.button}
+          />
         )}
       </View>
       {copyState === 'failed' && <ErrorNotice text={t('invite.copyFailed')} />}

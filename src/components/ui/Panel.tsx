@@ -47,12 +47,13 @@ export function Panel(props: Props): ReactNode {
     >
       <KeyboardAvoidingView behavior="padding" style={shared.fill}>
         <View style={[styles.area, { paddingTop: top + space.md }]}>
-          <View style={[styles.panel, shape]}>
+          {/* It takes the first focus, or a stray Space would press the first button in it. */}
+          <View tabIndex={0} style={[styles.panel, shape]}>
             <TopBar title={title} onBack={onBack} action={buttons} />
             <View style={styles.notice}>{notice}</View>
             {children}
           </View>
-          {/* Last, so that the focus starts inside the panel. Close does its job for keyboards. */}
+          {/* For pointers only: keyboards and screen readers have Close. */}
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         </View>
       </KeyboardAvoidingView>

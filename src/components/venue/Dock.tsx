@@ -34,7 +34,8 @@ export function DockButton(props: DockControl): ReactNode {
         <Icon name={icon} tone={tone} />
       </View>
       <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {caption}
+        {/* Voice control reads the caption and the count as one text. */}
+        {count > 0 ? `${caption} ` : caption}
       </Text>
       <View style={styles.badge}>
         <CountBadge count={count} />

@@ -48,12 +48,19 @@ export function NoViewNotice(): ReactNode {
   return <Dismissible {...t('venue.noView', { returnObjects: true })} />;
 }
 
-export function StandingNotice({ muted, presenter, roomMuted }: Standing): ReactNode {
+export function StandingNotice(props: Standing & { speaking: boolean }): ReactNode {
+  const { muted, presenter, roomMuted, speaking } = props;
   const { t } = useTranslation();
-  const kind = muted ? (roomMuted ? 'roomMuted' : 'muted') : presenter ? 'presenter' : null;
+  // From the host's mute until the user's own unmute.
+  const [silenced, setSilenced] = useState(muted);
+  if (muted ? !silenced : silenced && speaking) setSilenced(muted);
+  const free = presenter ? 'presenter' : silenced ? 'allowed' : null;
+  const kind = muted ? (roomMuted ? 'roomMuted' : 'muted') : free;
   if (!kind) return null;
   const words = t(`venue.standing.${kind}`, { returnObjects: true });
-  return <Dismissible key={kind} icon={muted ? 'muted' : 'star'} {...words} />;
+  return (
+    <Dismissible key={kind} icon={muted ? 'muted' : presenter ? 'star' : 'microphone'} {...words} />
+  );
 }
 
 interface VoiceProps {

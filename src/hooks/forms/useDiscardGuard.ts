@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useUnloadWarning } from '../device/useUnloadWarning';
 
 export interface DiscardGuard {
   asking: boolean;
@@ -14,6 +15,7 @@ export function useDiscardGuard(changed: boolean): DiscardGuard {
   const navigation = useNavigation();
   const released = useRef(false);
   const [departure, setDeparture] = useState<NavigationAction | null>(null);
+  useUnloadWarning(changed);
   usePreventRemove(changed, ({ data }) => {
     if (released.current) navigation.dispatch(data.action);
     else setDeparture(data.action);

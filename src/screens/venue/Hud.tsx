@@ -87,7 +87,11 @@ export function Hud(props: VenueParts & { visit: Visit }): ReactNode {
         />
       )}
       <ListenOnlyNotice floating microphone={microphone} onHelp={open('microphone')} />
-      <StandingNotice {...standing} presenter={standing.presenter && !hosting} />
+      <StandingNotice
+        {...standing}
+        presenter={standing.presenter && !hosting}
+        speaking={microphone.state === 'on'}
+      />
       {view === 'unavailable' && <NoViewNotice />}
     </>
   );
