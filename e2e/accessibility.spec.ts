@@ -31,7 +31,7 @@ for (const viewport of SIZES) {
   const options = { viewport, webgl: Boolean(SCREENSHOTS) };
 
   test(`every screen is accessible at ${size}`, async ({ device, server }) => {
-    const email = `hana.novak+${viewport.width}@example.com`;
+    const email = `hana.novak@office${viewport.width}.example.com`;
     const page = await device(options);
     await page.goto('/');
     await button(page, 'Send code').click();

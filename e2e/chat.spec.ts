@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { randomId } from '../client/random-id';
 import { newMember } from '../testing/people';
 import type { Visitor } from '../testing/visitor';
-import { button, enterVenue, field, pressEnter, roomOf, words } from './support/pages';
+import { button, enterVenue, field, pressEnter, roomOf, scrollUntil, words } from './support/pages';
 import { expect, test } from './support/test';
 
 const say = (visitor: Visitor, body: string, channel = 'event') =>
@@ -148,8 +148,5 @@ test('history pages in as the list scrolls up', async ({ device, server, meeting
   await expect(words(page, 'News 9')).toBeAttached();
   await expect(words(page, 'Line 60')).toBeInViewport();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, -800);
-    await expect(words(page, 'Line 0')).toBeInViewport({ timeout: 200 });
-  }).toPass({ timeout: 30_000, intervals: [100] });
+  await scrollUntil(words(page, 'Line 0'), -600);
 });

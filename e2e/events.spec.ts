@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '../protocol/limits';
 import { liveTimes, signUp } from '../testing/people';
-import { button, field, openLobby, pressEnter, words } from './support/pages';
+import { button, field, openLobby, pressEnter, scrollUntil, words } from './support/pages';
 import { expect, test } from './support/test';
 
 test('on a device in Tokyo, 10:00 in Berlin is stored as 08:00Z', async ({ device, server }) => {
@@ -105,11 +105,7 @@ test('a long list of events pages in as it scrolls', async ({ device, server }) 
   const last = (await user.api.events({ limit: 60 })).items.at(-1)!;
   const page = await device({ user });
   await page.goto('/');
-  await page.mouse.move(200, 600);
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(words(page, last.title)).toBeVisible({ timeout: 200 });
-  }).toPass({ timeout: 30_000, intervals: [100] });
+  await scrollUntil(words(page, last.title), 600);
 });
 
 test('the lobby counts down by the server’s clock, then opens', async ({ device, meeting }) => {

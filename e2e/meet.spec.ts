@@ -136,3 +136,21 @@ test('acceptance 12: the third person at an event for two sees "Event full"', as
   await button(page, 'Join').click();
   await expect(page.getByRole('alert')).toHaveText('Event full');
 });
+
+test('the screen stays awake in the venue, and only there', async ({ device, meeting }) => {
+  const { event, guest } = await meeting();
+  const page = await device({ user: guest });
+  // Headless Chromium has no screen to keep awake, so the locks are only counted.
+  await page.addInitScript(() => {
+    const counts = Object.assign(window, { locks: 0 });
+    navigator.wakeLock.request = async () => {
+      counts.locks++;
+      return { release: async () => void counts.locks-- } as WakeLockSentinel;
+    };
+  });
+  const locks = () => page.evaluate(() => (window as any).locks);
+  await enterVenue(page, event.id);
+  expect(await locks()).toBe(1);
+  await button(page, 'Leave the venue').click();
+  await expect.poll(locks).toBe(0);
+});

@@ -1,6 +1,14 @@
 import { distance } from '../protocol/venue/floor';
 import { newMember } from '../testing/people';
-import { button, enterVenue, field, namesInRoom, roomOf, words } from './support/pages';
+import {
+  button,
+  enterVenue,
+  field,
+  namesInRoom,
+  roomOf,
+  scrollUntil,
+  words,
+} from './support/pages';
 import { expect, test } from './support/test';
 
 const ODD_NAMES = ['张伟', 'Sofía', 'محمد', '</script><b>"x"', '{{name}} $t(people.you)'];
@@ -89,4 +97,14 @@ test('by keyboard, a panel opens without touching the microphone, and gives the 
   await expect(panel.getByRole('button', { name: 'Unmute' })).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(button(page, 'People')).toBeFocused();
+});
+
+test('People pages in as it scrolls', async ({ device, server, meeting }) => {
+  const { event, guest } = await meeting();
+  for (let number = 10; number < 70; number++) await newMember(server, event, `Member ${number}`);
+  const page = await device({ user: guest });
+  await enterVenue(page, event.id);
+  await button(page, 'People').click();
+  await expect(words(page, 'Member 10')).toBeVisible();
+  await scrollUntil(words(page, 'Member 69'), 600);
 });

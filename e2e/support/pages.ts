@@ -1,4 +1,10 @@
-import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  expect,
+  type Browser,
+  type BrowserContextOptions,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import type { User } from '../../testing/people';
 
 export interface DeviceOptions extends BrowserContextOptions {
@@ -44,6 +50,16 @@ export const field = (page: Page, label: string) =>
 /** Only what is on screen: the stack keeps earlier screens in the page, hidden. */
 export const words = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Turns the wheel over a phone's list until a row that is not drawn yet comes into view. */
+export async function scrollUntil(row: Locator, step: number) {
+  const { mouse } = row.page();
+  await mouse.move(200, 600);
+  await expect(async () => {
+    await mouse.wheel(0, step);
+    await expect(row).toBeInViewport({ timeout: 200 });
+  }).toPass({ timeout: 30_000, intervals: [100] });
+}
 
 export async function signInThroughForm(
   page: Page,

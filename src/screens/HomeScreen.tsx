@@ -14,6 +14,7 @@ import { Heading } from '../components/ui/Text';
 import { useIsOnline } from '../hooks/device/useIsOnline';
 import { useNow } from '../hooks/queries/clock';
 import { useEventCalls, useEvents } from '../hooks/queries/events';
+import { loadMore } from '../hooks/queries/pages';
 import { useMe } from '../hooks/session/useMe';
 import { failureText } from '../hooks/text/failureText';
 import { shared } from '../styles/shared';
@@ -78,9 +79,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         empty={events.data ? empty : undefined}
         footer={events.isLoading || events.isFetchingNextPage ? <Loading /> : undefined}
         onOpen={({ id }) => navigation.navigate('Event', { id })}
-        onEndReached={() => {
-          if (events.hasNextPage && !readOnly) void events.fetchNextPage({ cancelRefetch: false });
-        }}
+        onEndReached={() => loadMore(events)}
       />
     </HomeLayout>
   );

@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { Page } from '../../../protocol/paging';
 
 export const paging = {
@@ -11,4 +11,8 @@ export const paging = {
 export function uniqueItems<Item extends { id: string }>(data: InfiniteData<Page<Item>>): Item[] {
   const items = data.pages.flatMap((page) => page.items);
   return [...new Map(items.map((item) => [item.id, item])).values()];
+}
+
+export function loadMore(list: UseInfiniteQueryResult<unknown>): void {
+  if (list.hasNextPage && !list.isFetchingNextPage) void list.fetchNextPage();
 }

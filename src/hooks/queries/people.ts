@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type RefetchOptions,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -19,14 +20,19 @@ const REFRESH_GAP_MS = 2 * SECOND;
 const peopleKey = (eventId: string): string[] => ['people', eventId];
 
 /** Refetches after `signal` changes, but no more often than the gap, however busy the event. */
-function useRefetchOn(signal: unknown, refetch: () => unknown, gapMs: number): void {
+function useRefetchOn(
+  signal: unknown,
+  refetch: (options: RefetchOptions) => unknown,
+  gapMs: number,
+): void {
   const last = useRef({ signal, at: Date.now() });
   useEffect(() => {
     if (signal === last.current.signal) return;
     const timer = setTimeout(
       () => {
         last.current = { signal, at: Date.now() };
-        refetch();
+        // A next page that is on its way must not be dropped for this.
+        refetch({ cancelRefetch: false });
       },
       Math.max(0, last.current.at + gapMs - Date.now()),
     );

@@ -12,6 +12,7 @@ import { PersonRow } from '../../components/people/PersonRow';
 import { Button } from '../../components/ui/Button';
 import { ErrorNotice, Notice } from '../../components/ui/Notice';
 import { EmptyState, Loading } from '../../components/ui/States';
+import { loadMore } from '../../hooks/queries/pages';
 import { useModerate, usePeople, usePerson } from '../../hooks/queries/people';
 import { useMe } from '../../hooks/session/useMe';
 import { failureText } from '../../hooks/text/failureText';
@@ -84,9 +85,7 @@ export function PeoplePanel(props: PeopleProps): ReactNode {
         ListFooterComponent={
           people.isLoading || people.isFetchingNextPage ? <Loading /> : undefined
         }
-        onEndReached={() => {
-          if (people.hasNextPage && !people.isFetchingNextPage) void people.fetchNextPage();
-        }}
+        onEndReached={() => loadMore(people)}
         initialNumToRender={10}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
