@@ -1,5 +1,7 @@
-module.exports = {
+const project = (platform) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   roots: ['<rootDir>/src'],
   setupFiles: ['<rootDir>/testing/jest-native-modules.ts'],
   transform: {
@@ -7,7 +9,8 @@ module.exports = {
   },
   // These packages ship ES modules or JSX only.
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@sayem314|standard-navigation)',
+    'node_modules/(?!@?react-native|@react-navigation|standard-navigation)',
   ],
-  testTimeout: 60_000,
-};
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };

@@ -150,3 +150,18 @@ test('history pages in as the list scrolls up', async ({ device, server, meeting
 
   await scrollUntil(words(page, 'Line 0'), -600);
 });
+
+test('the composer stays in sight above an open keyboard, even offline', async ({
+  device,
+  meeting,
+}) => {
+  const { event, guest } = await meeting();
+  const page = await device({ user: guest });
+  await enterVenue(page, event.id);
+  await openChat(page);
+  await expect(words(page, 'No messages yet')).toBeVisible();
+  await page.setViewportSize({ width: 360, height: 340 });
+  await page.context().setOffline(true);
+  await expect(words(page, 'Reconnecting…')).toBeInViewport();
+  await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
+});

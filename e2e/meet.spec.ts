@@ -119,6 +119,7 @@ test('acceptance 4: a second user joins in lowercase, and both see each other', 
     await expect.poll(() => namesInRoom(page)).toEqual(['Gus', 'Hana']);
     await expect(page.getByTestId('whereabouts')).toHaveText('Main hall · 2 attending');
     await expect(page.frameLocator('iframe').locator('canvas').first()).toBeVisible();
+    await expect(page.getByLabel('Loading the 3D view')).toBeHidden({ timeout: 60_000 });
     await expect(words(page, 'No 3D view on this device')).toBeHidden();
   }
 });

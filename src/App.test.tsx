@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import * as Permissions from 'react-native-permissions';
 import { PROTOCOL_VERSION } from '../protocol/limits';
@@ -105,9 +105,13 @@ test('the pickers set a time in the event’s zone, and the share sheet gets the
   await waitFor(() => expect(zonePicker().props.items.length).toBeGreaterThan(100));
   await act(async () => zonePicker().props.onValueChange('Europe/Berlin'));
   await press('Starts');
-  const wheel = await waitFor(() => screen.UNSAFE_getByType('DateTimePicker' as never));
-  fireEvent(wheel, 'change', { type: 'set' }, new Date(2099, 6, 1, 10, 0));
-  await press('Confirm');
+  const pick = async (date: Date) => {
+    const picker = await waitFor(() => screen.UNSAFE_getByType('DateTimePicker' as never));
+    fireEvent(picker, 'change', { type: 'set' }, date);
+  };
+  await pick(new Date(2099, 6, 1, 10, 0));
+  // Android asks for the time in a second dialog.
+  await (Platform.OS === 'android' ? pick(new Date(2027, 0, 1, 10, 0)) : press('Confirm'));
   await press('Save');
   await press('Publish');
   await press('Share');

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Channel, Outgoing } from '../../../client/chat-log';
 import type { ChatMessage } from '../../../protocol/chat';
 import { space } from '../../styles/theme';
@@ -27,7 +27,11 @@ export function MessageList(props: Props): ReactNode {
   const { messages, history } = channel;
   const rows = [...[...outbox].reverse(), ...messages];
   if (rows.length === 0 && history === 'ready') {
-    return <EmptyState title={t('chat.empty')} text={emptyText} />;
+    return (
+      <View style={styles.empty}>
+        <EmptyState title={t('chat.empty')} text={emptyText} />
+      </View>
+    );
   }
 
   const failed = (
@@ -75,5 +79,7 @@ export function MessageList(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // It gives way to the keyboard, so that the composer stays in sight.
+  empty: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   list: { paddingHorizontal: space.edge, paddingVertical: space.sm },
 });

@@ -1,12 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shared } from '../../styles/shared';
 import { colors, radius, sizes, space } from '../../styles/theme';
 import { useIsWide } from '../../styles/useIsWide';
 import { IconButton } from './Button';
 import { TopBar } from './Screen';
+
+/** With the keyboard open there is less room than this, and the sheet then takes all of it. */
+const SHORTEST_LIST = 480;
 
 interface Props {
   title: string;
@@ -25,11 +35,16 @@ interface Props {
 export function Panel(props: Props): ReactNode {
   const { title, onClose, onBack, tall, action, notice, children } = props;
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const wide = useIsWide();
   const { top, right, bottom } = useSafeAreaInsets();
   const shape = wide
     ? [styles.column, { marginRight: right + space.md, marginBottom: bottom + space.md }]
-    : [styles.sheet, tall && styles.tall, { paddingBottom: bottom }];
+    : [
+        styles.sheet,
+        tall && { height: Math.max(SHORTEST_LIST, height * 0.8) },
+        { paddingBottom: bottom },
+      ];
   const buttons = (
     <>
       {action}
@@ -74,7 +89,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  tall: { height: '80%', minHeight: 280 },
   column: { flex: 1, width: sizes.sidePanel, alignSelf: 'flex-end', borderRadius: radius.sheet },
   notice: { paddingHorizontal: space.edge, paddingBottom: space.sm, gap: space.sm },
 });

@@ -21,7 +21,7 @@ export function ConnectionNotice({ state, floating }: ConnectionProps): ReactNod
       floating={floating}
       icon="spinner"
       title={t(`venue.${state}`)}
-      text={state === 'reconnecting' ? t('venue.reconnectingText') : null}
+      text={floating && state === 'reconnecting' ? t('venue.reconnectingText') : null}
     />
   );
 }

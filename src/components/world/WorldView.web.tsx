@@ -8,8 +8,6 @@ const FILL: CSSProperties = {
   width: '100%',
   height: '100%',
   border: 0,
-  // With the same scheme as the page inside, the frame is see-through until that has drawn.
-  colorScheme: 'light',
 };
 
 export function WorldView({ server, host, title }: WorldViewProps): ReactNode {

@@ -42,6 +42,7 @@ export function Panels({ panel, show, event, visit, muteButton }: Props): ReactN
   const takeStage = useAction(() => goOnStage(visit.live, scenario), close);
   const people = { event, changes: headcount, goTo };
   const { kind } = panel;
+  const warnOfEnd = event.role === 'organizer' && kind !== 'host' && status.state === 'live';
 
   return (
     <Panel
@@ -53,7 +54,7 @@ export function Panels({ panel, show, event, visit, muteButton }: Props): ReactN
       notice={
         <>
           <ConnectionNotice state={status.state} />
-          {event.role === 'organizer' && kind !== 'host' && <HostEndWarning event={event} />}
+          {warnOfEnd && <HostEndWarning event={event} />}
         </>
       }
     >

@@ -5,6 +5,7 @@ import type { CloseReason } from '../../../client/live-connection';
 import type { EventView } from '../../../protocol/event';
 import { Button } from '../../components/ui/Button';
 import { MessageScreen } from '../../components/ui/States';
+import { Curtain } from '../../components/world/Curtain';
 import { WorldView } from '../../components/world/WorldView';
 import { useEvent } from '../../hooks/queries/events';
 import { useApi } from '../../hooks/session/SessionProvider';
@@ -53,7 +54,7 @@ interface VenueProps {
 function Venue({ event, onExit, onLeave }: VenueProps): ReactNode {
   const { t } = useTranslation();
   const { baseUrl } = useApi();
-  const [world, { generation, outdated }] = useWorld();
+  const [world, { generation, outdated, view }] = useWorld();
   const microphone = useMicrophone(world);
   const { visit, enter } = useVisit(event.id, world, onExit);
   const { title, scenarioId } = event;
@@ -70,6 +71,7 @@ function Venue({ event, onExit, onLeave }: VenueProps): ReactNode {
   return (
     <View role="main" style={styles.stage}>
       <WorldView key={generation} server={baseUrl} host={world} title={t('venue.view')} />
+      {view !== 'ready' && <Curtain loading={view === 'loading'} />}
       {visit ? <Hud {...parts} visit={visit} /> : <Lobby {...parts} onEnter={enter} />}
     </View>
   );
