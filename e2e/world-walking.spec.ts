@@ -40,6 +40,15 @@ test('keys walk and turn, and do nothing while a panel is open', async ({
   expect(seen().z).toBeCloseTo(self.z, 1);
 });
 
+test('backing away keeps left and right as the view shows them', async ({
+  walker: { page, seen },
+}) => {
+  await page.keyboard.down('KeyS');
+  await soon(() => seen().z).toBeGreaterThan(1);
+  const heardFacing = await (await worldFrame(page)).evaluate<number>('world.listener.yaw');
+  expect(turnBetween(hall.spawn.yaw, heardFacing)).toBeCloseTo(0);
+});
+
 test('a thumb on the joystick walks while the other drags to turn', async ({
   walker: { page, seen },
 }) => {

@@ -1,6 +1,7 @@
 import type { Avatar } from '../protocol/avatar';
 import { SendPolicy, type Pose } from '../protocol/motion';
 import { RoomView } from '../protocol/room-view';
+import type { Spot } from '../protocol/venue/types';
 import type { Bridge } from './bridge';
 
 /**
@@ -18,6 +19,8 @@ export class WorldState {
   frozenAt: number | null = null;
   /** The user's own pose, ahead of what the server knows. */
   self: Pose = { x: 0, z: 0, yaw: 0, speed: 0 };
+  /** Where the user stands and looks. Someone who backs away or sidesteps walks along another yaw. */
+  listener: Spot = this.self;
   /** The ids of those who are heard speaking now, the user included. The voice writes it. */
   readonly speaking = new Set<string>();
 
@@ -35,14 +38,16 @@ export class WorldState {
       this.room = new RoomView(redirect, performance.now());
       this.frozenAt = null;
       this.self = { ...this.room.self.pose, speed: 0 };
+      this.listener = this.self;
       this.policy = new SendPolicy(this.self);
     });
   }
 
   /** Call it on every frame, standing still too: it tells the server only when that is due. */
-  moveSelf(pose: Pose, now: number): void {
+  moveSelf(pose: Pose, now: number, heading = pose.yaw): void {
     if (!this.room || this.frozenAt !== null) return;
     this.self = pose;
+    this.listener = { x: pose.x, z: pose.z, yaw: heading };
     const due = this.policy.next(pose, now);
     if (due) this.bridge.send({ type: 'pos', data: [...due, this.room.epoch] });
   }

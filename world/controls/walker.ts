@@ -53,7 +53,7 @@ export class Walker {
     // A pose that this walker did not make is a redirect.
     if (state.self !== this.lastPose) steering.face(state.self.yaw);
     const pose = steering.advance(state.room.zone, state.self, joystick.push, keys.push, seconds);
-    state.moveSelf(pose, now);
+    state.moveSelf(pose, now, steering.heading);
     this.lastPose = state.self;
   }
 }

@@ -55,18 +55,18 @@ export class Soundscape {
   }
 
   clap({ slots, total }: Claps): void {
-    const { room, self } = this.state;
+    const { room, listener } = this.state;
     if (!room) return;
     const now = performance.now();
     const peers = slots.flatMap((slot) => room.peers.get(slot) ?? []);
     this.applause.play(
-      peers.map((peer) => bearingOf(room, self, peer, now)),
+      peers.map((peer) => bearingOf(room, listener, peer, now)),
       total,
     );
   }
 
   private tick(now: number): void {
-    const { room, self, speaking } = this.state;
+    const { room, listener, speaking } = this.state;
     const level = this.meter?.read() ?? 0;
     if (!room) return this.sendLevel(level, now);
 
@@ -78,7 +78,7 @@ export class Soundscape {
     const peers = [...room.peers.values()];
     const placed = this.transport.voices(now).map((voice) => {
       const peer = peers.find(({ id }) => id === voice.speakerId);
-      const bearing = peer ? bearingOf(room, self, peer, now) : SILENT;
+      const bearing = peer ? bearingOf(room, listener, peer, now) : SILENT;
       if (peer && voice.speaking && bearing.gain > 0) speaking.add(peer.id);
       return { ...voice, ...bearing };
     });
