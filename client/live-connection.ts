@@ -135,7 +135,7 @@ export class LiveConnection {
     if (this.isLive) this.socket.emit('voice', request);
   }
 
-  /** Jumps to a zone, or to a person's side. A redirect follows. */
+  /** Jumps to a zone, a person's side or the stage. A redirect follows. */
   async goTo(destination: Destination): Promise<void> {
     await this.ask<null>(() =>
       this.socket.timeout(ANSWER_TIMEOUT_MS).emitWithAck('zone:enter', destination),

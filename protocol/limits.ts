@@ -13,6 +13,7 @@ export const LIMITS = {
   chatBody: { min: 1, max: 1000 },
   capacity: { min: 2, max: 5000, default: 100 },
   pageSize: { max: 200, default: 50 },
+  signInCodeLifetimeMs: 10 * MINUTE,
   eventDurationMs: 72 * HOUR,
   doorsOpenBeforeMs: 30 * MINUTE,
   endWarningMs: 5 * MINUTE,

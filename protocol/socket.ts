@@ -39,8 +39,8 @@ export const positionSchema = z.tuple([
 export type PositionReport = z.infer<typeof positionSchema>;
 
 export const destinationSchema = z.union(
-  [z.object({ zoneId: id }), z.object({ personId: id })],
-  'Name a zoneId or a personId',
+  [z.object({ zoneId: id }), z.object({ personId: id }), z.object({ stage: z.literal(true) })],
+  'Name a zoneId, a personId or the stage',
 );
 export type Destination = z.infer<typeof destinationSchema>;
 

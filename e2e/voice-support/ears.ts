@@ -1,24 +1,15 @@
 import type { Frame } from '@playwright/test';
-import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { chromiumOptions } from '../../testing/chromium';
 
 /** Made with espeak-ng. Noise suppression would remove a plain tone. */
 const SPEECH = fileURLToPath(new URL('speech.wav', import.meta.url));
 
-const hasOnlyLoopback = Object.values(networkInterfaces()).every((entries) =>
-  entries?.every(({ internal }) => internal),
-);
-
 /** Chromium with speech in its microphone. */
 export const talkingChromium = (extraArgs: string[] = []) =>
   chromiumOptions([
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-audio-capture=${SPEECH}`,
-    ...(hasOnlyLoopback ? ['--allow-loopback-in-peer-connection'] : []),
-    // Nothing leaves the machine, mDNS included. This replaces Playwright's own list of features.
-    '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch,AimEnabled',
-    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ...extraArgs,
   ]);
 

@@ -1,13 +1,12 @@
 import { createHmac, randomBytes, randomInt } from 'node:crypto';
-import { MINUTE } from '../../protocol/limits';
+import { LIMITS } from '../../protocol/limits';
 import { tooMany } from '../limiter';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/tables';
 
-export const CODE_LIFETIME_MS = 10 * MINUTE;
 const MAX_FAILURES = 5;
 /** Counted from the last wrong try. No shorter than a code's life, so no code gets a sixth. */
-const FAILURE_MEMORY_MS = CODE_LIFETIME_MS;
+const FAILURE_MEMORY_MS = LIMITS.signInCodeLifetimeMs;
 const WRONG_CODE = 'That code is wrong or has expired';
 
 /** One-time sign-in codes. An address has one at a time, and its wrong tries outlast the code. */
@@ -34,7 +33,10 @@ export class SignInCodes {
 
   async issue(email: string): Promise<string> {
     const code = String(randomInt(1_000_000)).padStart(6, '0');
-    const fresh = { codeHash: this.hash(email, code), expiresAt: Date.now() + CODE_LIFETIME_MS };
+    const fresh = {
+      codeHash: this.hash(email, code),
+      expiresAt: Date.now() + LIMITS.signInCodeLifetimeMs,
+    };
     await this.database
       .insertInto('signInCodes')
       .values({ email, ...fresh, failures: 0, failedAt: 0 })

@@ -1,10 +1,9 @@
 import nodemailer from 'nodemailer';
 import type { Logger } from 'pino';
 import type { CodeReply } from '../../protocol/auth';
-import { MINUTE, SECOND } from '../../protocol/limits';
+import { LIMITS, MINUTE, SECOND } from '../../protocol/limits';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
-import { CODE_LIFETIME_MS } from './codes';
 
 // Nodemailer's own timeouts run to minutes, and someone is waiting at the sign-in form.
 const MAIL_TIMEOUT_MS = 8 * SECOND;
@@ -48,7 +47,7 @@ export function createMailer(
           subject: `${code} is your Foyer sign-in code`,
           text:
             `Your code for ${settings.PUBLIC_URL} is ${code}.\n\n` +
-            `It works once, for ${CODE_LIFETIME_MS / MINUTE} minutes. If you did not ask for it, you can ignore this message.\n`,
+            `It works once, for ${LIMITS.signInCodeLifetimeMs / MINUTE} minutes. If you did not ask for it, you can ignore this message.\n`,
         });
       } catch (error) {
         log.error({ reason: (error as Error).message }, 'A sign-in code could not be mailed');

@@ -4,7 +4,7 @@ import { DAY, HOUR } from '../../protocol/limits';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/tables';
 
-export const TOKEN_LIFETIME_MS = HOUR;
+const TOKEN_LIFETIME_MS = HOUR;
 /** Counted from the last refresh. */
 const SESSION_LIFETIME_MS = 90 * DAY;
 

@@ -92,6 +92,7 @@ export class Handlers {
       handle: ({ venue, attendee }, input) => {
         const destination = parseInput(destinationSchema, input);
         if ('zoneId' in destination) return venue.goToZone(attendee, destination.zoneId);
+        if ('stage' in destination) return venue.goOnStage(attendee);
         const other = this.venues.attendee(destination.personId, attendee.eventId);
         if (!other) throw new Refusal('not_found', 'They are not in the venue right now');
         venue.goToPerson(attendee, other);

@@ -97,6 +97,13 @@ export class Venue {
     this.place(attendee, room, theirs, { facing: other !== attendee });
   }
 
+  goOnStage(attendee: Attendee): void {
+    const [{ id, stage, spawn }] = this.scenario.zones;
+    const room =
+      attendee.room.zone.id === id ? attendee.room : this.instancesOf(id).firstWithSpace();
+    this.place(attendee, room, stage?.spot ?? spawn);
+  }
+
   resync(attendee: Attendee): void {
     this.place(attendee, attendee.room, attendee.poseAt(performance.now()), { exactly: true });
   }
@@ -116,11 +123,8 @@ export class Venue {
     const promoted = member.presenter > attendee.member.presenter;
     attendee.member = member;
     this.instancesAround(attendee).tell('describe', attendee);
-    const [{ id, stage }] = this.scenario.zones;
-    if (!promoted || !stage) return this.review(attendee);
-    const room =
-      attendee.room.zone.id === id ? attendee.room : this.instancesOf(id).firstWithSpace();
-    this.place(attendee, room, stage.spot);
+    if (promoted) this.goOnStage(attendee);
+    else this.review(attendee);
   }
 
   tellHeadcountIfChanged(): void {

@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 import * as z from 'zod';
 import { codeReplySchema } from '../../../protocol/auth';
-import { MINUTE } from '../../../protocol/limits';
+import { LIMITS } from '../../../protocol/limits';
 import { readStored, writeStored } from '../device/userStorage';
 import { useSession } from './SessionProvider';
 
 const STORED_AS = 'sentCode';
-const CODE_LIFETIME_MS = 10 * MINUTE;
 
 const sentCodeSchema = codeReplySchema.extend({ email: z.string(), sentAt: z.number() });
 export type SentCode = z.infer<typeof sentCodeSchema>;
@@ -29,7 +28,7 @@ export function useSignIn(): SignIn {
   // A phone may close the app while its user is away reading the mail.
   useEffect(() => {
     void readStored(STORED_AS, sentCodeSchema).then((code) => {
-      if (code && Date.now() - code.sentAt < CODE_LIFETIME_MS) setSent(code);
+      if (code && Date.now() - code.sentAt < LIMITS.signInCodeLifetimeMs) setSent(code);
     });
   }, []);
 

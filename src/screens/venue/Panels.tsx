@@ -12,7 +12,6 @@ import { ConnectionNotice } from '../../components/venue/VenueNotices';
 import { ZoneMap } from '../../components/venue/ZoneMap';
 import { useStore } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
-import { goOnStage } from '../../hooks/venue/goOnStage';
 import type { Visit } from '../../hooks/venue/visit';
 import { ChatPanel } from './ChatPanel';
 import { HostEndWarning, HostPanel } from './HostPanel';
@@ -39,7 +38,7 @@ export function Panels({ panel, show, event, visit, muteButton }: Props): ReactN
   const close = (): void => show(null);
   const goTo = useAction((destination: Destination) => visit.live.goTo(destination), close);
   const scenario = scenarioById(event.scenarioId);
-  const takeStage = useAction(() => goOnStage(visit.live, scenario), close);
+  const takeStage = useAction(() => visit.live.goTo({ stage: true }), close);
   const people = { event, changes: headcount, goTo };
   const { kind } = panel;
   const warnOfEnd = event.role === 'organizer' && kind !== 'host' && status.state === 'live';
