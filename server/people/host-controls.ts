@@ -27,6 +27,14 @@ function changeMember(
   });
 }
 
+function speechAfter(patch: PersonPatch, member: MembershipRow, event: EventRow): Speech {
+  if (patch.muted) return 'muted';
+  if (patch.muted === false) return event.roomMuted ? 'allowed' : 'default';
+  // A host who calls someone to the stage means them to be heard there.
+  const promoted = patch.presenter && !member.presenter;
+  return promoted && member.speech === 'muted' ? 'default' : member.speech;
+}
+
 export function updateMember(
   database: Database,
   action: HostAction,
@@ -34,12 +42,10 @@ export function updateMember(
 ): Promise<MembershipRow> {
   return changeMember(database, action, (transaction, member, event) => {
     if (member.state === 'left') throw personNotFound();
-    const unmuted: Speech = event.roomMuted ? 'allowed' : 'default';
-    const speech = patch.muted ? 'muted' : unmuted;
     return transaction
       .updateTable('memberships')
       .set({
-        speech: patch.muted === undefined ? member.speech : speech,
+        speech: speechAfter(patch, member, event),
         presenter: patch.presenter === undefined ? member.presenter : flag(patch.presenter),
       })
       .where('eventId', '=', member.eventId)

@@ -56,6 +56,15 @@ test('a room mute reaches latecomers, spares the stage, and lets the host make e
   await until(() => lateIn.standing!.muted);
 });
 
+test('making a muted person a presenter lifts their mute, and a presenter can be muted', async () => {
+  const { host, event, guests } = await server.party(1);
+  const change = (patch: object) => host.api.updatePerson(event.id, guests[0]!.id, patch);
+  await change({ muted: true });
+  expect(await change({ presenter: true })).toMatchObject({ presenter: true, muted: false });
+  await change({ muted: true });
+  expect(await change({ presenter: true })).toMatchObject({ presenter: true, muted: true });
+});
+
 test('mutes, presenters and removals hold across leaving and a restart', async () => {
   const {
     host,
