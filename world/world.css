@@ -89,8 +89,8 @@ body {
 .joystick {
   position: absolute;
   box-sizing: border-box;
-  width: 130px;
-  height: 130px;
+  width: 108px;
+  height: 108px;
   border: 2px solid #fbf4ee99;
   border-radius: 50%;
   background: #1b102380;
@@ -105,7 +105,7 @@ body {
 
 .joystick-knob {
   position: absolute;
-  inset: 35px;
+  inset: 28px;
   border-radius: 50%;
   background: #fbf4eeeb;
   pointer-events: none;

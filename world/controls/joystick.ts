@@ -1,7 +1,7 @@
 import { NO_PUSH, type Push } from './steering';
 
-const EDGE_GAP = 20;
-const TRAVEL = 46;
+const EDGE_GAP = 14;
+const TRAVEL = 42;
 
 /** The on-screen stick, for a thumb or a mouse. */
 export class Joystick {
