@@ -94,8 +94,8 @@ export function randomAvatar(random: () => number = Math.random): Avatar {
   return {
     body: pick(BODIES),
     skinTone,
-    // A headscarf says something about its wearer, so it is only ever chosen, never dealt.
-    hair: pick(HAIR_STYLES.filter((style) => style !== 'headscarf')),
+    // A headscarf or a bald head says something about a person, so it is chosen, never dealt.
+    hair: pick(HAIR_STYLES.filter((style) => style !== 'headscarf' && style !== 'bald')),
     hairColor: index(skinTone > 4 ? 2 : HAIR_COLORS.length),
     outfit: pick(OUTFITS),
     colors: { primary: pick(PRIMARY_COLORS), secondary: pick(SECONDARY_COLORS.slice(0, -1)) },
