@@ -10,6 +10,7 @@ import {
 import { useEffect, useRef } from 'react';
 import { SECOND } from '../../../protocol/limits';
 import type { Person } from '../../../protocol/people';
+import type { Headcount } from '../../../protocol/socket';
 import type { Action } from '../../types/forms';
 import type { Moderation } from '../../types/events';
 import { useApi } from '../session/SessionProvider';
@@ -17,6 +18,8 @@ import { useAction } from '../useAction';
 import { paging, uniqueItems } from './pages';
 
 const REFRESH_GAP_MS = 2 * SECOND;
+/** In a large event more people have the list open, and each fetch costs the server more. */
+const REFRESH_GAP_PER_ATTENDEE_MS = 4;
 const peopleKey = (eventId: string): string[] => ['people', eventId];
 
 /** Refetches after `signal` changes, but no more often than the gap, however busy the event. */
@@ -40,11 +43,11 @@ function useRefetchOn(
   }, [signal, refetch, gapMs]);
 }
 
-/** `changes` is any value that changes when people come, go or move. */
+/** The headcount changes whenever people come, go or move. */
 export function usePeople(
   eventId: string,
   search: string,
-  changes: unknown,
+  headcount: Headcount,
 ): UseInfiniteQueryResult<Person[]> {
   const api = useApi();
   const people = useInfiniteQuery({
@@ -57,7 +60,8 @@ export function usePeople(
     gcTime: 0,
   });
   const hundreds = Math.ceil((people.data?.length ?? 0) / 100);
-  useRefetchOn(changes, people.refetch, REFRESH_GAP_MS * Math.max(1, hundreds * hundreds));
+  const gapMs = Math.max(REFRESH_GAP_MS, headcount.total * REFRESH_GAP_PER_ATTENDEE_MS);
+  useRefetchOn(headcount, people.refetch, gapMs * Math.max(1, hundreds * hundreds));
   return people;
 }
 
@@ -65,7 +69,7 @@ export function usePerson(
   eventId: string,
   personId: string,
   listed: Person | undefined,
-  changes: unknown,
+  headcount: Headcount,
 ): UseQueryResult<Person> {
   const api = useApi();
   const person = useQuery({
@@ -74,7 +78,7 @@ export function usePerson(
     placeholderData: listed,
     gcTime: 0,
   });
-  useRefetchOn(changes, person.refetch, REFRESH_GAP_MS);
+  useRefetchOn(headcount, person.refetch, REFRESH_GAP_MS);
   return person;
 }
 

@@ -39,7 +39,7 @@ export function Panels({ panel, show, event, visit, muteButton }: Props): ReactN
   const goTo = useAction((destination: Destination) => visit.live.goTo(destination), close);
   const scenario = scenarioById(event.scenarioId);
   const takeStage = useAction(() => visit.live.goTo({ stage: true }), close);
-  const people = { event, changes: headcount, goTo };
+  const people = { event, headcount, goTo };
   const { kind } = panel;
   const warnOfEnd = event.role === 'organizer' && kind !== 'host' && status.state === 'live';
 
