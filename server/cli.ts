@@ -34,6 +34,11 @@ async function serve(settings: Settings): Promise<void> {
   }
   console.log(`Foyer ${VERSION} is running at ${settings.PUBLIC_URL}`);
   if (!settings.SMTP_URL) console.log('No mail server is set, so sign-in codes are printed here.');
+  if (settings.PUBLIC_URL.startsWith('https:') && !settings.VOICE_PUBLIC_IP) {
+    console.log(
+      'Voice does not pass through a proxy: guests outside this network need VOICE_PUBLIC_IP.',
+    );
+  }
 }
 
 async function main(): Promise<void> {

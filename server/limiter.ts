@@ -16,6 +16,7 @@ export const RATES = {
   },
   refreshesPerSession: { count: 60, ms: MINUTE, what: 'token refreshes' },
   requestsPerUser: { count: 6000, ms: MINUTE, what: 'requests' },
+  peoplePagesPerUser: { count: 300, ms: 10 * SECOND, what: 'searches' },
   entriesPerUser: { count: 60, ms: MINUTE, what: 'connections' },
   messagesPerUser: { count: 30, ms: 10 * SECOND, what: 'messages' },
   clapsPerUser: { count: 1, ms: LIMITS.clapIntervalMs, what: 'claps' },

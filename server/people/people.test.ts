@@ -28,6 +28,16 @@ test('People lists those present first, and finds names however they are typed',
   expect(await sofia.api.person(event.id, zed.id)).toMatchObject({ zoneId: 'lounge' });
 });
 
+test('a flood of People searches is refused', async () => {
+  const { host, event } = await server.party(0);
+  const replies = await Promise.allSettled(
+    Array.from({ length: 310 }, () => host.api.people(event.id)),
+  );
+  expect(replies.filter(({ status }) => status === 'rejected')).toMatchObject(
+    Array(10).fill({ reason: { code: 'rate_limited' } }),
+  );
+});
+
 test('a room mute reaches latecomers, spares the stage, and lets the host make exceptions', async () => {
   const {
     host,

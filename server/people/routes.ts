@@ -10,6 +10,7 @@ import {
 import type { Caller } from '../auth/sessions';
 import { requireMember } from '../events/access';
 import { eventParams, NO_CONTENT, type Routes } from '../http/routes';
+import { Limiter, RATES } from '../limiter';
 import type { MembershipRow } from '../storage/tables';
 import { Directory } from './directory';
 import {
@@ -25,6 +26,8 @@ type PersonRequest = { caller: Caller; params: z.infer<typeof params> };
 
 export const peopleRoutes: Routes = async (app, { database, venues }) => {
   const directory = new Directory(database, venues);
+  // The one call whose cost grows with the event.
+  const pages = new Limiter(RATES.peoplePagesPerUser);
   const response = { 200: personSchema };
 
   const show = async ({ caller, params: { id, personId } }: PersonRequest): Promise<Person> =>
@@ -49,8 +52,10 @@ export const peopleRoutes: Routes = async (app, { database, venues }) => {
         response: { 200: pageOf(personSchema) },
       },
     },
-    async ({ caller, params: { id }, query }) =>
-      directory.page(await requireMember(database, id, caller.userId), query),
+    async ({ caller, params: { id }, query }) => {
+      await pages.spend(caller.userId);
+      return directory.page(await requireMember(database, id, caller.userId), query);
+    },
   );
 
   app.get(

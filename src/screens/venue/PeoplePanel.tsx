@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { EventView } from '../../../protocol/event';
 import type { Person } from '../../../protocol/people';
+import type { Headcount } from '../../../protocol/socket';
 import { findZone, scenarioById } from '../../../protocol/venue/scenarios';
 import { TextField } from '../../components/forms/TextField';
 import { HostActions } from '../../components/people/HostActions';
@@ -24,7 +25,7 @@ import type { Action } from '../../types/forms';
 interface CommonProps {
   event: EventView;
   /** Changes whenever people come, go or move. */
-  changes: unknown;
+  headcount: Headcount;
   goTo: Action<{ personId: string }>;
 }
 
@@ -47,10 +48,10 @@ interface PeopleProps extends CommonProps {
 }
 
 export function PeoplePanel(props: PeopleProps): ReactNode {
-  const { event, changes, goTo, search, onSearch, onOpen } = props;
+  const { event, headcount, goTo, search, onSearch, onOpen } = props;
   const { t } = useTranslation();
   const selfId = useMe().id;
-  const people = usePeople(event.id, useDebounced(search.trim(), 200), changes);
+  const people = usePeople(event.id, useDebounced(search.trim(), 200), headcount);
   const nobody = <EmptyState title={t('people.nobody')} text={t('people.nobodyText')} />;
   return (
     <View style={shared.fill}>
@@ -96,10 +97,10 @@ export function PeoplePanel(props: PeopleProps): ReactNode {
 }
 
 export function PersonPanel(props: CommonProps & { id: string; listed?: Person }): ReactNode {
-  const { event, changes, goTo, id, listed } = props;
+  const { event, headcount, goTo, id, listed } = props;
   const { t } = useTranslation();
   const isSelf = useMe().id === id;
-  const query = usePerson(event.id, id, listed, changes);
+  const query = usePerson(event.id, id, listed, headcount);
   const moderate = useModerate(event.id, id);
   const person = query.data;
   return (
