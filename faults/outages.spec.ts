@@ -1,11 +1,12 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { ROOT } from '../scripts/steps.js';
 import { MailServer } from '../testing/mail-server';
 import { newEmail, publishEvent, signUp } from '../testing/people';
 import { call } from '../testing/raw';
-import { scratchFolder, ServerProcess } from '../testing/server-process';
+import { freePort, scratchFolder, ServerProcess } from '../testing/server-process';
 import { until } from '../testing/visitor';
 import { expect, test } from './fixtures';
 
@@ -87,6 +88,20 @@ test('SIGTERM closes cleanly, and people come back when the server does', async 
   await until(() => visitor.live.status.state === 'reconnecting');
   await server.launch();
   await until(() => visitor.live.status.state === 'live');
+});
+
+test('SIGTERM to `npm start` stops the server too', async () => {
+  const [PORT, DATA_DIR] = [String(await freePort()), scratchFolder()];
+  const npm = spawn('npm', ['start'], { cwd: ROOT, env: { ...process.env, PORT, DATA_DIR } });
+  const isUp = () =>
+    fetch(`http://127.0.0.1:${PORT}/api/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  await until(isUp, 60_000);
+  npm.kill('SIGTERM');
+  await until(async () => !(await isUp()) && !existsSync(join(DATA_DIR, 'foyer.db-wal')));
+  rmSync(DATA_DIR, { recursive: true });
 });
 
 test('a second server on the same data or port, or a bad setting, gets one clear line', async ({

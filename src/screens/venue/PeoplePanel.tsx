@@ -24,7 +24,6 @@ import type { Action } from '../../types/forms';
 
 interface CommonProps {
   event: EventView;
-  /** Changes whenever people come, go or move. */
   headcount: Headcount;
   goTo: Action<{ personId: string }>;
 }
