@@ -92,8 +92,10 @@ export class Room {
   }
 
   private flush(now: number): void {
+    // An empty room may be one of a venue that has closed, whose successor has the same groups.
+    const audience = this.residents.size > 0 ? this.audience : undefined;
     if (this.left.length > 0 || this.described.size > 0) {
-      this.audience.emit('roster', { left: this.left, joined: this.peersOf(this.described) });
+      audience?.emit('roster', { left: this.left, joined: this.peersOf(this.described) });
       this.left = [];
       this.described.clear();
     }
@@ -107,11 +109,12 @@ export class Room {
         this.slotOf(occupant),
         packPose(occupant.poseAt(now)),
       ]);
-      this.audience.emit('peers', encodeFrame(inSlotOrder(entries), this.baseline));
+      const frame = encodeFrame(inSlotOrder(entries), this.baseline);
+      audience?.emit('peers', frame);
       this.moved.clear();
     }
     if (this.claps.total > 0) {
-      this.audience.emit('claps', this.claps);
+      audience?.emit('claps', this.claps);
       this.claps = { slots: [], total: 0 };
     }
     if (this.arriving.size > 0) this.welcomeArrivals();

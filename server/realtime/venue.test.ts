@@ -81,6 +81,14 @@ test('a second device replaces the first, whose late positions bring nobody back
   await until(() => hostIn.sees(guest!).length === 0 && hostIn.headcount!.total === 1);
 });
 
+test('someone who comes into a venue that has just emptied hears nothing of its old rooms', async () => {
+  const { host, event } = await server.party(0);
+  await server.enter(host, event.id);
+  const second = await server.enter(host, event.id);
+  await sleep(2 * TICK_MS);
+  expect(second.sees(host)).toHaveLength(1);
+});
+
 test('an outdated app is told to update', async () => {
   await expect(rawSocket(server, { protocol: PROTOCOL_VERSION - 1 })).rejects.toEqual({
     code: 'outdated_app',
