@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, Migrator, SqliteAdapter, SqliteDialect } from 'kysely';
@@ -53,6 +53,8 @@ export async function openStorage(dataDir: string): Promise<Storage> {
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     lock = lockFolder(dataDir);
+    // Private also in a folder that others can read. SQLite gives its log the same mode.
+    appendFileSync(databasePath(dataDir), '', { mode: 0o600 });
     const sqlite = new Sqlite(databasePath(dataDir));
     sqlite.pragma('journal_mode = WAL');
     sqlite.pragma('synchronous = FULL');

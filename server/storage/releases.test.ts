@@ -1,4 +1,4 @@
-import { copyFileSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { Api } from '../../client/api';
@@ -31,6 +31,16 @@ describe.each(releases)('a database written by %s', (release) => {
       await visitor.live.sendChat({ id: 'after-upgrade', channel: 'event', body: 'Still here' }),
     ).toMatchObject({ seq: 6 });
   });
+});
+
+test('a new database is readable by its owner alone', async ({ onTestFinished }) => {
+  const folder = scratchFolder();
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const storage = await openStorage(folder);
+  expect(
+    ['', '-wal'].map((suffix) => statSync(databasePath(folder) + suffix).mode & 0o077),
+  ).toEqual([0, 0]);
+  await storage.close();
 });
 
 test('a database from a later release is refused', async ({ onTestFinished }) => {
