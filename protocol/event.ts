@@ -21,12 +21,14 @@ export type EventType = (typeof EVENT_TYPES)[number];
 export const roleSchema = z.enum(['organizer', 'attendee']);
 export type Role = z.infer<typeof roleSchema>;
 
-function isTimeZone(timeZone: string): boolean {
+/** The zone's name in its proper letter case; empty if there is no such zone. */
+function properZoneName(typed: string): string {
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
+    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
+    // Intl also swaps a name for its older alias, such as Asia/Calcutta, which nobody asked for.
+    return timeZone.toLowerCase() === typed.toLowerCase() ? timeZone : typed;
   } catch {
-    return false;
+    return '';
   }
 }
 
@@ -54,7 +56,12 @@ export const eventFields = {
   scenarioId: z.enum(SCENARIOS.map((scenario) => scenario.id)),
   startsAt: instant,
   endsAt: instant,
-  timeZone: z.string().trim().max(64).refine(isTimeZone, 'Use a time zone such as Europe/Berlin'),
+  timeZone: z
+    .string()
+    .trim()
+    .max(64)
+    .overwrite(properZoneName)
+    .min(1, 'Use a time zone such as Europe/Berlin'),
   capacity: z
     .int(BAD_CAPACITY)
     .min(LIMITS.capacity.min, BAD_CAPACITY)

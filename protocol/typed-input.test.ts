@@ -107,3 +107,11 @@ test.each(['2027-03-28T10:00:00', '03/04/2027', '2027-02-30T10:00:00Z'])(
     );
   },
 );
+
+test.each([
+  [' europe/berlin ', 'Europe/Berlin'],
+  ['utc', 'UTC'],
+  ['Asia/Kolkata', 'Asia/Kolkata'],
+])('the zone %j is %s', (typed, name) => {
+  expect(eventFields.timeZone.parse(typed)).toBe(name);
+});
