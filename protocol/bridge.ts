@@ -70,6 +70,11 @@ export const fromWorldSchema = z.discriminatedUnion('type', [
 ]);
 export type FromWorld = z.infer<typeof fromWorldSchema>;
 
+/** One direction's messages as a map from type to data, which is what an emitter takes. */
+export type DataByType<Messages extends ToWorld | FromWorld> = {
+  [Message in Messages as Message['type']]: Message['data'];
+};
+
 /** Reads one message that crossed the bridge as JSON text. Anything else throws, with the cause. */
 export function readBridgeMessage<Message>(schema: z.ZodType<Message>, text: unknown): Message {
   const json = z.string().max(MAX_MESSAGE_LENGTH).parse(text);

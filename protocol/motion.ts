@@ -1,4 +1,4 @@
-import { distance, isWalkable, POSITION_STEP, turnBetween } from './venue/floor';
+import { clampToZone, distance, isWalkable, POSITION_STEP, turnBetween } from './venue/floor';
 import type { Spot, Zone } from './venue/types';
 
 /** Where someone is, and how fast they walk along their yaw, in metres a second. */
@@ -48,6 +48,14 @@ export function predict(pose: Pose, elapsedMs: number): Pose {
     yaw: pose.yaw,
     speed: elapsedMs > MAX_PREDICTION_MS ? 0 : pose.speed,
   };
+}
+
+/** The prediction for someone else's walk, which stops at the walls. */
+export function predictWithin(zone: Zone, pose: Pose, elapsedMs: number): Pose {
+  if (pose.speed === 0) return pose;
+  const ahead = predict(pose, elapsedMs);
+  const { x, z } = clampToZone(zone, ahead);
+  return { x, z, yaw: ahead.yaw, speed: ahead.speed };
 }
 
 /** Decides when a walker tells the server: on a change of course, and at most ten times a second. */

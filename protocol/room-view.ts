@@ -1,7 +1,6 @@
-import { predict, unpackPose, type Pose } from './motion';
+import { predictWithin, unpackPose, type Pose } from './motion';
 import { decodeFrame, type Baseline } from './position-codec';
 import type { Peer, Redirect, Roster } from './socket';
-import { clampToZone } from './venue/floor';
 import { findZone, scenarioById } from './venue/scenarios';
 import type { Zone } from './venue/types';
 
@@ -71,8 +70,6 @@ export class RoomView {
 
   /** The best guess of where a peer is now. */
   poseOf(peer: SeenPeer, now: number): Pose {
-    if (peer.pose.speed === 0) return peer.pose;
-    const pose = predict(peer.pose, now - peer.poseAt);
-    return { ...pose, ...clampToZone(this.zone, pose) };
+    return predictWithin(this.zone, peer.pose, now - peer.poseAt);
   }
 }

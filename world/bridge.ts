@@ -1,5 +1,11 @@
 import mitt from 'mitt';
-import { readBridgeMessage, toWorldSchema, type FromWorld, type ToWorld } from '../protocol/bridge';
+import {
+  readBridgeMessage,
+  toWorldSchema,
+  type DataByType,
+  type FromWorld,
+  type ToWorld,
+} from '../protocol/bridge';
 
 declare global {
   interface Window {
@@ -7,7 +13,7 @@ declare global {
   }
 }
 
-type Incoming = { [Message in ToWorld as Message['type']]: Message['data'] };
+type Incoming = DataByType<ToWorld>;
 
 /** The page's line to the app that shows it. */
 export interface Bridge {

@@ -1,6 +1,5 @@
-import { predict, type Pose } from '../../protocol/motion';
+import { predictWithin, type Pose } from '../../protocol/motion';
 import type { Peer, Standing } from '../../protocol/socket';
-import { clampToZone } from '../../protocol/venue/floor';
 import type { VoiceSignal } from '../../protocol/voice';
 import { shownAvatar, shownName } from '../account/accounts';
 import type { MembershipRow, UserRow } from '../storage/tables';
@@ -56,10 +55,7 @@ export class Attendee implements Occupant, VoiceParticipant {
   }
 
   poseAt(now: number): Pose {
-    if (this.pose.speed === 0) return this.pose;
-    const pose = predict(this.pose, now - this.poseTime);
-    const { x, z } = clampToZone(this.room.zone, pose);
-    return { x, z, yaw: pose.yaw, speed: pose.speed };
+    return predictWithin(this.room.zone, this.pose, now - this.poseTime);
   }
 
   arrive(snapshot: RoomSnapshot): void {

@@ -16,3 +16,6 @@ export interface Line extends Audience {
 }
 
 export type Groups = (name: string) => Audience;
+
+/** The group of everyone in a zone, mirror instances included. */
+export const zoneGroup = (eventId: string, zoneId: string): string => `${eventId}/${zoneId}`;

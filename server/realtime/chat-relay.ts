@@ -1,5 +1,5 @@
 import { EVENT_CHANNEL, type ChatMessage } from '../../protocol/chat';
-import type { Groups } from './audience';
+import { zoneGroup, type Groups } from './audience';
 import { Batcher } from './batcher';
 
 /** A busy chat then costs each attendee one packet per interval, however much is said. */
@@ -27,7 +27,7 @@ export class ChatRelay {
 
   private flush(): void {
     for (const channel of new Set(this.waiting.map((message) => message.channel))) {
-      const group = channel === EVENT_CHANNEL ? this.eventId : `${this.eventId}/${channel}`;
+      const group = channel === EVENT_CHANNEL ? this.eventId : zoneGroup(this.eventId, channel);
       this.groups(group).emit(
         'chat:msg',
         this.waiting.filter((message) => message.channel === channel),

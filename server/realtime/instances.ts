@@ -1,11 +1,10 @@
 import { LIMITS } from '../../protocol/limits';
 import type { Zone } from '../../protocol/venue/types';
-import type { Groups } from './audience';
+import { zoneGroup, type Groups } from './audience';
 import { Room, type Occupant } from './room';
 
 /** A zone's room and its mirrors, which share one stage. */
 export class Instances {
-  /** The group of everyone in the zone. */
   readonly group: string;
   private readonly rooms = new Map<number, Room>();
   private readonly onStage = new Set<Occupant>();
@@ -16,7 +15,7 @@ export class Instances {
     eventId: string,
     private readonly groups: Groups,
   ) {
-    this.group = `${eventId}/${zone.id}`;
+    this.group = zoneGroup(eventId, zone.id);
   }
 
   get headcount(): number {

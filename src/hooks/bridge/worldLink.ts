@@ -2,6 +2,7 @@ import mitt from 'mitt';
 import {
   fromWorldSchema,
   readBridgeMessage,
+  type DataByType,
   type FromWorld,
   type ToWorld,
   type VoiceState,
@@ -13,7 +14,7 @@ import { Store } from '../store';
 /** How long after its load a page may stay silent before it is loaded again. */
 export const READY_GRACE_MS = 4 * SECOND;
 
-type Incoming = { [Message in FromWorld as Message['type']]: Message['data'] };
+type Incoming = DataByType<FromWorld>;
 type Setting = Extract<
   ToWorld,
   { type: 'preview' | 'event' | 'insets' | 'controls' | 'microphone' }
