@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which React Native's preset leaves alone.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // zod uses `export * as`, which React Native's preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    ['module-resolver', { alias: { '~': __dirname } }],
+  ],
 };

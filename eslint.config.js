@@ -6,6 +6,7 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'faults/**', 'testing/**'];
 const PARTS = ['src', 'client', 'protocol', 'world', 'server', 'bench', 'testing'];
+const FROM_THE_ROOT = { regex: '^\\.\\./', message: 'Start from the root: ~/folder/file.' };
 
 /** Imports point one way: a part reaches only the parts listed for it. */
 const mayImport = (part, allowed, bannedPackages = []) => ({
@@ -16,12 +17,13 @@ const mayImport = (part, allowed, bannedPackages = []) => ({
       'error',
       {
         paths: bannedPackages,
-        patterns: PARTS.filter((other) => other !== part && !allowed.includes(other)).map(
-          (other) => ({
-            regex: `^(\\.\\./)+${other}/`,
+        patterns: [
+          FROM_THE_ROOT,
+          ...PARTS.filter((other) => other !== part && !allowed.includes(other)).map((other) => ({
+            regex: `^~/${other}/`,
             message: `${part}/ may not import ${other}/.`,
-          }),
-        ),
+          })),
+        ],
       },
     ],
   },
@@ -58,6 +60,10 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [FROM_THE_ROOT] }] },
   },
   mayImport('src', ['client', 'protocol']),
   mayImport('client', ['protocol'], ['react', 'react-native']),

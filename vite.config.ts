@@ -7,7 +7,11 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 export default defineConfig(({ mode }) => ({
   plugins: [react()],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
-  resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+  resolve: {
+    extensions,
+    tsconfigPaths: true,
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+  },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   build: {
     outDir: 'dist/web',

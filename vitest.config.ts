@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: { tsconfigPaths: true },
   test: {
     include: ['{protocol,client,server,world}/**/*.test.ts'],
     setupFiles: ['testing/seed-properties.ts'],

@@ -1,12 +1,12 @@
-import type { CodeReply, Tokens } from '../protocol/auth';
-import type { Avatar } from '../protocol/avatar';
-import type { ChatMessage, HistoryQuery } from '../protocol/chat';
-import type { EventInput, EventPatch, EventView } from '../protocol/event';
-import type { Health } from '../protocol/health';
-import type { Page, PageQuery } from '../protocol/paging';
-import type { PeopleQuery, Person, PersonPatch } from '../protocol/people';
-import type { Me, ProfileInput } from '../protocol/profile';
-import type { Scenario } from '../protocol/venue/types';
+import type { CodeReply, Tokens } from '~/protocol/auth';
+import type { Avatar } from '~/protocol/avatar';
+import type { ChatMessage, HistoryQuery } from '~/protocol/chat';
+import type { EventInput, EventPatch, EventView } from '~/protocol/event';
+import type { Health } from '~/protocol/health';
+import type { Page, PageQuery } from '~/protocol/paging';
+import type { PeopleQuery, Person, PersonPatch } from '~/protocol/people';
+import type { Me, ProfileInput } from '~/protocol/profile';
+import type { Scenario } from '~/protocol/venue/types';
 import { Http } from './http';
 
 function query(values: Record<string, string | number | undefined>): string {

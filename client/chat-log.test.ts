@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { useServer } from '../testing/in-process';
-import type { User } from '../testing/people';
-import { until, Visitor } from '../testing/visitor';
+import { useServer } from '~/testing/in-process';
+import type { User } from '~/testing/people';
+import { until, Visitor } from '~/testing/visitor';
 import { ChatLog } from './chat-log';
 
 const server = useServer();

@@ -1,5 +1,5 @@
-import { EVENT_CHANNEL, type ChatDraft, type ChatMessage } from '../protocol/chat';
-import { SECOND } from '../protocol/limits';
+import { EVENT_CHANNEL, type ChatDraft, type ChatMessage } from '~/protocol/chat';
+import { SECOND } from '~/protocol/limits';
 import type { Api } from './api';
 import { failureCode, type FailureCode } from './failure';
 import type { LiveConnection } from './live-connection';

@@ -1,4 +1,4 @@
-import type { ErrorBody, ErrorCode } from '../protocol/errors';
+import type { ErrorBody, ErrorCode } from '~/protocol/errors';
 
 /** The server's refusal, or `network` when it gave no answer. */
 export type FailureCode = ErrorCode | 'network';

@@ -1,6 +1,6 @@
-import type { Tokens } from '../protocol/auth';
-import { errorBodySchema } from '../protocol/errors';
-import { SECOND } from '../protocol/limits';
+import type { Tokens } from '~/protocol/auth';
+import { errorBodySchema } from '~/protocol/errors';
+import { SECOND } from '~/protocol/limits';
 import { Failure, failureCode, networkFailure } from './failure';
 
 // Longer than the server waits for its mail server, so that its clearer error arrives first.

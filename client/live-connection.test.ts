@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { HOUR, MINUTE } from '../protocol/limits';
-import { FlakyLink } from '../testing/flaky-link';
-import { skipTime, useServer } from '../testing/in-process';
-import { tokenOf } from '../testing/raw';
-import { until } from '../testing/visitor';
+import { HOUR, MINUTE } from '~/protocol/limits';
+import { FlakyLink } from '~/testing/flaky-link';
+import { skipTime, useServer } from '~/testing/in-process';
+import { tokenOf } from '~/testing/raw';
+import { until } from '~/testing/visitor';
 import { Api } from './api';
 import { retryDelay } from './live-connection';
 

@@ -1,9 +1,9 @@
 import { io, type Socket } from 'socket.io-client';
-import type { ChatDraft, ChatMessage } from '../protocol/chat';
-import { errorBodySchema, type ErrorCode } from '../protocol/errors';
-import { PROTOCOL_VERSION, SECOND } from '../protocol/limits';
-import { unpackPose } from '../protocol/motion';
-import { RoomView } from '../protocol/room-view';
+import type { ChatDraft, ChatMessage } from '~/protocol/chat';
+import { errorBodySchema, type ErrorCode } from '~/protocol/errors';
+import { PROTOCOL_VERSION, SECOND } from '~/protocol/limits';
+import { unpackPose } from '~/protocol/motion';
+import { RoomView } from '~/protocol/room-view';
 import type {
   ClientEvents,
   Destination,
@@ -13,8 +13,8 @@ import type {
   PositionReport,
   Reply,
   ServerEvents,
-} from '../protocol/socket';
-import type { VoiceRequest } from '../protocol/voice';
+} from '~/protocol/socket';
+import type { VoiceRequest } from '~/protocol/voice';
 import { Failure, failureCode, networkFailure } from './failure';
 import type { Http } from './http';
 import { randomId } from './random-id';

@@ -1,5 +1,5 @@
-import { DAY, HOUR } from '../protocol/limits';
-import { newMember, publishEvent, signUp } from '../testing/people';
+import { DAY, HOUR } from '~/protocol/limits';
+import { newMember, publishEvent, signUp } from '~/testing/people';
 import { audit, SCREENSHOTS } from './support/audit';
 import { button, enterVenue, field, openLobby, pressEnter, words } from './support/pages';
 import { expect, test } from './support/test';

@@ -1,4 +1,4 @@
-import { newEmail, newMember, signUp } from '../testing/people';
+import { newEmail, newMember, signUp } from '~/testing/people';
 import { button, field, signInThroughForm, words } from './support/pages';
 import { expect, test } from './support/test';
 

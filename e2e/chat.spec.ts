@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { randomId } from '../client/random-id';
-import { newMember } from '../testing/people';
-import type { Visitor } from '../testing/visitor';
+import { randomId } from '~/client/random-id';
+import { newMember } from '~/testing/people';
+import type { Visitor } from '~/testing/visitor';
 import { button, enterVenue, field, pressEnter, roomOf, scrollUntil, words } from './support/pages';
 import { expect, test } from './support/test';
 

@@ -1,5 +1,5 @@
-import { HOUR, MINUTE, SECOND } from '../protocol/limits';
-import { liveTimes, signUp } from '../testing/people';
+import { HOUR, MINUTE, SECOND } from '~/protocol/limits';
+import { liveTimes, signUp } from '~/testing/people';
 import { button, field, openLobby, pressEnter, scrollUntil, words } from './support/pages';
 import { expect, test } from './support/test';
 

@@ -1,7 +1,7 @@
-import { randomId } from '../client/random-id';
-import { MINUTE } from '../protocol/limits';
-import { isOnStage } from '../protocol/venue/floor';
-import { PLAYHOUSE } from '../protocol/venue/playhouse';
+import { randomId } from '~/client/random-id';
+import { MINUTE } from '~/protocol/limits';
+import { isOnStage } from '~/protocol/venue/floor';
+import { PLAYHOUSE } from '~/protocol/venue/playhouse';
 import { button, enterVenue, pressEnter, roomOf, words } from './support/pages';
 import { expect, test } from './support/test';
 

@@ -1,5 +1,5 @@
-import { SKIN_TONES } from '../protocol/avatar';
-import { newEmail, newMember, publishEvent, signUp } from '../testing/people';
+import { SKIN_TONES } from '~/protocol/avatar';
+import { newEmail, newMember, publishEvent, signUp } from '~/testing/people';
 import {
   button,
   enterVenue,

@@ -1,5 +1,5 @@
-import { distance } from '../protocol/venue/floor';
-import { newMember } from '../testing/people';
+import { distance } from '~/protocol/venue/floor';
+import { newMember } from '~/testing/people';
 import {
   button,
   enterVenue,

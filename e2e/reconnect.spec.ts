@@ -1,6 +1,6 @@
-import { randomId } from '../client/random-id';
-import { distance } from '../protocol/venue/floor';
-import { until } from '../testing/visitor';
+import { randomId } from '~/client/random-id';
+import { distance } from '~/protocol/venue/floor';
+import { until } from '~/testing/visitor';
 import {
   button,
   enterVenue,

@@ -1,4 +1,4 @@
-import { signalVoiceProcess } from '../testing/voice-process';
+import { signalVoiceProcess } from '~/testing/voice-process';
 import { button, openLobby, roomOf, words, worldFrame } from './support/pages';
 import { installEars, listen } from './voice-support/ears';
 import { expect, test } from './voice-support/test';

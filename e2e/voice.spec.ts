@@ -1,7 +1,7 @@
-import { speakerTag } from '../protocol/voice';
-import { newMember, publishEvent, signUp } from '../testing/people';
-import { until } from '../testing/visitor';
-import { signallingOf, VoiceClient } from '../testing/voice-client';
+import { speakerTag } from '~/protocol/voice';
+import { newMember, publishEvent, signUp } from '~/testing/people';
+import { until } from '~/testing/visitor';
+import { signallingOf, VoiceClient } from '~/testing/voice-client';
 import { button, words } from './support/pages';
 import { expect, test } from './voice-support/test';
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { AVATAR_RADIUS, turnBetween } from '../protocol/venue/floor';
-import { PLAYHOUSE } from '../protocol/venue/playhouse';
-import type { Pose } from '../protocol/motion';
+import { AVATAR_RADIUS, turnBetween } from '~/protocol/venue/floor';
+import { PLAYHOUSE } from '~/protocol/venue/playhouse';
+import type { Pose } from '~/protocol/motion';
 import { button, enterVenue, roomOf, worldFrame } from './support/pages';
 import { test as base, expect } from './support/test';
 import { poseSeenBy, untilDrawn } from './world-support/scene';

@@ -1,5 +1,5 @@
-import { randomAvatar } from '../protocol/avatar';
-import { newMember } from '../testing/people';
+import { randomAvatar } from '~/protocol/avatar';
+import { newMember } from '~/testing/people';
 import { button, enterVenue, worldFrame } from './support/pages';
 import { expect, test } from './support/test';
 import { colorsOnScreen, statsOf, untilDrawn } from './world-support/scene';

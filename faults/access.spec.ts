@@ -1,8 +1,8 @@
-import { DEFAULT_AVATAR } from '../protocol/avatar';
-import type { ClientEvents } from '../protocol/socket';
-import { liveTimes, newMember, publishEvent, signUp } from '../testing/people';
-import { call, handshakeOf, rawSocket, tokenOf } from '../testing/raw';
-import { until } from '../testing/visitor';
+import { DEFAULT_AVATAR } from '~/protocol/avatar';
+import type { ClientEvents } from '~/protocol/socket';
+import { liveTimes, newMember, publishEvent, signUp } from '~/testing/people';
+import { call, handshakeOf, rawSocket, tokenOf } from '~/testing/raw';
+import { until } from '~/testing/visitor';
 import { expect, listRoutes, test } from './fixtures';
 
 const CALLERS = ['signedOut', 'stranger', 'otherOrganizer', 'removed', 'attendee'] as const;

@@ -2,10 +2,10 @@ import { execFile } from 'node:child_process';
 import { rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { Api } from '../client/api';
-import { liveTimes, signUp } from '../testing/people';
-import { readAll } from '../testing/read-all';
-import { CLI_PATH, scratchFolder, ServerProcess } from '../testing/server-process';
+import { Api } from '~/client/api';
+import { liveTimes, signUp } from '~/testing/people';
+import { readAll } from '~/testing/read-all';
+import { CLI_PATH, scratchFolder, ServerProcess } from '~/testing/server-process';
 import { expect, test } from './fixtures';
 
 test('a backup taken during writes restores with everything acknowledged before it', async ({

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { DEFAULT_AVATAR } from '../protocol/avatar';
-import { ERROR_STATUS, errorBodySchema } from '../protocol/errors';
-import { LIMITS } from '../protocol/limits';
-import type { ClientEvents } from '../protocol/socket';
-import { damaged, nested, oddValue, SEED } from '../testing/bad-input';
-import { liveTimes, newMember, publishEvent, signUp } from '../testing/people';
-import { call, handshakeOf, rawSocket, tokenOf } from '../testing/raw';
-import { until } from '../testing/visitor';
+import { DEFAULT_AVATAR } from '~/protocol/avatar';
+import { ERROR_STATUS, errorBodySchema } from '~/protocol/errors';
+import { LIMITS } from '~/protocol/limits';
+import type { ClientEvents } from '~/protocol/socket';
+import { damaged, nested, oddValue, SEED } from '~/testing/bad-input';
+import { liveTimes, newMember, publishEvent, signUp } from '~/testing/people';
+import { call, handshakeOf, rawSocket, tokenOf } from '~/testing/raw';
+import { until } from '~/testing/visitor';
 import { expect, listRoutes, test } from './fixtures';
 
 const EVENT = {

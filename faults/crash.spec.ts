@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { failureCode } from '../client/failure';
-import { newMember, publishEvent, signUp } from '../testing/people';
-import { readAll } from '../testing/read-all';
-import { until } from '../testing/visitor';
+import { failureCode } from '~/client/failure';
+import { newMember, publishEvent, signUp } from '~/testing/people';
+import { readAll } from '~/testing/read-all';
+import { until } from '~/testing/visitor';
 import { expect, test } from './fixtures';
 
 const KILLS = 20;

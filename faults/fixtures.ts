@@ -1,7 +1,7 @@
 import { test as base } from '@playwright/test';
-import type { User } from '../testing/people';
-import { ServerProcess } from '../testing/server-process';
-import { Visitor } from '../testing/visitor';
+import type { User } from '~/testing/people';
+import { ServerProcess } from '~/testing/server-process';
+import { Visitor } from '~/testing/visitor';
 
 interface Fixtures {
   settings: Record<string, string>;

@@ -3,10 +3,10 @@ import { spawn } from 'node:child_process';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { enterVenue, openDevice } from '../e2e/support/pages';
-import { talkingChromium } from '../e2e/voice-support/ears';
-import { publishEvent, signUp } from '../testing/people';
-import { ServerProcess } from '../testing/server-process';
+import { enterVenue, openDevice } from '~/e2e/support/pages';
+import { talkingChromium } from '~/e2e/voice-support/ears';
+import { publishEvent, signUp } from '~/testing/people';
+import { ServerProcess } from '~/testing/server-process';
 import { arriveByLink, routeOf } from './hosting-support/guests';
 import { Recipe, TURN_USER } from './hosting-support/recipe';
 

@@ -2,9 +2,9 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { ROOT } from '../scripts/steps.js';
-import { publishEvent, signUp } from '../testing/people';
-import { scratchFolder, ServerProcess } from '../testing/server-process';
+import { ROOT } from '~/scripts/steps.js';
+import { publishEvent, signUp } from '~/testing/people';
+import { scratchFolder, ServerProcess } from '~/testing/server-process';
 import { expect, test } from './fixtures';
 
 // As from a user's shell, with nothing that `npm run` passes down.

@@ -2,12 +2,12 @@ import { execFileSync, spawn } from 'node:child_process';
 import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { ROOT } from '../scripts/steps.js';
-import { MailServer } from '../testing/mail-server';
-import { newEmail, publishEvent, signUp } from '../testing/people';
-import { call } from '../testing/raw';
-import { freePort, scratchFolder, ServerProcess } from '../testing/server-process';
-import { until } from '../testing/visitor';
+import { ROOT } from '~/scripts/steps.js';
+import { MailServer } from '~/testing/mail-server';
+import { newEmail, publishEvent, signUp } from '~/testing/people';
+import { call } from '~/testing/raw';
+import { freePort, scratchFolder, ServerProcess } from '~/testing/server-process';
+import { until } from '~/testing/visitor';
 import { expect, test } from './fixtures';
 
 test('a mail server that goes away gives a clear error, and its return needs no restart', async () => {

@@ -1,10 +1,10 @@
 import type { Socket as TcpSocket } from 'node:net';
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { Socket } from 'socket.io-client';
-import { newMember, publishEvent, signUp } from '../testing/people';
-import { memoryMb } from '../testing/process-usage';
-import { handshakeOf, rawSocket, tokenOf } from '../testing/raw';
-import { until, type Visitor } from '../testing/visitor';
+import { newMember, publishEvent, signUp } from '~/testing/people';
+import { memoryMb } from '~/testing/process-usage';
+import { handshakeOf, rawSocket, tokenOf } from '~/testing/raw';
+import { until, type Visitor } from '~/testing/visitor';
 import { expect, test } from './fixtures';
 
 const MEMORY_ALLOWANCE_MB = 80;

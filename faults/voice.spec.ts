@@ -3,14 +3,14 @@ import fc from 'fast-check';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { EventView } from '../protocol/event';
-import { speakerTag } from '../protocol/voice';
-import { newMember, publishEvent, signUp } from '../testing/people';
-import '../testing/seed-properties';
-import { freePort, ServerProcess } from '../testing/server-process';
-import { until, Visitor } from '../testing/visitor';
-import { offerSdp, signallingOf, speechPacket, VoiceClient } from '../testing/voice-client';
-import { signalVoiceProcess, voicePid } from '../testing/voice-process';
+import type { EventView } from '~/protocol/event';
+import { speakerTag } from '~/protocol/voice';
+import { newMember, publishEvent, signUp } from '~/testing/people';
+import '~/testing/seed-properties';
+import { freePort, ServerProcess } from '~/testing/server-process';
+import { until, Visitor } from '~/testing/visitor';
+import { offerSdp, signallingOf, speechPacket, VoiceClient } from '~/testing/voice-client';
+import { signalVoiceProcess, voicePid } from '~/testing/voice-process';
 
 /** Under the server's limit of 20 voice requests in ten seconds. */
 const REQUESTS_PER_VISITOR = 15;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ZodError } from 'zod';
-import { damaged, nested } from '../testing/bad-input';
+import { damaged, nested } from '~/testing/bad-input';
 import { DEFAULT_AVATAR } from './avatar';
 import { fromWorldSchema, readBridgeMessage, toWorldSchema } from './bridge';
 

@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { LIMITS, MINUTE, SECOND } from '../protocol/limits';
+import { LIMITS, MINUTE, SECOND } from '~/protocol/limits';
 import { Refusal } from './refusal';
 
 /** How many, in how long. The limits by network leave room for 1,000 colleagues in one office. */

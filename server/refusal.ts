@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import type * as z from 'zod';
-import type { ErrorBody, ErrorCode } from '../protocol/errors';
+import type { ErrorBody, ErrorCode } from '~/protocol/errors';
 
 /** A "no" that is meant for the caller to read. Any other error is ours, and stays in the log. */
 export class Refusal extends Error {

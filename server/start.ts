@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { pino, type Logger } from 'pino';
-import { HOUR } from '../protocol/limits';
+import { HOUR } from '~/protocol/limits';
 import { SignInCodes } from './auth/codes';
 import { createMailer } from './auth/mailer';
 import { forgetExpiredSessions } from './auth/sessions';

@@ -3,9 +3,9 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { Linking, Platform, Share } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import * as Permissions from 'react-native-permissions';
-import { PROTOCOL_VERSION } from '../protocol/limits';
-import { newEmail, publishEvent, signUp, type User } from '../testing/people';
-import { ServerProcess } from '../testing/server-process';
+import { PROTOCOL_VERSION } from '~/protocol/limits';
+import { newEmail, publishEvent, signUp, type User } from '~/testing/people';
+import { ServerProcess } from '~/testing/server-process';
 import { App } from './App';
 import { storage } from './hooks/device/storage';
 

@@ -1,5 +1,5 @@
 import { networkInterfaces } from 'node:os';
-import { findChromium } from '../scripts/chromium.js';
+import { findChromium } from '~/scripts/chromium.js';
 
 const hasOnlyLoopback = Object.values(networkInterfaces()).every((entries) =>
   entries?.every(({ internal }) => internal),

@@ -1,8 +1,8 @@
 import { rmSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { afterAll, afterEach, beforeAll, vi } from 'vitest';
-import { readSettings } from '../server/settings';
-import { startServer, type RunningServer } from '../server/start';
+import { readSettings } from '~/server/settings';
+import { startServer, type RunningServer } from '~/server/start';
 import { CodeInbox } from './code-inbox';
 import { newMember, publishEvent, signUp, type User } from './people';
 import { freePort, scratchFolder } from './server-process';

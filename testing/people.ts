@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { Api } from '../client/api';
-import { memoryTokenStore } from '../client/http';
-import { randomAvatar } from '../protocol/avatar';
-import type { EventInput, EventView } from '../protocol/event';
-import { HOUR, MINUTE } from '../protocol/limits';
+import { Api } from '~/client/api';
+import { memoryTokenStore } from '~/client/http';
+import { randomAvatar } from '~/protocol/avatar';
+import type { EventInput, EventView } from '~/protocol/event';
+import { HOUR, MINUTE } from '~/protocol/limits';
 import type { CodeInbox } from './code-inbox';
 
 export interface TestServer {

@@ -1,5 +1,5 @@
 import { io, type Socket } from 'socket.io-client';
-import { PROTOCOL_VERSION } from '../protocol/limits';
+import { PROTOCOL_VERSION } from '~/protocol/limits';
 import type { User } from './people';
 
 export const tokenOf = (user: User) => user.api.tokens.get()!.token;

@@ -1,4 +1,4 @@
-import type { Page } from '../protocol/paging';
+import type { Page } from '~/protocol/paging';
 
 /** Follows `nextCursor` to the end of a list. */
 export async function readAll<Item>(

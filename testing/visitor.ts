@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { LiveConnection } from '../client/live-connection';
-import { packPose } from '../protocol/motion';
-import { RoomView } from '../protocol/room-view';
-import type { Destination, Headcount, Place, Standing } from '../protocol/socket';
+import { LiveConnection } from '~/client/live-connection';
+import { packPose } from '~/protocol/motion';
+import { RoomView } from '~/protocol/room-view';
+import type { Destination, Headcount, Place, Standing } from '~/protocol/socket';
 import type { User } from './people';
 
 /** Waits until the check holds, and fails with the check's own text if it never does. */

@@ -1,8 +1,8 @@
 import { Audio, PeerConnection, type Track } from 'node-datachannel';
-import type { LiveConnection } from '../client/live-connection';
-import { VOICE_SLOTS, type VoiceRequest, type VoiceSignal } from '../protocol/voice';
-import { FRAME_TICKS } from '../server/voice/rtp';
-import { AUDIO_LEVEL_URI, readCredentials, writeSdp, type Credentials } from '../server/voice/sdp';
+import type { LiveConnection } from '~/client/live-connection';
+import { VOICE_SLOTS, type VoiceRequest, type VoiceSignal } from '~/protocol/voice';
+import { FRAME_TICKS } from '~/server/voice/rtp';
+import { AUDIO_LEVEL_URI, readCredentials, writeSdp, type Credentials } from '~/server/voice/sdp';
 
 export const FORMAT = { opusPayloadType: 111, audioLevelId: 1 };
 export const SPEECH_LEVEL = 25;

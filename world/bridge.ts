@@ -5,7 +5,7 @@ import {
   type DataByType,
   type FromWorld,
   type ToWorld,
-} from '../protocol/bridge';
+} from '~/protocol/bridge';
 
 declare global {
   interface Window {

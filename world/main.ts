@@ -1,4 +1,4 @@
-import { PROTOCOL_VERSION } from '../protocol/limits';
+import { PROTOCOL_VERSION } from '~/protocol/limits';
 import { openBridge } from './bridge';
 import { startVoice } from './voice';
 import { WorldState } from './world-state';

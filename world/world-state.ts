@@ -1,7 +1,7 @@
-import type { Avatar } from '../protocol/avatar';
-import { SendPolicy, type Pose } from '../protocol/motion';
-import { RoomView } from '../protocol/room-view';
-import type { Spot } from '../protocol/venue/types';
+import type { Avatar } from '~/protocol/avatar';
+import { SendPolicy, type Pose } from '~/protocol/motion';
+import { RoomView } from '~/protocol/room-view';
+import type { Spot } from '~/protocol/venue/types';
 import type { Bridge } from './bridge';
 
 /**

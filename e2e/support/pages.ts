@@ -5,7 +5,7 @@ import {
   type Locator,
   type Page,
 } from '@playwright/test';
-import type { User } from '../../testing/people';
+import type { User } from '~/testing/people';
 
 export interface DeviceOptions extends BrowserContextOptions {
   /** Software WebGL is slow, so a page has it only when it asks. */

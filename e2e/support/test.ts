@@ -1,8 +1,8 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import type { EventInput, EventView } from '../../protocol/event';
-import { newMember, publishEvent, signUp, type User } from '../../testing/people';
-import { ServerProcess } from '../../testing/server-process';
-import { Visitor } from '../../testing/visitor';
+import type { EventInput, EventView } from '~/protocol/event';
+import { newMember, publishEvent, signUp, type User } from '~/testing/people';
+import { ServerProcess } from '~/testing/server-process';
+import { Visitor } from '~/testing/visitor';
 import { openDevice, type DeviceOptions } from './pages';
 
 interface Fixtures {

@@ -1,5 +1,5 @@
 import { expect, type Frame, type Page } from '@playwright/test';
-import { button, openLobby, pressEnter } from '../support/pages';
+import { button, openLobby, pressEnter } from '~/e2e/support/pages';
 import { installEars, listen } from './ears';
 
 /** Someone in the venue in a real browser, whose hearing can be measured. */

@@ -1,6 +1,6 @@
 import type { Frame } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
-import { chromiumOptions } from '../../testing/chromium';
+import { chromiumOptions } from '~/testing/chromium';
 
 /** Made with espeak-ng. Noise suppression would remove a plain tone. */
 const SPEECH = fileURLToPath(new URL('speech.wav', import.meta.url));

@@ -1,9 +1,9 @@
 import { expect, type Browser } from '@playwright/test';
-import { button, field, openDevice, pressEnter, signInThroughForm } from '../../e2e/support/pages';
-import { Attendee } from '../../e2e/voice-support/attendee';
-import { installEars } from '../../e2e/voice-support/ears';
-import type { EventView } from '../../protocol/event';
-import { newEmail } from '../../testing/people';
+import { button, field, openDevice, pressEnter, signInThroughForm } from '~/e2e/support/pages';
+import { Attendee } from '~/e2e/voice-support/attendee';
+import { installEars } from '~/e2e/voice-support/ears';
+import type { EventView } from '~/protocol/event';
+import { newEmail } from '~/testing/people';
 import type { Recipe } from './recipe';
 
 /** A newcomer follows the event's link over HTTPS, signs in by mail, enters and unmutes. */

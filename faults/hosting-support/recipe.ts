@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
-import { MailServer } from '../../testing/mail-server';
-import { freePort, scratchFolder, ServerProcess } from '../../testing/server-process';
-import { until } from '../../testing/visitor';
+import { MailServer } from '~/testing/mail-server';
+import { freePort, scratchFolder, ServerProcess } from '~/testing/server-process';
+import { until } from '~/testing/visitor';
 
 export const TURN_USER = { username: 'foyer', credential: 'a-long-random-word' };
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { LIMITS } from '../limits';
+import { LIMITS } from '~/protocol/limits';
 import { AVATAR_RADIUS, distance, freeSpotNear, isOnStage, isWalkable } from './floor';
 import { PLAYHOUSE } from './playhouse';
 import type { Point, Zone } from './types';

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { randomAvatar } from '../../protocol/avatar';
-import { useServer } from '../../testing/in-process';
-import { liveTimes, publishEvent, signUp } from '../../testing/people';
-import { call, tokenOf } from '../../testing/raw';
-import { until } from '../../testing/visitor';
+import { randomAvatar } from '~/protocol/avatar';
+import { useServer } from '~/testing/in-process';
+import { liveTimes, publishEvent, signUp } from '~/testing/people';
+import { call, tokenOf } from '~/testing/raw';
+import { until } from '~/testing/visitor';
 
 const server = useServer();
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_AVATAR, type Avatar } from '../../protocol/avatar';
-import type { Me, ProfileInput } from '../../protocol/profile';
-import { foldForSearch } from '../../protocol/text';
-import type { Database, EventRow, UserRow } from '../storage/tables';
+import { DEFAULT_AVATAR, type Avatar } from '~/protocol/avatar';
+import type { Me, ProfileInput } from '~/protocol/profile';
+import { foldForSearch } from '~/protocol/text';
+import type { Database, EventRow, UserRow } from '~/server/storage/tables';
 
 const UNNAMED = 'Guest';
 

@@ -1,7 +1,7 @@
-import { avatarSchema } from '../../protocol/avatar';
-import { meSchema, profileInputSchema, type Me } from '../../protocol/profile';
-import { NO_CONTENT, type Routes } from '../http/routes';
-import type { UserRow } from '../storage/tables';
+import { avatarSchema } from '~/protocol/avatar';
+import { meSchema, profileInputSchema, type Me } from '~/protocol/profile';
+import { NO_CONTENT, type Routes } from '~/server/http/routes';
+import type { UserRow } from '~/server/storage/tables';
 import { deleteAccount, readUser, saveAvatar, saveProfile, toMe } from './accounts';
 
 export const accountRoutes: Routes = async (app, { database, venues }) => {

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { DAY, HOUR, MINUTE } from '../../protocol/limits';
-import { skipTime, useServer } from '../../testing/in-process';
-import { newEmail, publishEvent, signUp } from '../../testing/people';
-import { call, tokenOf } from '../../testing/raw';
-import { until } from '../../testing/visitor';
-import { RATES } from '../limiter';
+import { DAY, HOUR, MINUTE } from '~/protocol/limits';
+import { skipTime, useServer } from '~/testing/in-process';
+import { newEmail, publishEvent, signUp } from '~/testing/people';
+import { call, tokenOf } from '~/testing/raw';
+import { until } from '~/testing/visitor';
+import { RATES } from '~/server/limiter';
 
 const server = useServer();
 const ask = (email: string, headers = {}) =>

@@ -1,8 +1,8 @@
 import { createHmac, randomBytes, randomInt } from 'node:crypto';
-import { LIMITS } from '../../protocol/limits';
-import { tooMany } from '../limiter';
-import { Refusal } from '../refusal';
-import type { Database } from '../storage/tables';
+import { LIMITS } from '~/protocol/limits';
+import { tooMany } from '~/server/limiter';
+import { Refusal } from '~/server/refusal';
+import type { Database } from '~/server/storage/tables';
 
 const MAX_FAILURES = 5;
 /** Counted from the last wrong try. No shorter than a code's life, so no code gets a sixth. */

@@ -1,9 +1,9 @@
 import nodemailer from 'nodemailer';
 import type { Logger } from 'pino';
-import type { CodeReply } from '../../protocol/auth';
-import { LIMITS, MINUTE, SECOND } from '../../protocol/limits';
-import { Refusal } from '../refusal';
-import type { Settings } from '../settings';
+import type { CodeReply } from '~/protocol/auth';
+import { LIMITS, MINUTE, SECOND } from '~/protocol/limits';
+import { Refusal } from '~/server/refusal';
+import type { Settings } from '~/server/settings';
 
 // Nodemailer's own timeouts run to minutes, and someone is waiting at the sign-in form.
 const MAIL_TIMEOUT_MS = 8 * SECOND;

@@ -4,10 +4,10 @@ import {
   refreshRequestSchema,
   tokensSchema,
   verifyRequestSchema,
-} from '../../protocol/auth';
-import { findOrCreateUser } from '../account/accounts';
-import { NO_CONTENT, PUBLIC, type Routes } from '../http/routes';
-import { Limiter, networkOf, RATES } from '../limiter';
+} from '~/protocol/auth';
+import { findOrCreateUser } from '~/server/account/accounts';
+import { NO_CONTENT, PUBLIC, type Routes } from '~/server/http/routes';
+import { Limiter, networkOf, RATES } from '~/server/limiter';
 import { endSession, findSession, renewSession, startSession } from './sessions';
 
 export const authRoutes: Routes = async (app, { database, codes, mailer, venues }) => {

@@ -1,8 +1,8 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import type { Tokens } from '../../protocol/auth';
-import { DAY, HOUR } from '../../protocol/limits';
-import { Refusal } from '../refusal';
-import type { Database } from '../storage/tables';
+import type { Tokens } from '~/protocol/auth';
+import { DAY, HOUR } from '~/protocol/limits';
+import { Refusal } from '~/server/refusal';
+import type { Database } from '~/server/storage/tables';
 
 const TOKEN_LIFETIME_MS = HOUR;
 /** Counted from the last refresh. */

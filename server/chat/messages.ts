@@ -3,14 +3,14 @@ import {
   type ChatDraft,
   type ChatMessage,
   type HistoryQuery,
-} from '../../protocol/chat';
-import type { Page } from '../../protocol/paging';
-import { findZone, scenarioById } from '../../protocol/venue/scenarios';
-import { shownName } from '../account/accounts';
-import { requireMember, requireNotEnded, withEventLocked } from '../events/access';
-import { saveEvent } from '../events/lifecycle';
-import { fieldRefusal, Refusal } from '../refusal';
-import type { Database, EventRow, MessageRow } from '../storage/tables';
+} from '~/protocol/chat';
+import type { Page } from '~/protocol/paging';
+import { findZone, scenarioById } from '~/protocol/venue/scenarios';
+import { shownName } from '~/server/account/accounts';
+import { requireMember, requireNotEnded, withEventLocked } from '~/server/events/access';
+import { saveEvent } from '~/server/events/lifecycle';
+import { fieldRefusal, Refusal } from '~/server/refusal';
+import type { Database, EventRow, MessageRow } from '~/server/storage/tables';
 
 export const toMessage = (row: MessageRow, senderName: string | null): ChatMessage => ({
   id: row.id,

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { chatMessageSchema, historyQuerySchema } from '../../protocol/chat';
-import { pageOf } from '../../protocol/paging';
-import { requireMember, requireOrganizer } from '../events/access';
-import { eventParams, NO_CONTENT, type Routes } from '../http/routes';
+import { chatMessageSchema, historyQuerySchema } from '~/protocol/chat';
+import { pageOf } from '~/protocol/paging';
+import { requireMember, requireOrganizer } from '~/server/events/access';
+import { eventParams, NO_CONTENT, type Routes } from '~/server/http/routes';
 import { hideMessage, readHistory } from './messages';
 
 export const chatRoutes: Routes = async (app, { database, venues }) => {

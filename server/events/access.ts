@@ -1,6 +1,6 @@
-import { eventStatus } from '../../protocol/event-rules';
-import { Refusal } from '../refusal';
-import type { Database, EventRow, MembershipRow } from '../storage/tables';
+import { eventStatus } from '~/protocol/event-rules';
+import { Refusal } from '~/server/refusal';
+import type { Database, EventRow, MembershipRow } from '~/server/storage/tables';
 
 export interface Access {
   event: EventRow;

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { HOUR, MINUTE } from '../../protocol/limits';
-import { skipTime, useServer } from '../../testing/in-process';
-import { liveTimes, publishEvent, signUp } from '../../testing/people';
-import { call, tokenOf } from '../../testing/raw';
-import { until } from '../../testing/visitor';
+import { HOUR, MINUTE } from '~/protocol/limits';
+import { skipTime, useServer } from '~/testing/in-process';
+import { liveTimes, publishEvent, signUp } from '~/testing/people';
+import { call, tokenOf } from '~/testing/raw';
+import { until } from '~/testing/visitor';
 
 const server = useServer();
 const fromNow = (ms: number) => new Date(Date.now() + ms).toISOString();

@@ -1,10 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type * as z from 'zod';
-import type { eventInputSchema, EventPatch } from '../../protocol/event';
-import { endTimeProblem, eventStatus } from '../../protocol/event-rules';
-import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '../../protocol/join-code';
-import { fieldRefusal, Refusal } from '../refusal';
-import type { Database, EventRow } from '../storage/tables';
+import type { eventInputSchema, EventPatch } from '~/protocol/event';
+import { endTimeProblem, eventStatus } from '~/protocol/event-rules';
+import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '~/protocol/join-code';
+import { fieldRefusal, Refusal } from '~/server/refusal';
+import type { Database, EventRow } from '~/server/storage/tables';
 import { asOrganizer, requireOrganizer, withEventLocked } from './access';
 
 export const saveEvent = (

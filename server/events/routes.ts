@@ -1,14 +1,9 @@
-import {
-  eventInputSchema,
-  eventPatchSchema,
-  eventSchema,
-  type EventView,
-} from '../../protocol/event';
-import { joinRequestSchema } from '../../protocol/join-code';
-import { pageOf, pageQuerySchema } from '../../protocol/paging';
-import { eventParams as params, NO_CONTENT, type Routes } from '../http/routes';
-import { Limiter, networkOf, RATES } from '../limiter';
-import type { EventRow } from '../storage/tables';
+import { eventInputSchema, eventPatchSchema, eventSchema, type EventView } from '~/protocol/event';
+import { joinRequestSchema } from '~/protocol/join-code';
+import { pageOf, pageQuerySchema } from '~/protocol/paging';
+import { eventParams as params, NO_CONTENT, type Routes } from '~/server/http/routes';
+import { Limiter, networkOf, RATES } from '~/server/limiter';
+import type { EventRow } from '~/server/storage/tables';
 import { requireMember } from './access';
 import { createEvent, deleteDraft, endEvent, publishEvent, updateEvent } from './lifecycle';
 import { joinByCode, leaveEvent } from './seats';

@@ -1,5 +1,5 @@
-import { Refusal } from '../refusal';
-import type { Database, MembershipRow } from '../storage/tables';
+import { Refusal } from '~/server/refusal';
+import type { Database, MembershipRow } from '~/server/storage/tables';
 import {
   findMembership,
   removedByHost,

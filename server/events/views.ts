@@ -1,10 +1,10 @@
-import type { EventView, Role } from '../../protocol/event';
-import { eventStatus, type EventStatus } from '../../protocol/event-rules';
-import { joinPath } from '../../protocol/join-code';
-import type { Page, PageQuery } from '../../protocol/paging';
-import { shownName } from '../account/accounts';
-import { sliceByOffset } from '../storage/paging';
-import type { Database, EventRow } from '../storage/tables';
+import type { EventView, Role } from '~/protocol/event';
+import { eventStatus, type EventStatus } from '~/protocol/event-rules';
+import { joinPath } from '~/protocol/join-code';
+import type { Page, PageQuery } from '~/protocol/paging';
+import { shownName } from '~/server/account/accounts';
+import { sliceByOffset } from '~/server/storage/paging';
+import type { Database, EventRow } from '~/server/storage/tables';
 
 const LIST_ORDER: EventStatus[] = ['live', 'published', 'draft', 'ended'];
 

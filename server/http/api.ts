@@ -1,16 +1,16 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
-import { errorBodySchema } from '../../protocol/errors';
-import { accountRoutes } from '../account/routes';
-import { authRoutes } from '../auth/routes';
-import { authenticate } from '../auth/sessions';
-import { chatRoutes } from '../chat/routes';
-import { eventRoutes } from '../events/routes';
-import { Limiter, RATES } from '../limiter';
-import { peopleRoutes } from '../people/routes';
-import { parseInput } from '../refusal';
-import { VERSION } from '../version';
+import { errorBodySchema } from '~/protocol/errors';
+import { accountRoutes } from '~/server/account/routes';
+import { authRoutes } from '~/server/auth/routes';
+import { authenticate } from '~/server/auth/sessions';
+import { chatRoutes } from '~/server/chat/routes';
+import { eventRoutes } from '~/server/events/routes';
+import { Limiter, RATES } from '~/server/limiter';
+import { peopleRoutes } from '~/server/people/routes';
+import { parseInput } from '~/server/refusal';
+import { VERSION } from '~/server/version';
 import { infoRoutes } from './info-routes';
 import type { Routes, Services } from './routes';
 

@@ -7,9 +7,9 @@ import fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
-import { ERROR_STATUS, type ErrorBody } from '../../protocol/errors';
-import { LIMITS, SECOND } from '../../protocol/limits';
-import { explain, Refusal } from '../refusal';
+import { ERROR_STATUS, type ErrorBody } from '~/protocol/errors';
+import { LIMITS, SECOND } from '~/protocol/limits';
+import { explain, Refusal } from '~/server/refusal';
 import { api } from './api';
 import type { Services } from './routes';
 

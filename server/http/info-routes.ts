@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { healthSchema } from '../../protocol/health';
-import { PROTOCOL_VERSION } from '../../protocol/limits';
-import { SCENARIOS } from '../../protocol/venue/scenarios';
-import { VERSION } from '../version';
+import { healthSchema } from '~/protocol/health';
+import { PROTOCOL_VERSION } from '~/protocol/limits';
+import { SCENARIOS } from '~/protocol/venue/scenarios';
+import { VERSION } from '~/server/version';
 import { PUBLIC, type Routes } from './routes';
 
 export const infoRoutes: Routes = async (app) => {

@@ -1,11 +1,11 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import type { SignInCodes } from '../auth/codes';
-import type { Mailer } from '../auth/mailer';
-import type { Caller } from '../auth/sessions';
-import type { Venues } from '../realtime/venues';
-import type { Settings } from '../settings';
-import type { Database } from '../storage/tables';
+import type { SignInCodes } from '~/server/auth/codes';
+import type { Mailer } from '~/server/auth/mailer';
+import type { Caller } from '~/server/auth/sessions';
+import type { Venues } from '~/server/realtime/venues';
+import type { Settings } from '~/server/settings';
+import type { Database } from '~/server/storage/tables';
 
 declare module 'fastify' {
   interface FastifyRequest {

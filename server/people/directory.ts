@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
-import { isMutedByHost } from '../../protocol/audibility';
-import type { Page } from '../../protocol/paging';
-import type { PeopleQuery, Person } from '../../protocol/people';
-import { foldForSearch } from '../../protocol/text';
-import { shownAvatar, shownName } from '../account/accounts';
-import type { Access } from '../events/access';
-import type { Venues } from '../realtime/venues';
-import { Refusal } from '../refusal';
-import { sliceByOffset } from '../storage/paging';
-import type { Database, MembershipRow } from '../storage/tables';
+import { isMutedByHost } from '~/protocol/audibility';
+import type { Page } from '~/protocol/paging';
+import type { PeopleQuery, Person } from '~/protocol/people';
+import { foldForSearch } from '~/protocol/text';
+import { shownAvatar, shownName } from '~/server/account/accounts';
+import type { Access } from '~/server/events/access';
+import type { Venues } from '~/server/realtime/venues';
+import { Refusal } from '~/server/refusal';
+import { sliceByOffset } from '~/server/storage/paging';
+import type { Database, MembershipRow } from '~/server/storage/tables';
 
 export const personNotFound = (): Refusal =>
   new Refusal('not_found', 'That person is not in this event');

@@ -1,10 +1,10 @@
-import type { Speech } from '../../protocol/audibility';
-import type { PersonPatch } from '../../protocol/people';
-import { asOrganizer, findMembership } from '../events/access';
-import { saveEvent } from '../events/lifecycle';
-import { setMemberState } from '../events/seats';
-import { Refusal } from '../refusal';
-import { flag, type Database, type EventRow, type MembershipRow } from '../storage/tables';
+import type { Speech } from '~/protocol/audibility';
+import type { PersonPatch } from '~/protocol/people';
+import { asOrganizer, findMembership } from '~/server/events/access';
+import { saveEvent } from '~/server/events/lifecycle';
+import { setMemberState } from '~/server/events/seats';
+import { Refusal } from '~/server/refusal';
+import { flag, type Database, type EventRow, type MembershipRow } from '~/server/storage/tables';
 import { personNotFound } from './directory';
 
 export interface HostAction {

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { isOnStage } from '../../protocol/venue/floor';
-import { useServer } from '../../testing/in-process';
-import { newMember } from '../../testing/people';
-import { until } from '../../testing/visitor';
+import { isOnStage } from '~/protocol/venue/floor';
+import { useServer } from '~/testing/in-process';
+import { newMember } from '~/testing/people';
+import { until } from '~/testing/visitor';
 
 const server = useServer();
 

@@ -1,17 +1,17 @@
 import * as z from 'zod';
-import { pageOf } from '../../protocol/paging';
+import { pageOf } from '~/protocol/paging';
 import {
   peopleQuerySchema,
   personPatchSchema,
   personSchema,
   roomMuteSchema,
   type Person,
-} from '../../protocol/people';
-import type { Caller } from '../auth/sessions';
-import { requireMember } from '../events/access';
-import { eventParams, NO_CONTENT, type Routes } from '../http/routes';
-import { Limiter, RATES } from '../limiter';
-import type { MembershipRow } from '../storage/tables';
+} from '~/protocol/people';
+import type { Caller } from '~/server/auth/sessions';
+import { requireMember } from '~/server/events/access';
+import { eventParams, NO_CONTENT, type Routes } from '~/server/http/routes';
+import { Limiter, RATES } from '~/server/limiter';
+import type { MembershipRow } from '~/server/storage/tables';
 import { Directory } from './directory';
 import {
   muteRoom,

@@ -1,13 +1,13 @@
-import { doorsOpenAt, doorsState } from '../../protocol/event-rules';
-import { PROTOCOL_VERSION } from '../../protocol/limits';
-import { handshakeSchema, type Handshake } from '../../protocol/socket';
-import { readUser } from '../account/accounts';
-import { authenticate } from '../auth/sessions';
-import { eventEnded, requireMember, type Access } from '../events/access';
-import { takeSeat } from '../events/seats';
-import { Limiter, RATES } from '../limiter';
-import { parseInput, Refusal } from '../refusal';
-import type { Database, UserRow } from '../storage/tables';
+import { doorsOpenAt, doorsState } from '~/protocol/event-rules';
+import { PROTOCOL_VERSION } from '~/protocol/limits';
+import { handshakeSchema, type Handshake } from '~/protocol/socket';
+import { readUser } from '~/server/account/accounts';
+import { authenticate } from '~/server/auth/sessions';
+import { eventEnded, requireMember, type Access } from '~/server/events/access';
+import { takeSeat } from '~/server/events/seats';
+import { Limiter, RATES } from '~/server/limiter';
+import { parseInput, Refusal } from '~/server/refusal';
+import type { Database, UserRow } from '~/server/storage/tables';
 import type { Venues } from './venues';
 
 export interface Ticket extends Access {

@@ -1,9 +1,9 @@
-import { predictWithin, type Pose } from '../../protocol/motion';
-import type { Peer, Standing } from '../../protocol/socket';
-import type { VoiceSignal } from '../../protocol/voice';
-import { shownAvatar, shownName } from '../account/accounts';
-import type { MembershipRow, UserRow } from '../storage/tables';
-import type { VoiceParticipant, VoicePlacement } from '../voice/types';
+import { predictWithin, type Pose } from '~/protocol/motion';
+import type { Peer, Standing } from '~/protocol/socket';
+import type { VoiceSignal } from '~/protocol/voice';
+import { shownAvatar, shownName } from '~/server/account/accounts';
+import type { MembershipRow, UserRow } from '~/server/storage/tables';
+import type { VoiceParticipant, VoicePlacement } from '~/server/voice/types';
 import type { Line } from './audience';
 import type { Occupant, Room, RoomSnapshot } from './room';
 

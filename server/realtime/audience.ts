@@ -1,4 +1,4 @@
-import type { ServerEvents } from '../../protocol/socket';
+import type { ServerEvents } from '~/protocol/socket';
 
 /** Sends an event to one client, or to a group of them. */
 export interface Audience {

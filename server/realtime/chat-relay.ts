@@ -1,4 +1,4 @@
-import { EVENT_CHANNEL, type ChatMessage } from '../../protocol/chat';
+import { EVENT_CHANNEL, type ChatMessage } from '~/protocol/chat';
 import { zoneGroup, type Groups } from './audience';
 import { Batcher } from './batcher';
 

@@ -1,11 +1,11 @@
 import type { Server as HttpServer } from 'node:http';
 import type { Logger } from 'pino';
 import { Server, type DefaultEventsMap } from 'socket.io';
-import { LIMITS, SECOND } from '../../protocol/limits';
-import type { ServerEvents } from '../../protocol/socket';
-import { explain } from '../refusal';
-import type { Database } from '../storage/tables';
-import type { VoiceService } from '../voice/types';
+import { LIMITS, SECOND } from '~/protocol/limits';
+import type { ServerEvents } from '~/protocol/socket';
+import { explain } from '~/server/refusal';
+import type { Database } from '~/server/storage/tables';
+import type { VoiceService } from '~/server/voice/types';
 import { Admission, type Ticket } from './admission';
 import { ConnectionGuard } from './connection-guard';
 import { Handlers } from './handlers';

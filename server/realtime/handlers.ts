@@ -1,19 +1,19 @@
 import type { Logger } from 'pino';
 import type { Socket } from 'socket.io';
 import * as z from 'zod';
-import { chatDraftSchema } from '../../protocol/chat';
+import { chatDraftSchema } from '~/protocol/chat';
 import {
   destinationSchema,
   positionSchema,
   type ClientEvents,
   type Reply,
-} from '../../protocol/socket';
-import { voiceRequestSchema } from '../../protocol/voice';
-import { storeMessage, toMessage } from '../chat/messages';
-import { Limiter, RATES } from '../limiter';
-import { explain, parseInput, Refusal } from '../refusal';
-import type { Database } from '../storage/tables';
-import type { VoiceService } from '../voice/types';
+} from '~/protocol/socket';
+import { voiceRequestSchema } from '~/protocol/voice';
+import { storeMessage, toMessage } from '~/server/chat/messages';
+import { Limiter, RATES } from '~/server/limiter';
+import { explain, parseInput, Refusal } from '~/server/refusal';
+import type { Database } from '~/server/storage/tables';
+import type { VoiceService } from '~/server/voice/types';
 import type { Attendee } from './attendee';
 import type { Venue } from './venue';
 import type { Venues } from './venues';

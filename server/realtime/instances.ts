@@ -1,5 +1,5 @@
-import { LIMITS } from '../../protocol/limits';
-import type { Zone } from '../../protocol/venue/types';
+import { LIMITS } from '~/protocol/limits';
+import type { Zone } from '~/protocol/venue/types';
 import { zoneGroup, type Groups } from './audience';
 import { Room, type Occupant } from './room';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { DEFAULT_AVATAR } from '../../protocol/avatar';
-import { RoomView } from '../../protocol/room-view';
-import { DEFAULT_SCENARIO } from '../../protocol/venue/scenarios';
+import { DEFAULT_AVATAR } from '~/protocol/avatar';
+import { RoomView } from '~/protocol/room-view';
+import { DEFAULT_SCENARIO } from '~/protocol/venue/scenarios';
 import { Room, TICK_MS, type RoomSnapshot } from './room';
 
 afterEach(() => vi.useRealTimers());

@@ -1,7 +1,7 @@
-import { packPose, type Pose } from '../../protocol/motion';
-import { encodeFrame, type Baseline, type FrameEntry } from '../../protocol/position-codec';
-import type { Peer, Redirect } from '../../protocol/socket';
-import type { Point, Zone } from '../../protocol/venue/types';
+import { packPose, type Pose } from '~/protocol/motion';
+import { encodeFrame, type Baseline, type FrameEntry } from '~/protocol/position-codec';
+import type { Peer, Redirect } from '~/protocol/socket';
+import type { Point, Zone } from '~/protocol/venue/types';
 import type { Audience } from './audience';
 import { Batcher } from './batcher';
 

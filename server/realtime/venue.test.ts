@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { PROTOCOL_VERSION } from '../../protocol/limits';
-import { distance } from '../../protocol/venue/floor';
-import { useServer } from '../../testing/in-process';
-import { handshakeOf, rawSocket, tokenOf } from '../../testing/raw';
-import { until, type Visitor } from '../../testing/visitor';
+import { PROTOCOL_VERSION } from '~/protocol/limits';
+import { distance } from '~/protocol/venue/floor';
+import { useServer } from '~/testing/in-process';
+import { handshakeOf, rawSocket, tokenOf } from '~/testing/raw';
+import { until, type Visitor } from '~/testing/visitor';
 import { TICK_MS } from './room';
 
 const server = useServer();

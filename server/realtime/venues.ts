@@ -1,7 +1,7 @@
-import { doorsState } from '../../protocol/event-rules';
-import type { ExitReason, Handshake } from '../../protocol/socket';
-import type { EventRow, MembershipRow, UserRow } from '../storage/tables';
-import type { VoiceService } from '../voice/types';
+import { doorsState } from '~/protocol/event-rules';
+import type { ExitReason, Handshake } from '~/protocol/socket';
+import type { EventRow, MembershipRow, UserRow } from '~/server/storage/tables';
+import type { VoiceService } from '~/server/voice/types';
 import type { Attendee, Visit } from './attendee';
 import type { Groups } from './audience';
 import { Venue } from './venue';

@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from '../../protocol/paging';
+import type { Page, PageQuery } from '~/protocol/paging';
 
 /** One page of a list whose order depends on the clock or on who is present. */
 export function sliceByOffset<Item>(all: Item[], { cursor, limit }: PageQuery): Page<Item> {

@@ -1,10 +1,10 @@
 import { copyFileSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { Api } from '../../client/api';
-import { memoryTokenStore } from '../../client/http';
-import { skipTime, useServer } from '../../testing/in-process';
-import { scratchFolder } from '../../testing/server-process';
+import { Api } from '~/client/api';
+import { memoryTokenStore } from '~/client/http';
+import { skipTime, useServer } from '~/testing/in-process';
+import { scratchFolder } from '~/testing/server-process';
 import { databasePath, openStorage } from './database';
 
 // Each release adds a database that it wrote, and what it answered from it. They never change.

@@ -1,7 +1,7 @@
 import type { Kysely } from 'kysely';
-import type { Speech } from '../../protocol/audibility';
-import type { EventType, Role } from '../../protocol/event';
-import type { Schedule } from '../../protocol/event-rules';
+import type { Speech } from '~/protocol/audibility';
+import type { EventType, Role } from '~/protocol/event';
+import type { Schedule } from '~/protocol/event-rules';
 
 /** Times are milliseconds since 1970, and a flag is 0 or 1, so that the SQL stays portable. */
 export type Flag = 0 | 1;

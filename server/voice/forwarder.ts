@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
-import { SECOND } from '../../protocol/limits';
-import { speakerTag, VOICE_SLOTS, type VoiceCloseReason } from '../../protocol/voice';
+import { SECOND } from '~/protocol/limits';
+import { speakerTag, VOICE_SLOTS, type VoiceCloseReason } from '~/protocol/voice';
 import { Downlink } from './downlink';
 import type { Command, Report } from './ipc';
 import { reachableAddresses, type VoiceNetwork } from './network';

@@ -1,4 +1,4 @@
-import type { VoiceRequest, VoiceSignal } from '../../protocol/voice';
+import type { VoiceRequest, VoiceSignal } from '~/protocol/voice';
 import type { VoicePlacement } from './types';
 
 /** The voice process's one argument, as JSON. */

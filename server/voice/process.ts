@@ -1,7 +1,7 @@
 import { lookup } from 'node:dns/promises';
 import { isIPv6 } from 'node:net';
 import { performance } from 'node:perf_hooks';
-import { SECOND } from '../../protocol/limits';
+import { SECOND } from '~/protocol/limits';
 import { Forwarder } from './forwarder';
 import type { Command, ProcessSettings, Report } from './ipc';
 import { StreamLimit } from './load';

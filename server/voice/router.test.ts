@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { VOICE_SLOTS } from '../../protocol/voice';
+import { VOICE_SLOTS } from '~/protocol/voice';
 import { StreamLimit } from './load';
 import { MAX_STREAMS, Router } from './router';
 import type { VoicePlacement } from './types';

@@ -1,5 +1,5 @@
-import { voiceGain } from '../../protocol/audibility';
-import { VOICE_SLOTS } from '../../protocol/voice';
+import { voiceGain } from '~/protocol/audibility';
+import { VOICE_SLOTS } from '~/protocol/voice';
 import type { VoicePlacement } from './types';
 
 /** One process saturates near 2,000. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { FORMAT, offerSdp, SOME_CREDENTIALS } from '../../testing/voice-client';
+import { FORMAT, offerSdp, SOME_CREDENTIALS } from '~/testing/voice-client';
 import { readOffer, writeAnswer } from './sdp';
 
 describe('readOffer', () => {

@@ -1,4 +1,4 @@
-import { VOICE_SLOTS } from '../../protocol/voice';
+import { VOICE_SLOTS } from '~/protocol/voice';
 
 export const AUDIO_LEVEL_URI = 'urn:ietf:params:rtp-hdrext:ssrc-audio-level';
 const OPUS_PARAMETERS = 'minptime=20;useinbandfec=1;usedtx=1;maxaveragebitrate=32000';

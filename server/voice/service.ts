@@ -1,6 +1,6 @@
-import { MINUTE } from '../../protocol/limits';
-import { distance } from '../../protocol/venue/floor';
-import type { VoiceRequest } from '../../protocol/voice';
+import { MINUTE } from '~/protocol/limits';
+import { distance } from '~/protocol/venue/floor';
+import type { VoiceRequest } from '~/protocol/voice';
 import type { Report } from './ipc';
 import { Supervisor } from './supervisor';
 import type { VoiceOptions, VoiceParticipant, VoicePlacement, VoiceService } from './types';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { SOME_CREDENTIALS } from '../../testing/voice-client';
+import { SOME_CREDENTIALS } from '~/testing/voice-client';
 import { repairTieBreaker } from './stun';
 
 /** Sent by Chromium 156 through TURN over TCP, to a server with SOME_CREDENTIALS. */

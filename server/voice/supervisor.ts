@@ -1,6 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { SECOND } from '../../protocol/limits';
+import { SECOND } from '~/protocol/limits';
 import type { Command, ProcessSettings, Report } from './ipc';
 import type { VoiceOptions } from './types';
 

@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
-import type { Point } from '../../protocol/venue/types';
-import type { VoiceRequest, VoiceSignal } from '../../protocol/voice';
+import type { Point } from '~/protocol/venue/types';
+import type { VoiceRequest, VoiceSignal } from '~/protocol/voice';
 
 /** Everything that decides who hears someone, and whom they hear. */
 export interface VoicePlacement extends Point {

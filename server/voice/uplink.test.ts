@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { FORMAT, speechPacket } from '../../testing/voice-client';
+import { FORMAT, speechPacket } from '~/testing/voice-client';
 import { Downlink } from './downlink';
 import { readPacket } from './rtp';
 import { Uplink } from './uplink';

@@ -1,4 +1,4 @@
-import { SECOND } from '../../protocol/limits';
+import { SECOND } from '~/protocol/limits';
 import { forwardedPacket, readPacket, TICKS_PER_MS, type AudioPacket } from './rtp';
 import type { Offer } from './sdp';
 

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { Watchable } from '../types/world';
+import type { Watchable } from '~/src/types/world';
 
 /** State that lives outside React, for objects that sockets and pages talk to. */
 export class Store<Value> implements Watchable<Value> {

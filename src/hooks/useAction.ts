@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Action } from '../types/forms';
+import type { Action } from '~/src/types/forms';
 import { failureText } from './text/failureText';
 
 /** `onDone` is skipped when the screen has gone by then. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { EventView } from '../../protocol/event';
-import { SECOND } from '../../protocol/limits';
-import type { Invitation } from '../types/events';
+import type { EventView } from '~/protocol/event';
+import { SECOND } from '~/protocol/limits';
+import type { Invitation } from '~/src/types/events';
 import { copyText, shareText } from './device/sharing';
 import { isLoopback } from './session/serverAddress';
 import { useAction } from './useAction';

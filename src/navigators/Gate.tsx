@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useMeQuery } from '../hooks/queries/me';
-import { useSession } from '../hooks/session/SessionProvider';
-import { MeContext } from '../hooks/session/useMe';
-import { AvatarBuilder } from '../screens/AvatarScreen';
-import { PendingScreen } from '../screens/PendingScreen';
-import { SignInScreen } from '../screens/SignInScreen';
-import type { Routes } from '../types/navigation';
+import { useMeQuery } from '~/src/hooks/queries/me';
+import { useSession } from '~/src/hooks/session/SessionProvider';
+import { MeContext } from '~/src/hooks/session/useMe';
+import { AvatarBuilder } from '~/src/screens/AvatarScreen';
+import { PendingScreen } from '~/src/screens/PendingScreen';
+import { SignInScreen } from '~/src/screens/SignInScreen';
+import type { Routes } from '~/src/types/navigation';
 
 interface Props {
   /** The join link that waits behind the gate, if any. */

@@ -7,16 +7,16 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../hooks/session/SessionProvider';
-import { AvatarScreen } from '../screens/AvatarScreen';
-import { CreateEventScreen, EditEventScreen } from '../screens/EventFormScreen';
-import { EventScreen } from '../screens/EventScreen';
-import { HomeScreen } from '../screens/HomeScreen';
-import { JoinScreen } from '../screens/JoinScreen';
-import { ProfileScreen } from '../screens/ProfileScreen';
-import { VenueScreen } from '../screens/venue/VenueScreen';
-import { colors } from '../styles/theme';
-import type { Routes } from '../types/navigation';
+import { useSession } from '~/src/hooks/session/SessionProvider';
+import { AvatarScreen } from '~/src/screens/AvatarScreen';
+import { CreateEventScreen, EditEventScreen } from '~/src/screens/EventFormScreen';
+import { EventScreen } from '~/src/screens/EventScreen';
+import { HomeScreen } from '~/src/screens/HomeScreen';
+import { JoinScreen } from '~/src/screens/JoinScreen';
+import { ProfileScreen } from '~/src/screens/ProfileScreen';
+import { VenueScreen } from '~/src/screens/venue/VenueScreen';
+import { colors } from '~/src/styles/theme';
+import type { Routes } from '~/src/types/navigation';
 import { Gate } from './Gate';
 import { linking } from './linking';
 

@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { joinPath } from '../../protocol/join-code';
-import type { Routes } from '../types/navigation';
+import { joinPath } from '~/protocol/join-code';
+import type { Routes } from '~/src/types/navigation';
 
 /** Each route's address in a browser, and after `foyer://` on a phone. */
 export const linking: LinkingOptions<Routes> = {

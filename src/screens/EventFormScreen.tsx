@@ -1,16 +1,16 @@
 import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EventView } from '../../protocol/event';
-import { MINUTE } from '../../protocol/limits';
-import { DEFAULT_SCENARIO, scenarioById } from '../../protocol/venue/scenarios';
-import { EventFields } from '../components/events/EventFields';
-import { Poster } from '../components/events/Poster';
-import { VenueLine } from '../components/events/VenueLine';
-import { DiscardDialog } from '../components/forms/DiscardDialog';
-import { Button } from '../components/ui/Button';
-import { ErrorNotice } from '../components/ui/Notice';
-import { Screen } from '../components/ui/Screen';
+import type { EventView } from '~/protocol/event';
+import { MINUTE } from '~/protocol/limits';
+import { DEFAULT_SCENARIO, scenarioById } from '~/protocol/venue/scenarios';
+import { EventFields } from '~/src/components/events/EventFields';
+import { Poster } from '~/src/components/events/Poster';
+import { VenueLine } from '~/src/components/events/VenueLine';
+import { DiscardDialog } from '~/src/components/forms/DiscardDialog';
+import { Button } from '~/src/components/ui/Button';
+import { ErrorNotice } from '~/src/components/ui/Notice';
+import { Screen } from '~/src/components/ui/Screen';
 import {
   changedFields,
   eventFormSchema,
@@ -18,14 +18,14 @@ import {
   newEventValues,
   posterPreview,
   type EventFormOutput,
-} from '../hooks/forms/eventForm';
-import { useDiscardGuard } from '../hooks/forms/useDiscardGuard';
-import { useSchemaForm } from '../hooks/forms/useSchemaForm';
-import { useNow } from '../hooks/queries/clock';
-import { useEvent, useEventCalls, useTimeZones } from '../hooks/queries/events';
-import { useMe } from '../hooks/session/useMe';
-import { useIsWide } from '../styles/useIsWide';
-import type { ScreenProps } from '../types/navigation';
+} from '~/src/hooks/forms/eventForm';
+import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
+import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
+import { useNow } from '~/src/hooks/queries/clock';
+import { useEvent, useEventCalls, useTimeZones } from '~/src/hooks/queries/events';
+import { useMe } from '~/src/hooks/session/useMe';
+import { useIsWide } from '~/src/styles/useIsWide';
+import type { ScreenProps } from '~/src/types/navigation';
 import { PendingScreen } from './PendingScreen';
 
 interface FormProps {

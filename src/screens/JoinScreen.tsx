@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../components/ui/Button';
-import { LoadingScreen, MessageScreen } from '../components/ui/States';
-import { useEventCalls } from '../hooks/queries/events';
-import { fixedServer } from '../hooks/session/fixedServer';
-import { readOrigin } from '../hooks/session/serverAddress';
-import { useApi } from '../hooks/session/SessionProvider';
-import { useAction } from '../hooks/useAction';
-import type { ScreenProps } from '../types/navigation';
+import { Button } from '~/src/components/ui/Button';
+import { LoadingScreen, MessageScreen } from '~/src/components/ui/States';
+import { useEventCalls } from '~/src/hooks/queries/events';
+import { fixedServer } from '~/src/hooks/session/fixedServer';
+import { readOrigin } from '~/src/hooks/session/serverAddress';
+import { useApi } from '~/src/hooks/session/SessionProvider';
+import { useAction } from '~/src/hooks/useAction';
+import type { ScreenProps } from '~/src/types/navigation';
 
 /** Where a join link lands: it takes a seat and goes on to the lobby. */
 export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactNode {

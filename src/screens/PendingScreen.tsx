@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { failureCode } from '../../client/failure';
-import { Button } from '../components/ui/Button';
-import { LoadingScreen, MessageScreen } from '../components/ui/States';
-import { useApi } from '../hooks/session/SessionProvider';
-import { failureText } from '../hooks/text/failureText';
-import { useAction } from '../hooks/useAction';
+import { failureCode } from '~/client/failure';
+import { Button } from '~/src/components/ui/Button';
+import { LoadingScreen, MessageScreen } from '~/src/components/ui/States';
+import { useApi } from '~/src/hooks/session/SessionProvider';
+import { failureText } from '~/src/hooks/text/failureText';
+import { useAction } from '~/src/hooks/useAction';
 
 interface Props {
   query: UseQueryResult;

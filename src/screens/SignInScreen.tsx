@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SECOND } from '../../protocol/limits';
-import { CodeForm, EmailForm } from '../components/forms/SignInForms';
-import { Button } from '../components/ui/Button';
-import { ErrorNotice, Notice } from '../components/ui/Notice';
-import { MessageScreen } from '../components/ui/States';
-import { fixedServer } from '../hooks/session/fixedServer';
-import { useApi } from '../hooks/session/SessionProvider';
-import { useSignIn } from '../hooks/session/useSignIn';
-import { useAction } from '../hooks/useAction';
-import { useFlash } from '../hooks/useFlash';
-import { shared } from '../styles/shared';
-import type { Routes } from '../types/navigation';
+import { SECOND } from '~/protocol/limits';
+import { CodeForm, EmailForm } from '~/src/components/forms/SignInForms';
+import { Button } from '~/src/components/ui/Button';
+import { ErrorNotice, Notice } from '~/src/components/ui/Notice';
+import { MessageScreen } from '~/src/components/ui/States';
+import { fixedServer } from '~/src/hooks/session/fixedServer';
+import { useApi } from '~/src/hooks/session/SessionProvider';
+import { useSignIn } from '~/src/hooks/session/useSignIn';
+import { useAction } from '~/src/hooks/useAction';
+import { useFlash } from '~/src/hooks/useFlash';
+import { shared } from '~/src/styles/shared';
+import type { Routes } from '~/src/types/navigation';
 
 export function SignInScreen({ invitation }: { invitation?: Routes['Join'] }): ReactNode {
   const { t } = useTranslation();

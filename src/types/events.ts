@@ -1,4 +1,4 @@
-import type { PersonPatch } from '../../protocol/people';
+import type { PersonPatch } from '~/protocol/people';
 
 export type Moderation = PersonPatch | 'remove' | 'readmit';
 

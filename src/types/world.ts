@@ -1,4 +1,4 @@
-import type { VoiceState } from '../../protocol/bridge';
+import type { VoiceState } from '~/protocol/bridge';
 
 /** What a WebView or an iframe tells its owner about the 3D page in it. */
 export interface WorldHost {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { WALK_SPEED, type Pose } from '../../protocol/motion';
-import { distance, isWalkable, turnBetween } from '../../protocol/venue/floor';
-import { PLAYHOUSE } from '../../protocol/venue/playhouse';
+import { WALK_SPEED, type Pose } from '~/protocol/motion';
+import { distance, isWalkable, turnBetween } from '~/protocol/venue/floor';
+import { PLAYHOUSE } from '~/protocol/venue/playhouse';
 import { NO_PUSH, Steering, type Push } from './steering';
 
 const [hall] = PLAYHOUSE.zones;

@@ -1,5 +1,5 @@
-import type { Pose } from '../../protocol/motion';
-import type { WorldState } from '../world-state';
+import type { Pose } from '~/protocol/motion';
+import type { WorldState } from '~/world/world-state';
 import { Joystick } from './joystick';
 import { Keys } from './keys';
 import { Steering } from './steering';

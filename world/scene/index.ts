@@ -1,7 +1,7 @@
-import type { Bridge } from '../bridge';
-import { watchGestures } from '../controls/gestures';
-import { Walker } from '../controls/walker';
-import type { WorldState } from '../world-state';
+import type { Bridge } from '~/world/bridge';
+import { watchGestures } from '~/world/controls/gestures';
+import { Walker } from '~/world/controls/walker';
+import type { WorldState } from '~/world/world-state';
 import { Display } from './display';
 import { Pacer } from './pacer';
 import { Rooms } from './rooms/rooms';

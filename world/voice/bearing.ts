@@ -1,6 +1,6 @@
-import { holdsStage, voiceGain, voicePan } from '../../protocol/audibility';
-import type { RoomView, SeenPeer } from '../../protocol/room-view';
-import type { Spot } from '../../protocol/venue/types';
+import { holdsStage, voiceGain, voicePan } from '~/protocol/audibility';
+import type { RoomView, SeenPeer } from '~/protocol/room-view';
+import type { Spot } from '~/protocol/venue/types';
 
 /** Short of a hard pan, so that someone with one earphone in still hears the other side. */
 const PAN_WIDTH = 0.8;

@@ -1,4 +1,4 @@
-import { VOICE_SLOTS } from '../../protocol/voice';
+import { VOICE_SLOTS } from '~/protocol/voice';
 
 /** Packets come every 20 ms, and the server already bridges the pauses between words. */
 const SPEAKING_HOLD_MS = 200;

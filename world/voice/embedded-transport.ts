@@ -1,5 +1,5 @@
-import { SECOND } from '../../protocol/limits';
-import { speakerTag, type VoiceRequest, type VoiceSignal } from '../../protocol/voice';
+import { SECOND } from '~/protocol/limits';
+import { speakerTag, type VoiceRequest, type VoiceSignal } from '~/protocol/voice';
 import { Call } from './call';
 import type { IncomingVoice, LinkState, VoiceTransport } from './transport';
 

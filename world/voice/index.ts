@@ -1,6 +1,6 @@
-import type { VoiceState } from '../../protocol/bridge';
-import type { Bridge } from '../bridge';
-import type { WorldState } from '../world-state';
+import type { VoiceState } from '~/protocol/bridge';
+import type { Bridge } from '~/world/bridge';
+import type { WorldState } from '~/world/world-state';
 import { EmbeddedTransport } from './embedded-transport';
 import { Microphone } from './microphone';
 import { Soundscape } from './soundscape';

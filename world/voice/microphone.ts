@@ -1,5 +1,5 @@
-import type { VoiceState } from '../../protocol/bridge';
-import { MINUTE } from '../../protocol/limits';
+import type { VoiceState } from '~/protocol/bridge';
+import { MINUTE } from '~/protocol/limits';
 import { setAudioSession } from './audio-session';
 
 export type MicrophoneState = VoiceState['microphone'];

@@ -1,5 +1,5 @@
-import type { Claps } from '../../protocol/socket';
-import type { WorldState } from '../world-state';
+import type { Claps } from '~/protocol/socket';
+import type { WorldState } from '~/world/world-state';
 import { Applause } from './applause';
 import { bearingOf } from './bearing';
 import { LevelMeter } from './level-meter';

@@ -1,4 +1,4 @@
-import type { VoiceState } from '../../protocol/bridge';
+import type { VoiceState } from '~/protocol/bridge';
 
 export type LinkState = VoiceState['link'];
 

@@ -10,11 +10,11 @@ import {
   SECONDARY_COLORS,
   SKIN_TONES,
   type Avatar,
-} from '../../../protocol/avatar';
-import { shared } from '../../styles/shared';
-import { useIsWide } from '../../styles/useIsWide';
-import { Choices } from '../forms/Choices';
-import { Tabs } from '../ui/Tabs';
+} from '~/protocol/avatar';
+import { shared } from '~/src/styles/shared';
+import { useIsWide } from '~/src/styles/useIsWide';
+import { Choices } from '~/src/components/forms/Choices';
+import { Tabs } from '~/src/components/ui/Tabs';
 
 const PARTS = ['body', 'hair', 'outfit'] as const;
 type Part = (typeof PARTS)[number];

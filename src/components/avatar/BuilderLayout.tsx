@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { shared } from '../../styles/shared';
-import { colors, radius, sizes, space } from '../../styles/theme';
-import { useIsWide } from '../../styles/useIsWide';
-import { Footer } from '../ui/Screen';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, sizes, space } from '~/src/styles/theme';
+import { useIsWide } from '~/src/styles/useIsWide';
+import { Footer } from '~/src/components/ui/Screen';
 
 interface Props {
   preview: ReactNode;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { DEFAULT_AVATAR, HAIR_COLORS, SKIN_TONES, type Avatar } from '../../../protocol/avatar';
-import { colors } from '../../styles/theme';
+import { DEFAULT_AVATAR, HAIR_COLORS, SKIN_TONES, type Avatar } from '~/protocol/avatar';
+import { colors } from '~/src/styles/theme';
 
 const CAP = 'M14.5 21a9.5 10.5 0 0 1 19 0q-2-5-4.5-5.5H19Q16.5 16 14.5 21z';
 const FRINGE = 'M14.3 22a9.7 11.5 0 0 1 19.4 0Q31 19 28.5 15 22 19.5 14.3 22z';

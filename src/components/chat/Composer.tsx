@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LIMITS } from '../../../protocol/limits';
-import { countCharacters } from '../../../protocol/text';
-import { colors, space } from '../../styles/theme';
-import { TextField } from '../forms/TextField';
-import { IconButton } from '../ui/Button';
+import { LIMITS } from '~/protocol/limits';
+import { countCharacters } from '~/protocol/text';
+import { colors, space } from '~/src/styles/theme';
+import { TextField } from '~/src/components/forms/TextField';
+import { IconButton } from '~/src/components/ui/Button';
 import { enterToSend } from './enterToSend';
 
 const COUNT_FROM = 100;

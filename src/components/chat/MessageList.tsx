@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { Channel, Outgoing } from '../../../client/chat-log';
-import type { ChatMessage } from '../../../protocol/chat';
-import { space } from '../../styles/theme';
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
-import { EmptyState, Loading } from '../ui/States';
+import type { Channel, Outgoing } from '~/client/chat-log';
+import type { ChatMessage } from '~/protocol/chat';
+import { space } from '~/src/styles/theme';
+import { Button } from '~/src/components/ui/Button';
+import { Notice } from '~/src/components/ui/Notice';
+import { EmptyState, Loading } from '~/src/components/ui/States';
 import { MessageRow, OutgoingRow } from './MessageRows';
 
 interface Props {

@@ -1,14 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Outgoing } from '../../../client/chat-log';
-import type { ChatMessage } from '../../../protocol/chat';
-import { clockTime } from '../../hooks/text/times';
-import { shared } from '../../styles/shared';
-import { colors, radius, space } from '../../styles/theme';
-import { Button, IconButton } from '../ui/Button';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import type { Outgoing } from '~/client/chat-log';
+import type { ChatMessage } from '~/protocol/chat';
+import { clockTime } from '~/src/hooks/text/times';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, space } from '~/src/styles/theme';
+import { Button, IconButton } from '~/src/components/ui/Button';
+import { Icon } from '~/src/components/ui/Icon';
+import { Text } from '~/src/components/ui/Text';
 
 const Bubble = ({ body, own }: { body: string; own: boolean }): ReactNode => (
   <View style={[styles.bubble, own && styles.ownBubble]}>

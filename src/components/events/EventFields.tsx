@@ -2,15 +2,15 @@ import { useMemo, type ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_TYPES } from '../../../protocol/event';
-import { movedEnd, type EventFormOutput } from '../../hooks/forms/eventForm';
-import { zoneLabel } from '../../hooks/text/times';
-import { shared } from '../../styles/shared';
-import { space } from '../../styles/theme';
-import type { EventFormValues, InputProps } from '../../types/forms';
-import { DateTimeField } from '../forms/DateTimeField';
-import { FormText } from '../forms/FormText';
-import { Select } from '../forms/Select';
+import { EVENT_TYPES } from '~/protocol/event';
+import { movedEnd, type EventFormOutput } from '~/src/hooks/forms/eventForm';
+import { zoneLabel } from '~/src/hooks/text/times';
+import { shared } from '~/src/styles/shared';
+import { space } from '~/src/styles/theme';
+import type { EventFormValues, InputProps } from '~/src/types/forms';
+import { DateTimeField } from '~/src/components/forms/DateTimeField';
+import { FormText } from '~/src/components/forms/FormText';
+import { Select } from '~/src/components/forms/Select';
 
 type Form = UseFormReturn<EventFormValues, unknown, EventFormOutput>;
 

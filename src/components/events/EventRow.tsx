@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import type { EventView } from '../../../protocol/event';
-import type { EventStatus } from '../../../protocol/event-rules';
-import { ticketDate, timeSpan } from '../../hooks/text/times';
-import { shared } from '../../styles/shared';
-import { colors, radius, space } from '../../styles/theme';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import type { EventView } from '~/protocol/event';
+import type { EventStatus } from '~/protocol/event-rules';
+import { ticketDate, timeSpan } from '~/src/hooks/text/times';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, space } from '~/src/styles/theme';
+import { Icon } from '~/src/components/ui/Icon';
+import { Text } from '~/src/components/ui/Text';
 
 const STUB_WIDTH = 68;
 const NOTCH = 12;

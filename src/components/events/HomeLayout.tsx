@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import type { Avatar } from '../../../protocol/avatar';
-import { shared } from '../../styles/shared';
-import { radius, space } from '../../styles/theme';
-import { useIsWide } from '../../styles/useIsWide';
-import { Portrait } from '../avatar/Portrait';
-import { Logo } from '../ui/Logo';
-import { Frame } from '../ui/Screen';
-import { Heading } from '../ui/Text';
+import type { Avatar } from '~/protocol/avatar';
+import { shared } from '~/src/styles/shared';
+import { radius, space } from '~/src/styles/theme';
+import { useIsWide } from '~/src/styles/useIsWide';
+import { Portrait } from '~/src/components/avatar/Portrait';
+import { Logo } from '~/src/components/ui/Logo';
+import { Frame } from '~/src/components/ui/Screen';
+import { Heading } from '~/src/components/ui/Text';
 
 interface Props {
   avatar: Avatar | null;

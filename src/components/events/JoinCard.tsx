@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { joinRequestSchema } from '../../../protocol/join-code';
-import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
-import { shared } from '../../styles/shared';
-import { colors, space } from '../../styles/theme';
-import { useIsWide } from '../../styles/useIsWide';
-import { FormText } from '../forms/FormText';
-import { Button } from '../ui/Button';
-import { Logo } from '../ui/Logo';
-import { ErrorNotice } from '../ui/Notice';
-import { Spotlight } from '../ui/Spotlight';
-import { Heading, Text } from '../ui/Text';
+import { joinRequestSchema } from '~/protocol/join-code';
+import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
+import { shared } from '~/src/styles/shared';
+import { colors, space } from '~/src/styles/theme';
+import { useIsWide } from '~/src/styles/useIsWide';
+import { FormText } from '~/src/components/forms/FormText';
+import { Button } from '~/src/components/ui/Button';
+import { Logo } from '~/src/components/ui/Logo';
+import { ErrorNotice } from '~/src/components/ui/Notice';
+import { Spotlight } from '~/src/components/ui/Spotlight';
+import { Heading, Text } from '~/src/components/ui/Text';
 
 interface Props {
   disabled: boolean;

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { EventView } from '../../../protocol/event';
-import type { EventStatus } from '../../../protocol/event-rules';
-import { dayOf, startInEventZone, timeSpan } from '../../hooks/text/times';
-import { colors, radius, space } from '../../styles/theme';
-import { useIsWide } from '../../styles/useIsWide';
-import { Tag } from '../ui/Badge';
-import { Spotlight } from '../ui/Spotlight';
-import { Heading, Text } from '../ui/Text';
+import type { EventView } from '~/protocol/event';
+import type { EventStatus } from '~/protocol/event-rules';
+import { dayOf, startInEventZone, timeSpan } from '~/src/hooks/text/times';
+import { colors, radius, space } from '~/src/styles/theme';
+import { useIsWide } from '~/src/styles/useIsWide';
+import { Tag } from '~/src/components/ui/Badge';
+import { Spotlight } from '~/src/components/ui/Spotlight';
+import { Heading, Text } from '~/src/components/ui/Text';
 
 export type Billing = Pick<
   EventView,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Scenario } from '../../../protocol/venue/types';
-import { IconLine } from '../ui/IconLine';
+import type { Scenario } from '~/protocol/venue/types';
+import { IconLine } from '~/src/components/ui/IconLine';
 
 export function VenueLine({ scenario: { name, zones } }: { scenario: Scenario }): ReactNode {
   const { t } = useTranslation();

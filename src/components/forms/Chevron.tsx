@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shared } from '../../styles/shared';
-import { space } from '../../styles/theme';
-import { Icon } from '../ui/Icon';
+import { shared } from '~/src/styles/shared';
+import { space } from '~/src/styles/theme';
+import { Icon } from '~/src/components/ui/Icon';
 
 /** Marks the field under it as one that opens a picker. */
 export const Chevron = (): ReactNode => (

@@ -2,10 +2,10 @@ import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
-import { fromWallTime, toWallTime } from '../../hooks/forms/wallTime';
-import { shared } from '../../styles/shared';
-import type { InputProps } from '../../types/forms';
-import { Text } from '../ui/Text';
+import { fromWallTime, toWallTime } from '~/src/hooks/forms/wallTime';
+import { shared } from '~/src/styles/shared';
+import type { InputProps } from '~/src/types/forms';
+import { Text } from '~/src/components/ui/Text';
 import { Chevron } from './Chevron';
 import { Field } from './Field';
 

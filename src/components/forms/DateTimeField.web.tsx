@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { InputProps } from '../../types/forms';
+import type { InputProps } from '~/src/types/forms';
 import { browserField } from './browserField.web';
 import { Field } from './Field';
 

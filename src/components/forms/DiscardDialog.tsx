@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../ui/Confirm';
+import { ConfirmDialog } from '~/src/components/ui/Confirm';
 
 interface Props {
   asking: boolean;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
-import { shared } from '../../styles/shared';
-import type { SelectProps } from '../../types/forms';
+import { shared } from '~/src/styles/shared';
+import type { SelectProps } from '~/src/types/forms';
 import { Chevron } from './Chevron';
 import { Field } from './Field';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { SelectProps } from '../../types/forms';
+import type { SelectProps } from '~/src/types/forms';
 import { browserField } from './browserField.web';
 import { Chevron } from './Chevron';
 import { Field } from './Field';

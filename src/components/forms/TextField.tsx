@@ -1,8 +1,8 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { shared } from '../../styles/shared';
-import { colors } from '../../styles/theme';
-import type { InputProps } from '../../types/forms';
+import { shared } from '~/src/styles/shared';
+import { colors } from '~/src/styles/theme';
+import type { InputProps } from '~/src/types/forms';
 import { Field } from './Field';
 
 interface Props extends InputProps, Omit<TextInputProps, 'value' | 'onChange'> {

@@ -1,5 +1,5 @@
 import type { CSSProperties } from 'react';
-import { colors, fonts, sizes, space } from '../../styles/theme';
+import { colors, fonts, sizes, space } from '~/src/styles/theme';
 
 /** `shared.field`, for the browser's own inputs. */
 export const browserField = (invalid: boolean): CSSProperties => ({

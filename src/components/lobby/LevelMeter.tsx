@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from '../../hooks/store';
-import { colors } from '../../styles/theme';
-import type { Watchable } from '../../types/world';
+import { useStore } from '~/src/hooks/store';
+import { colors } from '~/src/styles/theme';
+import type { Watchable } from '~/src/types/world';
 
 const BARS = 24;
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shared } from '../../styles/shared';
-import { colors, radius, sizes, space } from '../../styles/theme';
-import { useIsWide } from '../../styles/useIsWide';
-import { IconButton } from '../ui/Button';
-import { Spotlight } from '../ui/Spotlight';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, sizes, space } from '~/src/styles/theme';
+import { useIsWide } from '~/src/styles/useIsWide';
+import { IconButton } from '~/src/components/ui/Button';
+import { Spotlight } from '~/src/components/ui/Spotlight';
 
 export const LOBBY_COLUMN = 440;
 

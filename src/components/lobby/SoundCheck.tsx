@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shared } from '../../styles/shared';
-import { space } from '../../styles/theme';
-import type { Microphone, Watchable } from '../../types/world';
-import { Button } from '../ui/Button';
-import { IconLine } from '../ui/IconLine';
-import { Text } from '../ui/Text';
+import { shared } from '~/src/styles/shared';
+import { space } from '~/src/styles/theme';
+import type { Microphone, Watchable } from '~/src/types/world';
+import { Button } from '~/src/components/ui/Button';
+import { IconLine } from '~/src/components/ui/IconLine';
+import { Text } from '~/src/components/ui/Text';
 import { LevelMeter } from './LevelMeter';
 
 interface Props {

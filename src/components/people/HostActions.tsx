@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Person } from '../../../protocol/people';
-import { shared } from '../../styles/shared';
-import type { Moderation } from '../../types/events';
-import type { Action } from '../../types/forms';
-import { Button } from '../ui/Button';
-import { ConfirmButton } from '../ui/Confirm';
-import { ErrorNotice } from '../ui/Notice';
+import type { Person } from '~/protocol/people';
+import { shared } from '~/src/styles/shared';
+import type { Moderation } from '~/src/types/events';
+import type { Action } from '~/src/types/forms';
+import { Button } from '~/src/components/ui/Button';
+import { ConfirmButton } from '~/src/components/ui/Confirm';
+import { ErrorNotice } from '~/src/components/ui/Notice';
 
 interface Props {
   person: Person;

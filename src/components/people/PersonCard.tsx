@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Person } from '../../../protocol/people';
-import { shared } from '../../styles/shared';
-import { space } from '../../styles/theme';
-import { Portrait } from '../avatar/Portrait';
-import { Tag } from '../ui/Badge';
-import { Spotlight } from '../ui/Spotlight';
-import { Heading, Text } from '../ui/Text';
+import type { Person } from '~/protocol/people';
+import { shared } from '~/src/styles/shared';
+import { space } from '~/src/styles/theme';
+import { Portrait } from '~/src/components/avatar/Portrait';
+import { Tag } from '~/src/components/ui/Badge';
+import { Spotlight } from '~/src/components/ui/Spotlight';
+import { Heading, Text } from '~/src/components/ui/Text';
 import { jobOf, PersonTags } from './PersonTags';
 
 interface Props {

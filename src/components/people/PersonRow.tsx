@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import type { Person } from '../../../protocol/people';
-import { shared } from '../../styles/shared';
-import { radius, space } from '../../styles/theme';
-import { Portrait } from '../avatar/Portrait';
-import { Button } from '../ui/Button';
-import { Text } from '../ui/Text';
+import type { Person } from '~/protocol/people';
+import { shared } from '~/src/styles/shared';
+import { radius, space } from '~/src/styles/theme';
+import { Portrait } from '~/src/components/avatar/Portrait';
+import { Button } from '~/src/components/ui/Button';
+import { Text } from '~/src/components/ui/Text';
 import { jobOf, PersonTags } from './PersonTags';
 
 interface Props {

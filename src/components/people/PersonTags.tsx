@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Person } from '../../../protocol/people';
-import { Tag } from '../ui/Badge';
+import type { Person } from '~/protocol/people';
+import { Tag } from '~/src/components/ui/Badge';
 
 export const jobOf = ({ title, company }: Person): string =>
   [title, company].filter(Boolean).join(' · ');

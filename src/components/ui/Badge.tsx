@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, type Tone } from '../../styles/theme';
+import { colors, radius, space, type Tone } from '~/src/styles/theme';
 import { Text } from './Text';
 
 /** A word about someone or something, such as Live or Presenter. */

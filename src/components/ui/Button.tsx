@@ -6,8 +6,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { shared } from '../../styles/shared';
-import { colors, radius, sizes, space, type Tone } from '../../styles/theme';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, sizes, space, type Tone } from '~/src/styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { shared } from '../../styles/shared';
-import { colors, space } from '../../styles/theme';
-import type { Action } from '../../types/forms';
+import { shared } from '~/src/styles/shared';
+import { colors, space } from '~/src/styles/theme';
+import type { Action } from '~/src/types/forms';
 import { Button, type ButtonProps } from './Button';
 import { ErrorNotice } from './Notice';
 import { Heading, Text } from './Text';

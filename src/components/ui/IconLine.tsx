@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { shared } from '../../styles/shared';
+import { shared } from '~/src/styles/shared';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { colors } from '../../styles/theme';
+import { colors } from '~/src/styles/theme';
 
 /** Someone in a lit doorway. public/icon.svg is the same drawing. */
 export function Logo({ size }: { size: number }): ReactNode {

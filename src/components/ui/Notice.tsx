@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
-import { shared } from '../../styles/shared';
-import { colors, radius, space } from '../../styles/theme';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, space } from '~/src/styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

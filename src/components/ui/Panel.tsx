@@ -9,9 +9,9 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shared } from '../../styles/shared';
-import { colors, radius, sizes, space } from '../../styles/theme';
-import { useIsWide } from '../../styles/useIsWide';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, sizes, space } from '~/src/styles/theme';
+import { useIsWide } from '~/src/styles/useIsWide';
 import { IconButton } from './Button';
 import { TopBar } from './Screen';
 

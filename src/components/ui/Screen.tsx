@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shared } from '../../styles/shared';
-import { colors, sizes, space } from '../../styles/theme';
-import { useIsWide } from '../../styles/useIsWide';
+import { shared } from '~/src/styles/shared';
+import { colors, sizes, space } from '~/src/styles/theme';
+import { useIsWide } from '~/src/styles/useIsWide';
 import { IconButton } from './Button';
 import { Heading } from './Text';
 

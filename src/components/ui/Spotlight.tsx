@@ -1,8 +1,8 @@
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { shared } from '../../styles/shared';
-import { colors, type Tone } from '../../styles/theme';
+import { shared } from '~/src/styles/shared';
+import { colors, type Tone } from '~/src/styles/theme';
 
 /** A cone of light that falls from the top of its parent. */
 export function Spotlight({ tone = 'brass' }: { tone?: Tone }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, space } from '../../styles/theme';
+import { colors, space } from '~/src/styles/theme';
 import { Logo } from './Logo';
 import { Frame } from './Screen';
 import { Spotlight } from './Spotlight';

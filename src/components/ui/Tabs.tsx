@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { shared } from '../../styles/shared';
-import { colors, radius, sizes, space } from '../../styles/theme';
-import type { Option } from '../../types/forms';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, sizes, space } from '~/src/styles/theme';
+import type { Option } from '~/src/types/forms';
 import { CountBadge } from './Badge';
 import { Text } from './Text';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { shared } from '../../styles/shared';
-import { colors, radius, sizes, space, type Tone } from '../../styles/theme';
-import { CountBadge } from '../ui/Badge';
-import { Icon, type IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, sizes, space, type Tone } from '~/src/styles/theme';
+import { CountBadge } from '~/src/components/ui/Badge';
+import { Icon, type IconName } from '~/src/components/ui/Icon';
+import { Text } from '~/src/components/ui/Text';
 
 export interface DockControl {
   icon: IconName;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import type { Area, Point, Zone } from '../../../protocol/venue/types';
-import { colors } from '../../styles/theme';
+import type { Area, Point, Zone } from '~/protocol/venue/types';
+import { colors } from '~/src/styles/theme';
 
 const rectangle = ({ x, z, width, depth }: Area): Record<string, number> => ({
   x: x - width / 2,

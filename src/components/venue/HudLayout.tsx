@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shared } from '../../styles/shared';
-import { sizes, space } from '../../styles/theme';
+import { shared } from '~/src/styles/shared';
+import { sizes, space } from '~/src/styles/theme';
 
 /** The height of the top bar, with its margin. */
 export const HUD_TOP = sizes.control + space.md;

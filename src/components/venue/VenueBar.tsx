@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shared } from '../../styles/shared';
-import { colors, radius, sizes, space } from '../../styles/theme';
-import { IconButton } from '../ui/Button';
-import { Heading, Text } from '../ui/Text';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, sizes, space } from '~/src/styles/theme';
+import { IconButton } from '~/src/components/ui/Button';
+import { Heading, Text } from '~/src/components/ui/Text';
 
 interface Props {
   title: string;

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import type { Headcount, Place } from '../../../protocol/socket';
-import type { Scenario } from '../../../protocol/venue/types';
-import { shared } from '../../styles/shared';
-import { colors, radius, space } from '../../styles/theme';
-import type { Action } from '../../types/forms';
-import { Icon } from '../ui/Icon';
-import { ErrorNotice } from '../ui/Notice';
-import { Text } from '../ui/Text';
+import type { Headcount, Place } from '~/protocol/socket';
+import type { Scenario } from '~/protocol/venue/types';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, space } from '~/src/styles/theme';
+import type { Action } from '~/src/types/forms';
+import { Icon } from '~/src/components/ui/Icon';
+import { ErrorNotice } from '~/src/components/ui/Notice';
+import { Text } from '~/src/components/ui/Text';
 import { FloorPlan } from './FloorPlan';
 import { StageButton } from './StageButton';
 

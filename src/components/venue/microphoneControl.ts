@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { Microphone } from '../../types/world';
+import type { Microphone } from '~/src/types/world';
 import type { DockControl } from './Dock';
 
 /** The mute button: its icon and colour are the true state, and its words say what a tap does. */

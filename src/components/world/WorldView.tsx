@@ -1,9 +1,9 @@
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { WORLD_PATH } from '../../../protocol/bridge';
-import { colors } from '../../styles/theme';
-import type { WorldViewProps } from '../../types/world';
+import { WORLD_PATH } from '~/protocol/bridge';
+import { colors } from '~/src/styles/theme';
+import type { WorldViewProps } from '~/src/types/world';
 
 /** The 3D page, filling its parent. */
 export function WorldView({ server, host, title }: WorldViewProps): ReactNode {

@@ -1,6 +1,6 @@
 import { useCallback, type CSSProperties, type ReactNode } from 'react';
-import { WORLD_PATH } from '../../../protocol/bridge';
-import type { WorldViewProps } from '../../types/world';
+import { WORLD_PATH } from '~/protocol/bridge';
+import type { WorldViewProps } from '~/src/types/world';
 
 const FILL: CSSProperties = {
   position: 'absolute',

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { Microphone, MicrophoneProblem } from '../../types/world';
+import type { Microphone, MicrophoneProblem } from '~/src/types/world';
 import {
   askForMicrophone,
   openMicrophoneSettings,
   watchMicrophonePermission,
-} from '../device/microphonePermission';
-import { useStore } from '../store';
+} from '~/src/hooks/device/microphonePermission';
+import { useStore } from '~/src/hooks/store';
 import type { WorldLink } from './worldLink';
 
 export function useMicrophone(world: WorldLink): Microphone {

@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useStore } from '../store';
+import { useStore } from '~/src/hooks/store';
 import { WorldLink, type WorldStatus } from './worldLink';
 
 export function useWorld(): [WorldLink, WorldStatus] {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { PROTOCOL_VERSION } from '../../../protocol/limits';
-import '../../../testing/seed-properties';
+import { PROTOCOL_VERSION } from '~/protocol/limits';
+import '~/testing/seed-properties';
 import { READY_GRACE_MS, WorldLink } from './worldLink';
 
 function linked() {

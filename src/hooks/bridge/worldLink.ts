@@ -6,10 +6,10 @@ import {
   type FromWorld,
   type ToWorld,
   type VoiceState,
-} from '../../../protocol/bridge';
-import { PROTOCOL_VERSION, SECOND } from '../../../protocol/limits';
-import type { WorldHost } from '../../types/world';
-import { Store } from '../store';
+} from '~/protocol/bridge';
+import { PROTOCOL_VERSION, SECOND } from '~/protocol/limits';
+import type { WorldHost } from '~/src/types/world';
+import { Store } from '~/src/hooks/store';
 
 /** How long after its load a page may stay silent before it is loaded again. */
 export const READY_GRACE_MS = 4 * SECOND;

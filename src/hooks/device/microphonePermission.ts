@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { check, openSettings, PERMISSIONS, request } from 'react-native-permissions';
-import type { MicrophonePermission } from '../../types/world';
+import type { MicrophonePermission } from '~/src/types/world';
 
 const MICROPHONE =
   Platform.OS === 'ios' ? PERMISSIONS.IOS.MICROPHONE : PERMISSIONS.ANDROID.RECORD_AUDIO;

@@ -1,4 +1,4 @@
-import type { MicrophonePermission } from '../../types/world';
+import type { MicrophonePermission } from '~/src/types/world';
 
 export function watchMicrophonePermission(
   report: (permission: MicrophonePermission) => void,

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import type { EventView } from '../../../protocol/event';
-import { HOUR, MINUTE } from '../../../protocol/limits';
-import '../../../testing/seed-properties';
-import { startI18n } from '../text/i18n';
+import type { EventView } from '~/protocol/event';
+import { HOUR, MINUTE } from '~/protocol/limits';
+import '~/testing/seed-properties';
+import { startI18n } from '~/src/hooks/text/i18n';
 import { changedFields, eventFormSchema, eventValues, movedEnd, newEventValues } from './eventForm';
 
 startI18n();

@@ -6,11 +6,11 @@ import {
   type EventInput,
   type EventPatch,
   type EventView,
-} from '../../../protocol/event';
-import { LIMITS, MINUTE } from '../../../protocol/limits';
-import { compact } from '../../../protocol/text';
-import type { EventFormValues } from '../../types/forms';
-import { zoneLabel } from '../text/times';
+} from '~/protocol/event';
+import { LIMITS, MINUTE } from '~/protocol/limits';
+import { compact } from '~/protocol/text';
+import type { EventFormValues } from '~/src/types/forms';
+import { zoneLabel } from '~/src/hooks/text/times';
 import { fromWallTime, toWallTime } from './wallTime';
 
 const QUARTER_HOUR = 15 * MINUTE;

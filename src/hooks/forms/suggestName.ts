@@ -1,4 +1,4 @@
-import { profileInputSchema } from '../../../protocol/profile';
+import { profileInputSchema } from '~/protocol/profile';
 
 /** "Ana Silva" for ana.silva@example.com; empty when the address holds no usable name. */
 export function suggestName(email: string): string {

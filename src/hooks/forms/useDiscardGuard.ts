@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useUnloadWarning } from '../device/useUnloadWarning';
+import { useUnloadWarning } from '~/src/hooks/device/useUnloadWarning';
 
 export interface DiscardGuard {
   asking: boolean;

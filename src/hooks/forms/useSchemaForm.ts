@@ -7,8 +7,8 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { Failure } from '../../../client/failure';
-import { failureText } from '../text/failureText';
+import { Failure } from '~/client/failure';
+import { failureText } from '~/src/hooks/text/failureText';
 
 export interface SchemaForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;

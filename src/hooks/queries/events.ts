@@ -8,11 +8,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { Failure, failureCode } from '../../../client/failure';
-import type { EventInput, EventPatch, EventView } from '../../../protocol/event';
-import { SECOND } from '../../../protocol/limits';
-import type { Page } from '../../../protocol/paging';
-import { useApi } from '../session/SessionProvider';
+import { Failure, failureCode } from '~/client/failure';
+import type { EventInput, EventPatch, EventView } from '~/protocol/event';
+import { SECOND } from '~/protocol/limits';
+import type { Page } from '~/protocol/paging';
+import { useApi } from '~/src/hooks/session/SessionProvider';
 import { paging, uniqueItems } from './pages';
 
 const LIST = ['events'];

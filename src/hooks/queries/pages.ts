@@ -1,5 +1,5 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { Page } from '../../../protocol/paging';
+import type { Page } from '~/protocol/paging';
 
 export const paging = {
   // Null, since undefined would not come back from the stored cache as it went in.

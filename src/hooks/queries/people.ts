@@ -8,13 +8,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { SECOND } from '../../../protocol/limits';
-import type { Person } from '../../../protocol/people';
-import type { Headcount } from '../../../protocol/socket';
-import type { Action } from '../../types/forms';
-import type { Moderation } from '../../types/events';
-import { useApi } from '../session/SessionProvider';
-import { useAction } from '../useAction';
+import { SECOND } from '~/protocol/limits';
+import type { Person } from '~/protocol/people';
+import type { Headcount } from '~/protocol/socket';
+import type { Action } from '~/src/types/forms';
+import type { Moderation } from '~/src/types/events';
+import { useApi } from '~/src/hooks/session/SessionProvider';
+import { useAction } from '~/src/hooks/useAction';
 import { paging, uniqueItems } from './pages';
 
 const REFRESH_GAP_MS = 2 * SECOND;

@@ -2,12 +2,12 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import type { Api } from '../../../client/api';
-import { DAY, PROTOCOL_VERSION } from '../../../protocol/limits';
-import { storage } from '../device/storage';
-import { userKey } from '../device/userStorage';
-import { watchDevice } from '../device/watchDevice';
-import { useStore } from '../store';
+import type { Api } from '~/client/api';
+import { DAY, PROTOCOL_VERSION } from '~/protocol/limits';
+import { storage } from '~/src/hooks/device/storage';
+import { userKey } from '~/src/hooks/device/userStorage';
+import { watchDevice } from '~/src/hooks/device/watchDevice';
+import { useStore } from '~/src/hooks/store';
 import { Session } from './session';
 
 interface SessionValue {

@@ -1,9 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
-import { Api } from '../../../client/api';
-import { failureCode } from '../../../client/failure';
-import { storage } from '../device/storage';
-import { clearUserStorage } from '../device/userStorage';
-import { Store } from '../store';
+import { Api } from '~/client/api';
+import { failureCode } from '~/client/failure';
+import { storage } from '~/src/hooks/device/storage';
+import { clearUserStorage } from '~/src/hooks/device/userStorage';
+import { Store } from '~/src/hooks/store';
 import { fixedServer } from './fixedServer';
 import { openTokenVault } from './tokenVault';
 

@@ -1,5 +1,5 @@
-import type { TokenStore } from '../../../client/http';
-import { tokensSchema } from '../../../protocol/auth';
+import type { TokenStore } from '~/client/http';
+import { tokensSchema } from '~/protocol/auth';
 
 const KEY = 'foyer.tokens';
 

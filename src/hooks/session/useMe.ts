@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { Me } from '../../../protocol/profile';
+import type { Me } from '~/protocol/profile';
 
 export const MeContext = createContext<Me | null>(null);
 

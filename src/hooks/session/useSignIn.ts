@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import * as z from 'zod';
-import { codeReplySchema } from '../../../protocol/auth';
-import { LIMITS } from '../../../protocol/limits';
-import { readStored, writeStored } from '../device/userStorage';
+import { codeReplySchema } from '~/protocol/auth';
+import { LIMITS } from '~/protocol/limits';
+import { readStored, writeStored } from '~/src/hooks/device/userStorage';
 import { useSession } from './SessionProvider';
 
 const STORED_AS = 'sentCode';

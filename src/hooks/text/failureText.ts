@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { Failure } from '../../../client/failure';
+import { Failure } from '~/client/failure';
 
 /** What to tell the user. The server's own message names the cause, so it is the default. */
 export function failureText(error: unknown): string {

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { DateTime, Duration } from 'luxon';
-import { DAY, HOUR, SECOND } from '../../../protocol/limits';
+import { DAY, HOUR, SECOND } from '~/protocol/limits';
 
 type Span = { startsAt: string; endsAt: string };
 

@@ -1,7 +1,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { EMPTY_CHANNEL, type Channel, type Outgoing } from '../../../client/chat-log';
-import { chatDraftSchema, EVENT_CHANNEL } from '../../../protocol/chat';
-import { useStore } from '../store';
+import { EMPTY_CHANNEL, type Channel, type Outgoing } from '~/client/chat-log';
+import { chatDraftSchema, EVENT_CHANNEL } from '~/protocol/chat';
+import { useStore } from '~/src/hooks/store';
 import type { Visit } from './visit';
 
 export function useUnread(visit: Visit, channel: string | null): number {

@@ -1,8 +1,8 @@
-import type { EventView } from '../../../protocol/event';
-import { MINUTE } from '../../../protocol/limits';
-import type { Action } from '../../types/forms';
-import { useEventCalls } from '../queries/events';
-import { useAction } from '../useAction';
+import type { EventView } from '~/protocol/event';
+import { MINUTE } from '~/protocol/limits';
+import type { Action } from '~/src/types/forms';
+import { useEventCalls } from '~/src/hooks/queries/events';
+import { useAction } from '~/src/hooks/useAction';
 
 export const EXTENSION_MINUTES = 15;
 

@@ -1,5 +1,5 @@
-import { LIMITS, MINUTE, SECOND } from '../../../protocol/limits';
-import { useNow } from '../queries/clock';
+import { LIMITS, MINUTE, SECOND } from '~/protocol/limits';
+import { useNow } from '~/src/hooks/queries/clock';
 
 /** The minutes until the end, once it is close enough to warn of; null before that. */
 export function useMinutesLeft(endsAt: string): number | null {

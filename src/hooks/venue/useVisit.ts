@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import type { CloseReason } from '../../../client/live-connection';
-import { patchCachedEvent } from '../queries/events';
-import { useApi } from '../session/SessionProvider';
-import { useMe } from '../session/useMe';
-import type { WorldLink } from '../bridge/worldLink';
+import type { CloseReason } from '~/client/live-connection';
+import { patchCachedEvent } from '~/src/hooks/queries/events';
+import { useApi } from '~/src/hooks/session/SessionProvider';
+import { useMe } from '~/src/hooks/session/useMe';
+import type { WorldLink } from '~/src/hooks/bridge/worldLink';
 import { Visit } from './visit';
 
 /** `visit` is null in the lobby. `onExit` says why the server ended it. */

@@ -1,22 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_CHANNEL, type ChatMessage } from '../../../protocol/chat';
-import type { EventView } from '../../../protocol/event';
-import { findZone, scenarioById } from '../../../protocol/venue/scenarios';
-import { Composer } from '../../components/chat/Composer';
-import { MessageList } from '../../components/chat/MessageList';
-import { ConfirmDialog } from '../../components/ui/Confirm';
-import { ErrorNotice } from '../../components/ui/Notice';
-import { Tabs } from '../../components/ui/Tabs';
-import { useApi } from '../../hooks/session/SessionProvider';
-import { useMe } from '../../hooks/session/useMe';
-import { useStore } from '../../hooks/store';
-import { useAction } from '../../hooks/useAction';
-import { useChat, useDraft, useUnread } from '../../hooks/venue/useChat';
-import type { Visit } from '../../hooks/venue/visit';
-import { shared } from '../../styles/shared';
-import { space } from '../../styles/theme';
+import { EVENT_CHANNEL, type ChatMessage } from '~/protocol/chat';
+import type { EventView } from '~/protocol/event';
+import { findZone, scenarioById } from '~/protocol/venue/scenarios';
+import { Composer } from '~/src/components/chat/Composer';
+import { MessageList } from '~/src/components/chat/MessageList';
+import { ConfirmDialog } from '~/src/components/ui/Confirm';
+import { ErrorNotice } from '~/src/components/ui/Notice';
+import { Tabs } from '~/src/components/ui/Tabs';
+import { useApi } from '~/src/hooks/session/SessionProvider';
+import { useMe } from '~/src/hooks/session/useMe';
+import { useStore } from '~/src/hooks/store';
+import { useAction } from '~/src/hooks/useAction';
+import { useChat, useDraft, useUnread } from '~/src/hooks/venue/useChat';
+import type { Visit } from '~/src/hooks/venue/visit';
+import { shared } from '~/src/styles/shared';
+import { space } from '~/src/styles/theme';
 
 export function ChatPanel({ event, visit }: { event: EventView; visit: Visit }): ReactNode {
   const { t } = useTranslation();

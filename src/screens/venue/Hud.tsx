@@ -1,27 +1,27 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EVENT_CHANNEL } from '../../../protocol/chat';
-import { LIMITS } from '../../../protocol/limits';
-import { findZone, scenarioById } from '../../../protocol/venue/scenarios';
-import { Dock, DockButton } from '../../components/venue/Dock';
-import { HUD_TOP, HudLayout } from '../../components/venue/HudLayout';
-import { ListenOnlyNotice } from '../../components/venue/ListenOnlyNotice';
-import { microphoneControl } from '../../components/venue/microphoneControl';
-import { VenueBar } from '../../components/venue/VenueBar';
+import { EVENT_CHANNEL } from '~/protocol/chat';
+import { LIMITS } from '~/protocol/limits';
+import { findZone, scenarioById } from '~/protocol/venue/scenarios';
+import { Dock, DockButton } from '~/src/components/venue/Dock';
+import { HUD_TOP, HudLayout } from '~/src/components/venue/HudLayout';
+import { ListenOnlyNotice } from '~/src/components/venue/ListenOnlyNotice';
+import { microphoneControl } from '~/src/components/venue/microphoneControl';
+import { VenueBar } from '~/src/components/venue/VenueBar';
 import {
   ConnectionNotice,
   NoViewNotice,
   StandingNotice,
   VoiceNotice,
-} from '../../components/venue/VenueNotices';
-import { useKeepAwake } from '../../hooks/device/useKeepAwake';
-import { useStore } from '../../hooks/store';
-import { useFlash } from '../../hooks/useFlash';
-import { useUnread } from '../../hooks/venue/useChat';
-import type { Visit } from '../../hooks/venue/visit';
-import { useWorldInsets } from '../../hooks/bridge/useWorld';
-import { useIsWide } from '../../styles/useIsWide';
+} from '~/src/components/venue/VenueNotices';
+import { useKeepAwake } from '~/src/hooks/device/useKeepAwake';
+import { useStore } from '~/src/hooks/store';
+import { useFlash } from '~/src/hooks/useFlash';
+import { useUnread } from '~/src/hooks/venue/useChat';
+import type { Visit } from '~/src/hooks/venue/visit';
+import { useWorldInsets } from '~/src/hooks/bridge/useWorld';
+import { useIsWide } from '~/src/styles/useIsWide';
 import { HostEndWarning } from './HostPanel';
 import { Panels, type OpenPanel } from './Panels';
 import type { VenueParts } from './parts';

@@ -1,5 +1,5 @@
 import { ShaderMaterial } from 'three';
-import { OUTFITS } from '../../../protocol/avatar';
+import { OUTFITS } from '~/protocol/avatar';
 import fragmentShader from './avatar.frag?raw';
 import vertexShader from './avatar.vert?raw';
 import { HEAD, JOINT } from './body';

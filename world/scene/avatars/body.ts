@@ -1,5 +1,5 @@
 import type { BufferGeometry } from 'three';
-import type { Avatar } from '../../../protocol/avatar';
+import type { Avatar } from '~/protocol/avatar';
 import { BONE, PAINT, Sculpt, type Detail, type Ring } from './sculpt';
 
 type Outfit = Avatar['outfit'];

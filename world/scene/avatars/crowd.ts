@@ -1,6 +1,6 @@
 import { Frustum, Group, Matrix4, Sphere, type Camera } from 'three';
-import { HAIR_STYLES, OUTFITS, type Avatar } from '../../../protocol/avatar';
-import { distance } from '../../../protocol/venue/floor';
+import { HAIR_STYLES, OUTFITS, type Avatar } from '~/protocol/avatar';
+import { distance } from '~/protocol/venue/floor';
 import { INSTANCE_ATTRIBUTES, newAvatarMaterial } from './avatar-material';
 import { Batch, MAX_INSTANCES } from './batch';
 import { buildBody } from './body';

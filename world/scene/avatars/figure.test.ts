@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { DEFAULT_AVATAR } from '../../../protocol/avatar';
-import { PLAYHOUSE } from '../../../protocol/venue/playhouse';
+import { DEFAULT_AVATAR } from '~/protocol/avatar';
+import { PLAYHOUSE } from '~/protocol/venue/playhouse';
 import { Figure } from './figure';
 
 const [hall] = PLAYHOUSE.zones;

@@ -1,9 +1,9 @@
-import { BODIES, HAIR_COLORS, OUTFITS, SKIN_TONES, type Avatar } from '../../../protocol/avatar';
-import { WALK_SPEED, type Pose } from '../../../protocol/motion';
-import { distance, floorHeight, turnBetween } from '../../../protocol/venue/floor';
-import type { Zone } from '../../../protocol/venue/types';
-import { rgb } from '../colors';
-import { closing, ease } from '../easing';
+import { BODIES, HAIR_COLORS, OUTFITS, SKIN_TONES, type Avatar } from '~/protocol/avatar';
+import { WALK_SPEED, type Pose } from '~/protocol/motion';
+import { distance, floorHeight, turnBetween } from '~/protocol/venue/floor';
+import type { Zone } from '~/protocol/venue/types';
+import { rgb } from '~/world/scene/colors';
+import { closing, ease } from '~/world/scene/easing';
 
 interface Tick {
   now: number;

@@ -1,5 +1,5 @@
 import { PlaneGeometry, ShaderMaterial } from 'three';
-import { glslColor, THEME } from '../colors';
+import { glslColor, THEME } from '~/world/scene/colors';
 import { Batch } from './batch';
 
 const vertexShader = /* glsl */ `

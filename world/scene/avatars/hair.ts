@@ -1,5 +1,5 @@
 import { MathUtils, type BufferGeometry } from 'three';
-import type { Avatar } from '../../../protocol/avatar';
+import type { Avatar } from '~/protocol/avatar';
 import { HEAD } from './body';
 import { BONE, PAINT, Sculpt, type Detail, type Vec, type Vertex } from './sculpt';
 

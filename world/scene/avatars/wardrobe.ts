@@ -1,6 +1,6 @@
 import { CanvasTexture } from 'three';
-import { OUTFITS, type Avatar } from '../../../protocol/avatar';
-import { newDrawing } from '../canvas';
+import { OUTFITS, type Avatar } from '~/protocol/avatar';
+import { newDrawing } from '~/world/scene/canvas';
 
 /** The part of the trunk that a pattern covers, in metres: it is projected on from the front or the back. */
 export const PATTERN = { top: 1.4, width: 0.5, height: 1 };

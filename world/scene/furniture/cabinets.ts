@@ -1,6 +1,6 @@
-import { blend, shade } from '../colors';
-import { COLOR, noise, oneOf, SIDES, spread } from '../kit/palette';
-import { arch, ball, box, lathe, panel, rectangle, rod, shape } from '../kit/shapes';
+import { blend, shade } from '~/world/scene/colors';
+import { COLOR, noise, oneOf, SIDES, spread } from '~/world/scene/kit/palette';
+import { arch, ball, box, lathe, panel, rectangle, rod, shape } from '~/world/scene/kit/shapes';
 import { flowers } from './greenery';
 import { tableLamp } from './lights';
 import type { Model } from './model';

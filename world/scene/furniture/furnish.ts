@@ -1,6 +1,6 @@
-import { floorHeight } from '../../../protocol/venue/floor';
-import type { Furniture, FurnitureKind, Zone } from '../../../protocol/venue/types';
-import type { Kit } from '../kit/kit';
+import { floorHeight } from '~/protocol/venue/floor';
+import type { Furniture, FurnitureKind, Zone } from '~/protocol/venue/types';
+import type { Kit } from '~/world/scene/kit/kit';
 import { bookcase, bottleShelves, fireplace, sideboard } from './cabinets';
 import { curtain } from './drapes';
 import { plant, tree } from './greenery';

@@ -1,7 +1,7 @@
-import { blend, shade } from '../colors';
-import type { Kit, Vec } from '../kit/kit';
-import { COLOR, noise, oneOf } from '../kit/palette';
-import { ball, lathe, rod } from '../kit/shapes';
+import { blend, shade } from '~/world/scene/colors';
+import type { Kit, Vec } from '~/world/scene/kit/kit';
+import { COLOR, noise, oneOf } from '~/world/scene/kit/palette';
+import { ball, lathe, rod } from '~/world/scene/kit/shapes';
 import type { Model } from './model';
 
 const GOLDEN_ANGLE = 2.39996;

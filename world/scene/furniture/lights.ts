@@ -1,7 +1,7 @@
-import { blend } from '../colors';
-import type { Kit, Vec } from '../kit/kit';
-import { COLOR, SIDES, spread } from '../kit/palette';
-import { arc, box, lathe, rod, shape } from '../kit/shapes';
+import { blend } from '~/world/scene/colors';
+import type { Kit, Vec } from '~/world/scene/kit/kit';
+import { COLOR, SIDES, spread } from '~/world/scene/kit/palette';
+import { arc, box, lathe, rod, shape } from '~/world/scene/kit/shapes';
 import type { Model } from './model';
 
 const SHADE = blend(COLOR.lamplight, COLOR.warmth, 0.25);

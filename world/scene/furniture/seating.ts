@@ -1,7 +1,7 @@
-import { blend, shade, type Rgb } from '../colors';
-import type { Kit } from '../kit/kit';
-import { COLOR, oneOf, SIDES, spread } from '../kit/palette';
-import { box, cushion, lathe, rod } from '../kit/shapes';
+import { blend, shade, type Rgb } from '~/world/scene/colors';
+import type { Kit } from '~/world/scene/kit/kit';
+import { COLOR, oneOf, SIDES, spread } from '~/world/scene/kit/palette';
+import { box, cushion, lathe, rod } from '~/world/scene/kit/shapes';
 import type { Model } from './model';
 
 function upholstered(kit: Kit, color: Rgb, width: number, depth: number, seats: number): void {

@@ -1,6 +1,16 @@
-import type { Kit, Vec } from '../kit/kit';
-import { COLOR, SIDES, spread } from '../kit/palette';
-import { arc, box, cushion, lathe, lying, rectangle, rod, shape, type Flat } from '../kit/shapes';
+import type { Kit, Vec } from '~/world/scene/kit/kit';
+import { COLOR, SIDES, spread } from '~/world/scene/kit/palette';
+import {
+  arc,
+  box,
+  cushion,
+  lathe,
+  lying,
+  rectangle,
+  rod,
+  shape,
+  type Flat,
+} from '~/world/scene/kit/shapes';
 import { flowers } from './greenery';
 import { tableLamp } from './lights';
 import type { Model } from './model';

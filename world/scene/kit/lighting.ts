@@ -1,5 +1,5 @@
 import { MathUtils, type Vector3 } from 'three';
-import type { Rgb } from '../colors';
+import type { Rgb } from '~/world/scene/colors';
 
 export interface Lamp {
   at: Vector3;

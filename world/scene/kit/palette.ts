@@ -1,4 +1,4 @@
-import { rgb, THEME } from '../colors';
+import { rgb, THEME } from '~/world/scene/colors';
 
 /** What the venue is made of. */
 export const COLOR = {

@@ -1,4 +1,4 @@
-import type { Rgb } from '../colors';
+import type { Rgb } from '~/world/scene/colors';
 import type { Kit, Vec } from './kit';
 import { spread } from './palette';
 

@@ -1,13 +1,13 @@
 import { Box3, Triangle, Vector3, type BufferGeometry } from 'three';
 import { describe, expect, test } from 'vitest';
-import { HAIR_STYLES, OUTFITS } from '../../../protocol/avatar';
-import { PLAYHOUSE } from '../../../protocol/venue/playhouse';
-import { buildBody } from '../avatars/body';
-import { CROWD_TRIANGLES } from '../avatars/crowd';
-import { buildHair } from '../avatars/hair';
-import { furnish } from '../furniture/furnish';
-import { Kit } from '../kit/kit';
-import { CAMERA_SPACE } from '../views/follow-camera';
+import { HAIR_STYLES, OUTFITS } from '~/protocol/avatar';
+import { PLAYHOUSE } from '~/protocol/venue/playhouse';
+import { buildBody } from '~/world/scene/avatars/body';
+import { CROWD_TRIANGLES } from '~/world/scene/avatars/crowd';
+import { buildHair } from '~/world/scene/avatars/hair';
+import { furnish } from '~/world/scene/furniture/furnish';
+import { Kit } from '~/world/scene/kit/kit';
+import { CAMERA_SPACE } from '~/world/scene/views/follow-camera';
 import { buildRoom } from './build-room';
 
 function trianglesOf(geometry: BufferGeometry) {

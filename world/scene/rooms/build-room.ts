@@ -1,6 +1,6 @@
-import type { Zone } from '../../../protocol/venue/types';
-import { furnish } from '../furniture/furnish';
-import { Kit, type RoomGeometry } from '../kit/kit';
+import type { Zone } from '~/protocol/venue/types';
+import { furnish } from '~/world/scene/furniture/furnish';
+import { Kit, type RoomGeometry } from '~/world/scene/kit/kit';
 import { dressHall } from './hall';
 import { dressLounge } from './lounge';
 import { dressMeetingRoom } from './meeting-room';

@@ -1,8 +1,8 @@
-import type { Zone } from '../../../protocol/venue/types';
-import { blend, shade } from '../colors';
-import { bulb, chandelier, sconce } from '../furniture/lights';
-import type { Kit } from '../kit/kit';
-import { COLOR, SIDES, spread } from '../kit/palette';
+import type { Zone } from '~/protocol/venue/types';
+import { blend, shade } from '~/world/scene/colors';
+import { bulb, chandelier, sconce } from '~/world/scene/furniture/lights';
+import type { Kit } from '~/world/scene/kit/kit';
+import { COLOR, SIDES, spread } from '~/world/scene/kit/palette';
 import { parquet, rosette, roundRug, rug } from './floors';
 import { painting } from './paintings';
 import { buildStage } from './stage';

@@ -1,9 +1,9 @@
-import type { Zone } from '../../../protocol/venue/types';
-import { blend, shade, type Rgb } from '../colors';
-import { bulb, chandelier, sconce } from '../furniture/lights';
-import type { Kit } from '../kit/kit';
-import { COLOR, noise, SIDES, spread } from '../kit/palette';
-import { box, panel, rectangle, shape } from '../kit/shapes';
+import type { Zone } from '~/protocol/venue/types';
+import { blend, shade, type Rgb } from '~/world/scene/colors';
+import { bulb, chandelier, sconce } from '~/world/scene/furniture/lights';
+import type { Kit } from '~/world/scene/kit/kit';
+import { COLOR, noise, SIDES, spread } from '~/world/scene/kit/palette';
+import { box, panel, rectangle, shape } from '~/world/scene/kit/shapes';
 import { parquet, roundRug } from './floors';
 import { painting } from './paintings';
 import { cofferedCeiling, doubleDoor, glassWall, onWalls, panelledWall, wallScreen } from './walls';

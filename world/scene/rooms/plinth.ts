@@ -1,8 +1,8 @@
 import { Color, Group, Mesh } from 'three';
-import { THEME } from '../colors';
-import { Kit } from '../kit/kit';
-import { COLOR } from '../kit/palette';
-import { lathe, lying } from '../kit/shapes';
+import { THEME } from '~/world/scene/colors';
+import { Kit } from '~/world/scene/kit/kit';
+import { COLOR } from '~/world/scene/kit/palette';
+import { lathe, lying } from '~/world/scene/kit/shapes';
 import { newSoftMaterial, newSolidMaterial } from './materials';
 
 export const PLINTH_BACKGROUND = new Color(THEME.seat);

@@ -1,5 +1,5 @@
 import { Group, Mesh, type Scene } from 'three';
-import type { Zone } from '../../../protocol/venue/types';
+import type { Zone } from '~/protocol/venue/types';
 import { buildRoom } from './build-room';
 import {
   newScreenMaterial,

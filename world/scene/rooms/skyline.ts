@@ -1,6 +1,6 @@
 import { CanvasTexture, LinearFilter, RepeatWrapping } from 'three';
-import { newDrawing } from '../canvas';
-import { noise } from '../kit/palette';
+import { newDrawing } from '~/world/scene/canvas';
+import { noise } from '~/world/scene/kit/palette';
 
 /** The picture spans this angle and then repeats; its horizon is this far down. */
 export const SKYLINE = { degrees: 120, horizon: 0.52 };

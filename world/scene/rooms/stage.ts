@@ -1,10 +1,10 @@
-import type { Zone } from '../../../protocol/venue/types';
-import { blend, shade } from '../colors';
-import { CURTAIN_HEIGHT, drape, valance } from '../furniture/drapes';
-import { bulb } from '../furniture/lights';
-import type { Kit } from '../kit/kit';
-import { COLOR, noise, SIDES, spread } from '../kit/palette';
-import { box, lathe, lying, panel, rectangle, shape } from '../kit/shapes';
+import type { Zone } from '~/protocol/venue/types';
+import { blend, shade } from '~/world/scene/colors';
+import { CURTAIN_HEIGHT, drape, valance } from '~/world/scene/furniture/drapes';
+import { bulb } from '~/world/scene/furniture/lights';
+import type { Kit } from '~/world/scene/kit/kit';
+import { COLOR, noise, SIDES, spread } from '~/world/scene/kit/palette';
+import { box, lathe, lying, panel, rectangle, shape } from '~/world/scene/kit/shapes';
 
 type Stage = NonNullable<Zone['stage']>;
 

@@ -1,6 +1,6 @@
 import { CanvasTexture } from 'three';
-import { newDrawing } from '../canvas';
-import { THEME } from '../colors';
+import { newDrawing } from '~/world/scene/canvas';
+import { THEME } from '~/world/scene/colors';
 import { fitText, LINE_HEIGHT } from './fit-text';
 
 const [WIDTH, HEIGHT] = [1024, 512];

@@ -1,9 +1,9 @@
-import type { Zone } from '../../../protocol/venue/types';
-import { blend, shade, type Rgb } from '../colors';
-import { drape, valance, type Gather } from '../furniture/drapes';
-import type { Kit } from '../kit/kit';
-import { COLOR, SIDES, spread } from '../kit/palette';
-import { arc, arch, band, box, panel, rectangle, shape } from '../kit/shapes';
+import type { Zone } from '~/protocol/venue/types';
+import { blend, shade, type Rgb } from '~/world/scene/colors';
+import { drape, valance, type Gather } from '~/world/scene/furniture/drapes';
+import type { Kit } from '~/world/scene/kit/kit';
+import { COLOR, SIDES, spread } from '~/world/scene/kit/palette';
+import { arc, arch, band, box, panel, rectangle, shape } from '~/world/scene/kit/shapes';
 
 export type Compass = 'north' | 'east' | 'south' | 'west';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { PerspectiveCamera, Vector3 } from 'three';
 import { expect, test } from 'vitest';
-import { clampToZone, turnBetween, yawTowards } from '../../../protocol/venue/floor';
-import { PLAYHOUSE } from '../../../protocol/venue/playhouse';
+import { clampToZone, turnBetween, yawTowards } from '~/protocol/venue/floor';
+import { PLAYHOUSE } from '~/protocol/venue/playhouse';
 import { blocksView, CAMERA_SPACE, followShot } from './follow-camera';
 
 const [hall] = PLAYHOUSE.zones;

@@ -1,6 +1,6 @@
 import { MathUtils, Vector3 } from 'three';
-import { distance, yawTowards } from '../../../protocol/venue/floor';
-import type { Point, Zone } from '../../../protocol/venue/types';
+import { distance, yawTowards } from '~/protocol/venue/floor';
+import type { Point, Zone } from '~/protocol/venue/types';
 
 /**
  * The camera keeps this far from the walls, at this height above the floor that the user stands

@@ -1,8 +1,8 @@
 import { PerspectiveCamera, Scene } from 'three';
-import { scenarioById } from '../../../protocol/venue/scenarios';
-import type { WorldState } from '../../world-state';
-import type { Activity } from '../pacer';
-import type { Rooms } from '../rooms/rooms';
+import { scenarioById } from '~/protocol/venue/scenarios';
+import type { WorldState } from '~/world/world-state';
+import type { Activity } from '~/world/scene/pacer';
+import type { Rooms } from '~/world/scene/rooms/rooms';
 import { freeArea, setLens, type Frame, type View } from './view';
 
 const DISTANCE = 19;

@@ -1,4 +1,4 @@
-import type { WorldState } from '../../world-state';
+import type { WorldState } from '~/world/world-state';
 import type { Sighting } from './sightings';
 import { layOutTags, type PlacedTag } from './tag-layout';
 import type { Frame } from './view';

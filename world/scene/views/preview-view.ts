@@ -1,9 +1,9 @@
 import { PerspectiveCamera, Scene } from 'three';
-import type { WorldState } from '../../world-state';
-import { Crowd } from '../avatars/crowd';
-import { Figure } from '../avatars/figure';
-import type { Activity } from '../pacer';
-import { buildPlinth, PLINTH_BACKGROUND } from '../rooms/plinth';
+import type { WorldState } from '~/world/world-state';
+import { Crowd } from '~/world/scene/avatars/crowd';
+import { Figure } from '~/world/scene/avatars/figure';
+import type { Activity } from '~/world/scene/pacer';
+import { buildPlinth, PLINTH_BACKGROUND } from '~/world/scene/rooms/plinth';
 import { freeArea, setLens, type Frame, type View } from './view';
 
 const DISTANCE = 5;

@@ -1,9 +1,9 @@
 import { Vector3, type Camera } from 'three';
-import { holdsStage } from '../../../protocol/audibility';
-import type { Peer } from '../../../protocol/socket';
-import { distance } from '../../../protocol/venue/floor';
-import type { Point, Zone } from '../../../protocol/venue/types';
-import type { Figure } from '../avatars/figure';
+import { holdsStage } from '~/protocol/audibility';
+import type { Peer } from '~/protocol/socket';
+import { distance } from '~/protocol/venue/floor';
+import type { Point, Zone } from '~/protocol/venue/types';
+import type { Figure } from '~/world/scene/avatars/figure';
 import type { Frame } from './view';
 
 /** Someone as they appear on the screen, in points. */
