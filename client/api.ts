@@ -6,7 +6,7 @@ import type { Health } from '~/protocol/health';
 import type { Page, PageQuery } from '~/protocol/paging';
 import type { PeopleQuery, Person, PersonPatch } from '~/protocol/people';
 import type { Me, ProfileInput } from '~/protocol/profile';
-import type { Scenario } from '~/protocol/venue/types';
+import type { Venue } from '~/protocol/venue/types';
 import { Http } from './http';
 
 function query(values: Record<string, string | number | undefined>): string {
@@ -21,7 +21,7 @@ const personPath = (eventId: string, personId: string): string =>
 /** One method for each REST call. Each rejects with a Failure. */
 export class Api extends Http {
   health = (): Promise<Health> => this.anonymous('GET', '/health');
-  scenarios = (): Promise<Scenario[]> => this.anonymous('GET', '/scenarios');
+  scenarios = (): Promise<Venue[]> => this.anonymous('GET', '/scenarios');
   timeZones = (): Promise<string[]> => this.anonymous('GET', '/time-zones');
 
   requestCode = (email: string): Promise<CodeReply> =>

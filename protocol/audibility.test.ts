@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { holdsStage, isMutedByHost, voiceGain, voicePan } from './audibility';
-import { DEFAULT_SCENARIO } from './venue/scenarios';
+import { DEFAULT_VENUE } from './venue/catalog';
 
 const ORIGIN = { x: 0, z: 0 };
 const metres = fc.double({ min: -30, max: 30, noNaN: true });
@@ -50,7 +50,7 @@ describe('voicePan', () => {
 });
 
 it('gives the stage only to a presenter who stands on it', () => {
-  const [hall] = DEFAULT_SCENARIO.zones;
+  const [hall] = DEFAULT_VENUE.zones;
   expect(holdsStage(hall, hall.stage!.spot, true)).toBe(true);
   expect(holdsStage(hall, hall.stage!.spot, false)).toBe(false);
   expect(holdsStage(hall, hall.spawn, true)).toBe(false);

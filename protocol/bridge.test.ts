@@ -6,7 +6,7 @@ import { DEFAULT_AVATAR } from './avatar';
 import { fromWorldSchema, readBridgeMessage, toWorldSchema } from './bridge';
 
 const peer = {
-  slot: 0,
+  index: 0,
   id: 'id',
   name: '</script><b>"x"\u2028',
   avatar: DEFAULT_AVATAR,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { EVENT_STATUSES, endTimeProblem, type Schedule } from './event-rules';
 import { LIMITS } from './limits';
 import { singleLine } from './text';
-import { DEFAULT_SCENARIO, SCENARIOS } from './venue/scenarios';
+import { DEFAULT_VENUE, VENUES } from './venue/catalog';
 
 export const EVENT_TYPES = [
   'meeting',
@@ -53,7 +53,7 @@ const BAD_CAPACITY = `Capacity is a whole number from ${LIMITS.capacity.min} to 
 export const eventFields = {
   title: singleLine('The title', LIMITS.eventTitle),
   type: z.enum(EVENT_TYPES),
-  scenarioId: z.enum(SCENARIOS.map((scenario) => scenario.id)),
+  scenarioId: z.enum(VENUES.map((venue) => venue.id)),
   startsAt: instant,
   endsAt: instant,
   timeZone: z
@@ -73,7 +73,7 @@ export const eventInputSchema = z
   .object({
     ...eventFields,
     type: eventFields.type.default('meeting'),
-    scenarioId: eventFields.scenarioId.default(DEFAULT_SCENARIO.id),
+    scenarioId: eventFields.scenarioId.default(DEFAULT_VENUE.id),
     timeZone: eventFields.timeZone.default('UTC'),
     capacity: eventFields.capacity.default(LIMITS.capacity.default),
     visibility: eventFields.visibility.default('code'),

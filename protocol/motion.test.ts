@@ -2,17 +2,17 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { predict, SendPolicy, unpackPose, walk, WALK_SPEED, type Pose } from './motion';
 import { distance, isWalkable } from './venue/floor';
-import { DEFAULT_SCENARIO } from './venue/scenarios';
+import { DEFAULT_VENUE } from './venue/catalog';
 
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
-const [hall] = DEFAULT_SCENARIO.zones;
+const [hall] = DEFAULT_VENUE.zones;
 
 test('no walk ends in a wall or in furniture, however slow the frames', () => {
   const steps = fc.array(fc.tuple(between(-7, 7), between(0, WALK_SPEED), between(0, 5)), {
     minLength: 20,
   });
   fc.assert(
-    fc.property(fc.constantFrom(...DEFAULT_SCENARIO.zones), steps, (zone, course) => {
+    fc.property(fc.constantFrom(...DEFAULT_VENUE.zones), steps, (zone, course) => {
       let pose: Pose = { ...zone.spawn, speed: 0 };
       for (const [yaw, speed, seconds] of course) {
         pose = walk(zone, pose, yaw, speed, seconds);

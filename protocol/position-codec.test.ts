@@ -6,7 +6,7 @@ import { decodeFrame, encodeFrame, type Baseline } from './position-codec';
 const coordinate = fc.integer({ min: -5000, max: 5000 });
 const pose = fc.tuple(coordinate, coordinate, fc.nat(YAW_STEPS - 1), fc.nat(SPEED_STEPS));
 const entries = fc
-  .uniqueArray(fc.tuple(fc.nat(300), pose), { selector: ([slot]) => slot, maxLength: 40 })
+  .uniqueArray(fc.tuple(fc.nat(300), pose), { selector: ([index]) => index, maxLength: 40 })
   .map((list) => list.sort((a, b) => a[0] - b[0]));
 
 test('any run of frames decodes to what was encoded, and a latecomer ends up the same', () => {

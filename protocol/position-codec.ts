@@ -1,36 +1,36 @@
 import { BitReader, BitWriter } from './bits';
 import { SPEED_STEPS, YAW_STEPS, type PackedPose } from './motion';
 
-/** The pose of whoever has this slot in a room. */
-export type FrameEntry = readonly [slot: number, pose: PackedPose];
+/** The pose of whoever has this index in a room. */
+export type FrameEntry = readonly [index: number, pose: PackedPose];
 
-/** What each slot was last said to be. A slot that is missing counts as all zeros. */
+/** What each index was last said to be. An index that is missing counts as all zeros. */
 export type Baseline = Map<number, PackedPose>;
 
 const ORIGIN: PackedPose = [0, 0, 0, 0];
-const SLOT_ORDER = 1;
+const INDEX_ORDER = 1;
 const POSITION_ORDER = 5;
 const YAW_ORDER = 3;
 const SPEED_BITS = 4;
 const HALF_TURN = YAW_STEPS / 2;
 
 /**
- * Writes entries, in rising slot order, as differences from the baseline, and moves the baseline
+ * Writes entries, in rising index order, as differences from the baseline, and moves the baseline
  * on. With an empty baseline that is a full frame.
  */
 export function encodeFrame(entries: Iterable<FrameEntry>, baseline: Baseline): string {
   const writer = new BitWriter();
-  let nextSlot = 0;
-  for (const [slot, pose] of entries) {
-    const before = baseline.get(slot) ?? ORIGIN;
-    writer.unsigned(slot - nextSlot, SLOT_ORDER);
+  let nextIndex = 0;
+  for (const [index, pose] of entries) {
+    const before = baseline.get(index) ?? ORIGIN;
+    writer.unsigned(index - nextIndex, INDEX_ORDER);
     writer.signed(pose[0] - before[0], POSITION_ORDER);
     writer.signed(pose[1] - before[1], POSITION_ORDER);
     writer.signed(((pose[2] - before[2] + HALF_TURN) & (YAW_STEPS - 1)) - HALF_TURN, YAW_ORDER);
     writer.bits(pose[3] === before[3] ? 0 : 1, 1);
     if (pose[3] !== before[3]) writer.bits(pose[3], SPEED_BITS);
-    baseline.set(slot, pose);
-    nextSlot = slot + 1;
+    baseline.set(index, pose);
+    nextIndex = index + 1;
   }
   return writer.finish();
 }
@@ -39,18 +39,18 @@ export function encodeFrame(entries: Iterable<FrameEntry>, baseline: Baseline): 
 export function decodeFrame(frame: string, baseline: Baseline): FrameEntry[] {
   const reader = new BitReader(frame);
   const entries: FrameEntry[] = [];
-  let nextSlot = 0;
+  let nextIndex = 0;
   while (!reader.done) {
-    const slot = nextSlot + reader.unsigned(SLOT_ORDER);
-    const before = baseline.get(slot) ?? ORIGIN;
+    const index = nextIndex + reader.unsigned(INDEX_ORDER);
+    const before = baseline.get(index) ?? ORIGIN;
     const x = before[0] + reader.signed(POSITION_ORDER);
     const z = before[1] + reader.signed(POSITION_ORDER);
     const yaw = (before[2] + reader.signed(YAW_ORDER)) & (YAW_STEPS - 1);
     const speed = reader.bits(1) ? reader.bits(SPEED_BITS) : before[3];
     if (speed > SPEED_STEPS) throw new RangeError('The position frame holds an impossible speed');
-    entries.push([slot, [x, z, yaw, speed]]);
-    nextSlot = slot + 1;
+    entries.push([index, [x, z, yaw, speed]]);
+    nextIndex = index + 1;
   }
-  for (const [slot, pose] of entries) baseline.set(slot, pose);
+  for (const [index, pose] of entries) baseline.set(index, pose);
   return entries;
 }

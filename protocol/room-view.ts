@@ -1,7 +1,7 @@
 import { predictWithin, unpackPose, type Pose } from './motion';
 import { decodeFrame, type Baseline } from './position-codec';
 import type { Peer, Redirect, Roster } from './socket';
-import { findZone, scenarioById } from './venue/scenarios';
+import { findZone, venueById } from './venue/catalog';
 import type { Zone } from './venue/types';
 
 export interface SeenPeer extends Peer {
@@ -15,34 +15,34 @@ export class RoomView {
   readonly zone: Zone;
   readonly epoch: number;
   readonly instance: number;
-  /** By slot, this client included. A peer keeps its object for as long as it stays. */
+  /** By index, this client included. A peer keeps its object for as long as it stays. */
   readonly peers = new Map<number, SeenPeer>();
   readonly self: SeenPeer;
   private readonly baseline: Baseline = new Map();
 
   constructor(redirect: Redirect, now: number) {
-    const zone = findZone(scenarioById(redirect.scenarioId), redirect.zoneId);
+    const zone = findZone(venueById(redirect.scenarioId), redirect.zoneId);
     if (!zone) throw new RangeError(`The venue has no zone "${redirect.zoneId}"`);
     this.zone = zone;
     this.epoch = redirect.epoch;
     this.instance = redirect.instance;
     this.applyRoster({ left: [], joined: redirect.peers });
     this.applyFrame(redirect.frame, now);
-    const self = this.peers.get(redirect.selfSlot);
+    const self = this.peers.get(redirect.selfIndex);
     if (!self) throw new RangeError('The room does not hold this client');
     this.self = self;
   }
 
   applyRoster({ left, joined }: Roster): void {
-    for (const slot of left) {
-      this.peers.delete(slot);
-      this.baseline.delete(slot);
+    for (const index of left) {
+      this.peers.delete(index);
+      this.baseline.delete(index);
     }
     for (const peer of joined) {
-      const known = this.peers.get(peer.slot);
+      const known = this.peers.get(peer.index);
       if (known) Object.assign(known, peer);
       else
-        this.peers.set(peer.slot, {
+        this.peers.set(peer.index, {
           ...peer,
           pose: { ...this.zone.spawn, speed: 0 },
           poseAt: -Infinity,
@@ -53,8 +53,8 @@ export class RoomView {
   /** Returns the peers that the frame spoke of. */
   applyFrame(frame: string, now: number): SeenPeer[] {
     const moved: SeenPeer[] = [];
-    for (const [slot, packed] of decodeFrame(frame, this.baseline)) {
-      const peer = this.peers.get(slot);
+    for (const [index, packed] of decodeFrame(frame, this.baseline)) {
+      const peer = this.peers.get(index);
       if (!peer) continue;
       peer.pose = unpackPose(packed);
       peer.poseAt = now;

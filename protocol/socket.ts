@@ -46,7 +46,7 @@ export type Destination = z.infer<typeof destinationSchema>;
 
 export const peerSchema = z.object({
   /** The number that stands for this person in the room's frames. */
-  slot: count,
+  index: count,
   id: z.string(),
   name: z.string(),
   avatar: avatarSchema,
@@ -60,18 +60,18 @@ export const redirectSchema = z.object({
   scenarioId: z.string(),
   zoneId: z.string(),
   instance: count,
-  selfSlot: count,
+  selfIndex: count,
   peers: z.array(peerSchema),
   frame: z.string(),
 });
 export type Redirect = z.infer<typeof redirectSchema>;
 
-/** `left` applies first. `joined` also carries people whose details changed, in their old slot. */
+/** `left` applies first. `joined` also carries people whose details changed, in their old index. */
 export const rosterSchema = z.object({ left: z.array(count), joined: z.array(peerSchema) });
 export type Roster = z.infer<typeof rosterSchema>;
 
 /** Who just clapped in this room, and how many did in all instances of the zone. */
-export const clapsSchema = z.object({ slots: z.array(count), total: count });
+export const clapsSchema = z.object({ indexes: z.array(count), total: count });
 export type Claps = z.infer<typeof clapsSchema>;
 
 /** What the host has decided about this client. */

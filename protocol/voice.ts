@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** How many people one listener can hear at once. An offer has one uplink, then this many downlinks. */
-export const VOICE_SLOTS = 8;
+export const VOICE_LANES = 8;
 
 /** Chosen by the page for each try, and repeated in the reply, so that a late reply is ignored. */
 const attempt = z.int().optional();

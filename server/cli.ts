@@ -8,7 +8,7 @@ import { startServer } from './start';
 import { backUp } from './storage/backup';
 import { VERSION } from './version';
 
-const HELP = `Foyer: business events in a shared 3D venue
+const HELP = `Foyer: business events in a shared 3D liveEvent
 
 Usage:
   foyer               Run the server and the web app

@@ -14,7 +14,7 @@ export const RATES = {
     ms: 5 * MINUTE,
     what: 'wrong join codes came from this network',
   },
-  refreshesPerSession: { count: 60, ms: MINUTE, what: 'token refreshes' },
+  refreshesPerSignIn: { count: 60, ms: MINUTE, what: 'token refreshes' },
   requestsPerUser: { count: 6000, ms: MINUTE, what: 'requests' },
   peoplePagesPerUser: { count: 300, ms: 10 * SECOND, what: 'searches' },
   entriesPerUser: { count: 60, ms: MINUTE, what: 'connections' },

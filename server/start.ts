@@ -4,7 +4,7 @@ import { pino, type Logger } from 'pino';
 import { HOUR } from '~/protocol/limits';
 import { SignInCodes } from './auth/codes';
 import { createMailer } from './auth/mailer';
-import { forgetExpiredSessions } from './auth/sessions';
+import { forgetExpiredSignIns } from './auth/sign-ins';
 import { createHttpApp } from './http/app';
 import { Gateway } from './realtime/gateway';
 import type { Settings } from './settings';
@@ -41,7 +41,7 @@ async function requireFreePort({ HOST, PORT }: Settings): Promise<void> {
 
 function forgetExpiredHourly(database: Database, codes: SignInCodes, log: Logger): NodeJS.Timeout {
   return setInterval(() => {
-    Promise.all([codes.forgetExpired(), forgetExpiredSessions(database)]).catch((error: unknown) =>
+    Promise.all([codes.forgetExpired(), forgetExpiredSignIns(database)]).catch((error: unknown) =>
       log.error(error),
     );
   }, HOUR);
@@ -86,7 +86,7 @@ export async function startServer(
 
     const gateway = new Gateway(database, voice, log);
     const app = await createHttpApp(
-      { settings, database, codes, mailer, venues: gateway.venues },
+      { settings, database, codes, mailer, liveEvents: gateway.liveEvents },
       installation.webRoot,
       log,
     );

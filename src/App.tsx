@@ -3,8 +3,8 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
-import { SessionProvider } from './hooks/session/SessionProvider';
-import { startI18n } from './hooks/text/i18n';
+import { AccountProvider } from './hooks/account/AccountProvider';
+import { startI18n } from '~/locales/index';
 import { RootNavigator } from './navigators/RootNavigator';
 import { colors } from './styles/theme';
 
@@ -17,11 +17,11 @@ export function App(): ReactNode {
         style={{ backgroundColor: colors.house }}
       >
         <StatusBar barStyle="light-content" />
-        <SessionProvider>
+        <AccountProvider>
           <ErrorBoundary>
             <RootNavigator />
           </ErrorBoundary>
-        </SessionProvider>
+        </AccountProvider>
       </SafeAreaProvider>
     </I18nextProvider>
   );

@@ -1,6 +1,6 @@
 import { Audio, PeerConnection, type Track } from 'node-datachannel';
 import type { LiveConnection } from '~/client/live-connection';
-import { VOICE_SLOTS, type VoiceRequest, type VoiceSignal } from '~/protocol/voice';
+import { VOICE_LANES, type VoiceRequest, type VoiceSignal } from '~/protocol/voice';
 import { FRAME_TICKS } from '~/server/voice/rtp';
 import { AUDIO_LEVEL_URI, readCredentials, writeSdp, type Credentials } from '~/server/voice/sdp';
 
@@ -23,7 +23,7 @@ export const offerSdp = (credentials = SOME_CREDENTIALS) =>
     setup: 'actpass',
     opusPayloadType: FORMAT.opusPayloadType,
     endpoints: [],
-    sections: Array.from({ length: 1 + VOICE_SLOTS }, (_, index) => ({
+    sections: Array.from({ length: 1 + VOICE_LANES }, (_, index) => ({
       mid: String(index),
       attributes: [
         index === 0 ? 'sendonly' : 'recvonly',

@@ -1,4 +1,4 @@
-import type { Furniture, FurnitureKind, Scenario, Zone } from './types';
+import type { Furniture, FurnitureKind, Venue, Zone } from './types';
 
 const SOUTH = 0;
 const EAST = Math.PI / 2;
@@ -139,7 +139,7 @@ const meetingRoom: Zone = {
   ],
 };
 
-export const PLAYHOUSE: Scenario = {
+export const PLAYHOUSE: Venue = {
   id: 'playhouse',
   name: 'The Playhouse',
   zones: [hall, lounge, meetingRoom],

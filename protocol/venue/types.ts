@@ -55,7 +55,7 @@ export interface Zone {
   furniture: readonly Furniture[];
 }
 
-export interface Scenario {
+export interface Venue {
   id: string;
   name: string;
   /** The first zone is where people arrive, and has the stage. */

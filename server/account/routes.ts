@@ -4,10 +4,10 @@ import { NO_CONTENT, type Routes } from '~/server/http/routes';
 import type { UserRow } from '~/server/storage/tables';
 import { deleteAccount, readUser, saveAvatar, saveProfile, toMe } from './accounts';
 
-export const accountRoutes: Routes = async (app, { database, venues }) => {
+export const accountRoutes: Routes = async (app, { database, liveEvents }) => {
   const response = { 200: meSchema };
   const announce = (user: UserRow): Me => {
-    venues.userChanged(user);
+    liveEvents.userChanged(user);
     return toMe(user);
   };
 
@@ -34,9 +34,9 @@ export const accountRoutes: Routes = async (app, { database, venues }) => {
     { schema: { summary: 'Delete your account and end your events', response: NO_CONTENT } },
     async ({ caller }, reply) => {
       const ended = await deleteAccount(database, caller.userId);
-      const attendee = venues.attendee(caller.userId);
-      if (attendee) venues.dismiss(attendee, 'signed_out');
-      for (const event of ended) venues.eventChanged(event);
+      const attendee = liveEvents.attendee(caller.userId);
+      if (attendee) liveEvents.dismiss(attendee, 'signed_out');
+      for (const event of ended) liveEvents.eventChanged(event);
       return reply.code(204).send();
     },
   );

@@ -8,13 +8,13 @@ import {
 import { findOrCreateUser } from '~/server/account/accounts';
 import { NO_CONTENT, PUBLIC, type Routes } from '~/server/http/routes';
 import { Limiter, networkOf, RATES } from '~/server/limiter';
-import { endSession, findSession, renewSession, startSession } from './sessions';
+import { endSignIn, findSignIn, renewSignIn, startSignIn } from './sign-ins';
 
-export const authRoutes: Routes = async (app, { database, codes, mailer, venues }) => {
+export const authRoutes: Routes = async (app, { database, codes, mailer, liveEvents }) => {
   const codesPerAddress = new Limiter(RATES.codesPerAddress);
   const codesPerNetwork = new Limiter(RATES.codesPerNetwork);
   const wrongCodes = new Limiter(RATES.wrongCodesPerNetwork);
-  const refreshes = new Limiter(RATES.refreshesPerSession);
+  const refreshes = new Limiter(RATES.refreshesPerSignIn);
 
   app.post(
     '/auth/code',
@@ -54,7 +54,7 @@ export const authRoutes: Routes = async (app, { database, codes, mailer, venues 
     ({ body: { email, code }, ip }) =>
       wrongCodes.countFailures(networkOf(ip), 'wrong_code', () =>
         codes.redeem(email, code, async (transaction) =>
-          startSession(transaction, await findOrCreateUser(transaction, email)),
+          startSignIn(transaction, await findOrCreateUser(transaction, email)),
         ),
       ),
   );
@@ -70,9 +70,9 @@ export const authRoutes: Routes = async (app, { database, codes, mailer, venues 
       },
     },
     async ({ body: { refreshToken } }) => {
-      const sessionId = await findSession(database, refreshToken);
+      const sessionId = await findSignIn(database, refreshToken);
       await refreshes.spend(sessionId);
-      return { token: await renewSession(database, sessionId), refreshToken };
+      return { token: await renewSignIn(database, sessionId), refreshToken };
     },
   );
 
@@ -80,9 +80,9 @@ export const authRoutes: Routes = async (app, { database, codes, mailer, venues 
     '/auth/sign-out',
     { schema: { summary: "End this device's tokens", response: NO_CONTENT } },
     async ({ caller }, reply) => {
-      await endSession(database, caller.sessionId);
-      const attendee = venues.attendee(caller.userId);
-      if (attendee?.sessionId === caller.sessionId) venues.dismiss(attendee, 'signed_out');
+      await endSignIn(database, caller.sessionId);
+      const attendee = liveEvents.attendee(caller.userId);
+      if (attendee?.sessionId === caller.sessionId) liveEvents.dismiss(attendee, 'signed_out');
       return reply.code(204).send();
     },
   );

@@ -5,7 +5,7 @@ import {
   type HistoryQuery,
 } from '~/protocol/chat';
 import type { Page } from '~/protocol/paging';
-import { findZone, scenarioById } from '~/protocol/venue/scenarios';
+import { findZone, venueById } from '~/protocol/venue/catalog';
 import { shownName } from '~/server/account/accounts';
 import { requireMember, requireNotEnded, withEventLocked } from '~/server/events/access';
 import { saveEvent } from '~/server/events/lifecycle';
@@ -23,7 +23,7 @@ export const toMessage = (row: MessageRow, senderName: string | null): ChatMessa
 });
 
 function requireChannel(event: EventRow, channel: string): void {
-  if (channel !== EVENT_CHANNEL && !findZone(scenarioById(event.scenarioId), channel)) {
+  if (channel !== EVENT_CHANNEL && !findZone(venueById(event.scenarioId), channel)) {
     throw fieldRefusal('channel', `The channel is "${EVENT_CHANNEL}" or a zone's id`);
   }
 }

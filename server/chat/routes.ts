@@ -5,7 +5,7 @@ import { requireMember, requireOrganizer } from '~/server/events/access';
 import { eventParams, NO_CONTENT, type Routes } from '~/server/http/routes';
 import { hideMessage, readHistory } from './messages';
 
-export const chatRoutes: Routes = async (app, { database, venues }) => {
+export const chatRoutes: Routes = async (app, { database, liveEvents }) => {
   app.get(
     '/events/:id/messages',
     {
@@ -34,7 +34,7 @@ export const chatRoutes: Routes = async (app, { database, venues }) => {
     async ({ caller, params: { id, messageId } }, reply) => {
       await requireOrganizer(database, id, caller.userId);
       await hideMessage(database, id, messageId);
-      venues.venue(id)?.chat.hide(messageId);
+      liveEvents.liveEvent(id)?.chat.hide(messageId);
       return reply.code(204).send();
     },
   );

@@ -9,13 +9,13 @@ import { createEvent, deleteDraft, endEvent, publishEvent, updateEvent } from '.
 import { joinByCode, leaveEvent } from './seats';
 import { EventViews } from './views';
 
-export const eventRoutes: Routes = async (app, { database, settings, venues }) => {
+export const eventRoutes: Routes = async (app, { database, settings, liveEvents }) => {
   const views = new EventViews(database, settings.PUBLIC_URL);
   const wrongJoinsPerUser = new Limiter(RATES.wrongJoinsPerUser);
   const wrongJoinsPerNetwork = new Limiter(RATES.wrongJoinsPerNetwork);
   const response = { 200: eventSchema };
   const announce = (event: EventRow, userId: string): Promise<EventView> => {
-    venues.eventChanged(event);
+    liveEvents.eventChanged(event);
     return views.one(event.id, userId);
   };
 
@@ -98,7 +98,7 @@ export const eventRoutes: Routes = async (app, { database, settings, venues }) =
     '/events/:id/leave',
     { schema: { summary: 'Give up your seat', params, response: NO_CONTENT } },
     async ({ caller, params: { id } }, reply) => {
-      venues.memberChanged(await leaveEvent(database, id, caller.userId));
+      liveEvents.memberChanged(await leaveEvent(database, id, caller.userId));
       return reply.code(204).send();
     },
   );

@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import { errorBodySchema } from '~/protocol/errors';
 import { accountRoutes } from '~/server/account/routes';
 import { authRoutes } from '~/server/auth/routes';
-import { authenticate } from '~/server/auth/sessions';
+import { authenticate } from '~/server/auth/sign-ins';
 import { chatRoutes } from '~/server/chat/routes';
 import { eventRoutes } from '~/server/events/routes';
 import { Limiter, RATES } from '~/server/limiter';
@@ -15,7 +15,7 @@ import { infoRoutes } from './info-routes';
 import type { Routes, Services } from './routes';
 
 /** Everything under /api. A route needs a token unless its schema says PUBLIC. */
-export const api: Routes = async (app, { settings, database, codes, mailer, venues }) => {
+export const api: Routes = async (app, { settings, database, codes, mailer, liveEvents }) => {
   const requests = new Limiter(RATES.requestsPerUser);
 
   app.setSerializerCompiler(serializerCompiler);
@@ -62,7 +62,7 @@ export const api: Routes = async (app, { settings, database, codes, mailer, venu
     },
   });
 
-  const services: Services = { settings, database, codes, mailer, venues };
+  const services: Services = { settings, database, codes, mailer, liveEvents };
   for (const routes of [
     infoRoutes,
     authRoutes,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { healthSchema } from '~/protocol/health';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
-import { SCENARIOS } from '~/protocol/venue/scenarios';
+import { VENUES } from '~/protocol/venue/catalog';
 import { VERSION } from '~/server/version';
 import { PUBLIC, type Routes } from './routes';
 
@@ -24,7 +24,7 @@ export const infoRoutes: Routes = async (app) => {
     }),
   );
 
-  app.get('/scenarios', { schema: { ...PUBLIC, summary: 'List the venues' } }, () => SCENARIOS);
+  app.get('/scenarios', { schema: { ...PUBLIC, summary: 'List the venues' } }, () => VENUES);
 
   // The phone app cannot list them itself: Hermes has no Intl.supportedValuesOf.
   app.get(

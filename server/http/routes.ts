@@ -2,8 +2,8 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { SignInCodes } from '~/server/auth/codes';
 import type { Mailer } from '~/server/auth/mailer';
-import type { Caller } from '~/server/auth/sessions';
-import type { Venues } from '~/server/realtime/venues';
+import type { Caller } from '~/server/auth/sign-ins';
+import type { LiveEvents } from '~/server/realtime/live-events';
 import type { Settings } from '~/server/settings';
 import type { Database } from '~/server/storage/tables';
 
@@ -19,7 +19,7 @@ export interface Services {
   database: Database;
   codes: SignInCodes;
   mailer: Mailer;
-  venues: Venues;
+  liveEvents: LiveEvents;
 }
 
 /** One feature's routes. */

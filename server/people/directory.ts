@@ -5,7 +5,7 @@ import type { PeopleQuery, Person } from '~/protocol/people';
 import { foldForSearch } from '~/protocol/text';
 import { shownAvatar, shownName } from '~/server/account/accounts';
 import type { Access } from '~/server/events/access';
-import type { Venues } from '~/server/realtime/venues';
+import type { LiveEvents } from '~/server/realtime/live-events';
 import { Refusal } from '~/server/refusal';
 import { sliceByOffset } from '~/server/storage/paging';
 import type { Database, MembershipRow } from '~/server/storage/tables';
@@ -20,7 +20,7 @@ const statesShownTo = ({ role }: MembershipRow): MembershipRow['state'][] =>
 export class Directory {
   constructor(
     private readonly database: Database,
-    private readonly venues: Venues,
+    private readonly liveEvents: LiveEvents,
   ) {}
 
   async page(access: Access, query: PeopleQuery): Promise<Page<Person>> {
@@ -43,7 +43,7 @@ export class Directory {
     const present: string[] = [];
     const absent: string[] = [];
     for (const { userId } of await matching.execute()) {
-      (this.venues.attendee(userId, event.id) ? present : absent).push(userId);
+      (this.liveEvents.attendee(userId, event.id) ? present : absent).push(userId);
     }
     const { items: ids, nextCursor } = sliceByOffset(present.concat(absent), query);
     return { items: await this.load(access, ids), nextCursor };
@@ -78,7 +78,7 @@ export class Directory {
     return rows
       .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
       .map((row) => {
-        const attendee = this.venues.attendee(row.id, event.id);
+        const attendee = this.liveEvents.attendee(row.id, event.id);
         return {
           id: row.id,
           displayName: shownName(row),

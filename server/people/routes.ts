@@ -7,7 +7,7 @@ import {
   roomMuteSchema,
   type Person,
 } from '~/protocol/people';
-import type { Caller } from '~/server/auth/sessions';
+import type { Caller } from '~/server/auth/sign-ins';
 import { requireMember } from '~/server/events/access';
 import { eventParams, NO_CONTENT, type Routes } from '~/server/http/routes';
 import { Limiter, RATES } from '~/server/limiter';
@@ -24,8 +24,8 @@ import {
 const params = eventParams.extend({ personId: z.string() });
 type PersonRequest = { caller: Caller; params: z.infer<typeof params> };
 
-export const peopleRoutes: Routes = async (app, { database, venues }) => {
-  const directory = new Directory(database, venues);
+export const peopleRoutes: Routes = async (app, { database, liveEvents }) => {
+  const directory = new Directory(database, liveEvents);
   // The one call whose cost grows with the event.
   const pages = new Limiter(RATES.peoplePagesPerUser);
   const response = { 200: personSchema };
@@ -38,7 +38,7 @@ export const peopleRoutes: Routes = async (app, { database, venues }) => {
     change: (action: HostAction) => Promise<MembershipRow>,
   ): Promise<Person> {
     const { id: eventId, personId } = request.params;
-    venues.memberChanged(await change({ eventId, personId, hostId: request.caller.userId }));
+    liveEvents.memberChanged(await change({ eventId, personId, hostId: request.caller.userId }));
     return show(request);
   }
 
@@ -101,8 +101,8 @@ export const peopleRoutes: Routes = async (app, { database, venues }) => {
     },
     async ({ caller, params: { id }, body }, reply) => {
       const { event, members } = await muteRoom(database, id, caller.userId, body.muted);
-      venues.eventChanged(event);
-      for (const member of members) venues.memberChanged(member);
+      liveEvents.eventChanged(event);
+      for (const member of members) liveEvents.memberChanged(member);
       return reply.code(204).send();
     },
   );

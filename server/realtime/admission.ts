@@ -2,13 +2,13 @@ import { doorsOpenAt, doorsState } from '~/protocol/event-rules';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
 import { handshakeSchema, type Handshake } from '~/protocol/socket';
 import { readUser } from '~/server/account/accounts';
-import { authenticate } from '~/server/auth/sessions';
+import { authenticate } from '~/server/auth/sign-ins';
 import { eventEnded, requireMember, type Access } from '~/server/events/access';
 import { takeSeat } from '~/server/events/seats';
 import { Limiter, RATES } from '~/server/limiter';
 import { parseInput, Refusal } from '~/server/refusal';
 import type { Database, UserRow } from '~/server/storage/tables';
-import type { Venues } from './venues';
+import type { LiveEvents } from './live-events';
 
 export interface Ticket extends Access {
   handshake: Handshake;
@@ -22,7 +22,7 @@ export class Admission {
 
   constructor(
     private readonly database: Database,
-    private readonly venues: Venues,
+    private readonly liveEvents: LiveEvents,
   ) {}
 
   async check(auth: unknown): Promise<Ticket> {
@@ -50,7 +50,7 @@ export class Admission {
       );
     }
     // A device that was offline when another took over must not take the place back by itself.
-    const present = this.venues.attendee(userId);
+    const present = this.liveEvents.attendee(userId);
     if (handshake.reconnecting && present && present.visitId !== handshake.visitId) {
       throw new Refusal('replaced', 'You entered on another device');
     }

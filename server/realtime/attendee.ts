@@ -46,7 +46,7 @@ export class Attendee implements Occupant, VoiceParticipant {
     this.looks = looksOf(visit.user);
   }
 
-  get details(): Omit<Peer, 'slot'> {
+  get details(): Omit<Peer, 'index'> {
     return { id: this.userId, ...this.looks, presenter: this.member.presenter === 1 };
   }
 

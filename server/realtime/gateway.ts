@@ -9,11 +9,11 @@ import type { VoiceService } from '~/server/voice/types';
 import { Admission, type Ticket } from './admission';
 import { ConnectionGuard } from './connection-guard';
 import { Handlers } from './handlers';
-import { Venues } from './venues';
+import { LiveEvents } from './live-events';
 
 /** Joins Socket.IO to the venues. */
 export class Gateway {
-  readonly venues: Venues;
+  readonly liveEvents: LiveEvents;
   private sweeper: NodeJS.Timeout | undefined;
   private readonly io = new Server<
     DefaultEventsMap,
@@ -31,9 +31,9 @@ export class Gateway {
   });
 
   constructor(database: Database, voice: VoiceService, log: Logger) {
-    const venues = (this.venues = new Venues((group) => this.io.to(group), voice));
-    const admission = new Admission(database, venues);
-    const handlers = new Handlers(database, venues, voice, log);
+    const liveEvents = (this.liveEvents = new LiveEvents((group) => this.io.to(group), voice));
+    const admission = new Admission(database, liveEvents);
+    const handlers = new Handlers(database, liveEvents, voice, log);
 
     this.io.use((socket, next) => {
       admission.check(socket.handshake.auth).then(
@@ -51,13 +51,13 @@ export class Gateway {
     this.io.on('connection', (socket) => {
       const { event, handshake, ...visit } = socket.data.ticket as Ticket;
       socket.data = {};
-      const sender = venues.enter(
+      const sender = liveEvents.enter(
         event,
         { ...visit, line: socket, visitId: handshake.visitId },
         handshake,
       );
       handlers.listen(socket, sender);
-      socket.on('disconnect', () => venues.leave(sender.attendee));
+      socket.on('disconnect', () => liveEvents.leave(sender.attendee));
     });
   }
 
@@ -66,7 +66,7 @@ export class Gateway {
     const guard = new ConnectionGuard(this.io);
     this.sweeper = setInterval(() => {
       guard.sweep();
-      this.venues.sweep();
+      this.liveEvents.sweep();
     }, SECOND);
   }
 

@@ -15,13 +15,13 @@ import { explain, parseInput, Refusal } from '~/server/refusal';
 import type { Database } from '~/server/storage/tables';
 import type { VoiceService } from '~/server/voice/types';
 import type { Attendee } from './attendee';
-import type { Venue } from './venue';
-import type { Venues } from './venues';
+import type { LiveEvent } from './live-event';
+import type { LiveEvents } from './live-events';
 
 const compiledPosition = z.compile(positionSchema);
 
 interface Sender {
-  venue: Venue;
+  liveEvent: LiveEvent;
   attendee: Attendee;
 }
 
@@ -36,7 +36,7 @@ export class Handlers {
 
   constructor(
     private readonly database: Database,
-    private readonly venues: Venues,
+    private readonly liveEvents: LiveEvents,
     private readonly voice: VoiceService,
     private readonly log: Logger,
   ) {}
@@ -45,7 +45,7 @@ export class Handlers {
     // Positions are nearly all of the traffic, so they take a path with no promise on it.
     socket.on('pos', (input: unknown) => {
       try {
-        sender.venue.move(sender.attendee, parseInput(compiledPosition, input));
+        sender.liveEvent.move(sender.attendee, parseInput(compiledPosition, input));
       } catch (error) {
         socket.emit('refused', explain(error, this.log));
       }
@@ -68,7 +68,7 @@ export class Handlers {
   ): Promise<Reply<unknown>> {
     try {
       await limiter.spend(sender.attendee.userId);
-      if (!sender.venue.attendees.has(sender.attendee))
+      if (!sender.liveEvent.attendees.has(sender.attendee))
         throw new Refusal('forbidden', 'You have left the venue');
       return { ok: true, value: (await handle(sender, input)) ?? null };
     } catch (error) {
@@ -80,8 +80,11 @@ export class Handlers {
     Exclude<keyof ClientEvents, 'pos'>,
     { limiter: Limiter; handle: Handler }
   > = {
-    clap: { limiter: this.claps, handle: ({ venue, attendee }) => venue.clap(attendee) },
-    resync: { limiter: this.jumps, handle: ({ venue, attendee }) => venue.resync(attendee) },
+    clap: { limiter: this.claps, handle: ({ liveEvent, attendee }) => liveEvent.clap(attendee) },
+    resync: {
+      limiter: this.jumps,
+      handle: ({ liveEvent, attendee }) => liveEvent.resync(attendee),
+    },
     voice: {
       limiter: this.voiceSignals,
       handle: ({ attendee }, input) =>
@@ -89,18 +92,18 @@ export class Handlers {
     },
     'zone:enter': {
       limiter: this.jumps,
-      handle: ({ venue, attendee }, input) => {
+      handle: ({ liveEvent, attendee }, input) => {
         const destination = parseInput(destinationSchema, input);
-        if ('zoneId' in destination) return venue.goToZone(attendee, destination.zoneId);
-        if ('stage' in destination) return venue.goOnStage(attendee);
-        const other = this.venues.attendee(destination.personId, attendee.eventId);
+        if ('zoneId' in destination) return liveEvent.goToZone(attendee, destination.zoneId);
+        if ('stage' in destination) return liveEvent.goOnStage(attendee);
+        const other = this.liveEvents.attendee(destination.personId, attendee.eventId);
         if (!other) throw new Refusal('not_found', 'They are not in the venue right now');
-        venue.goToPerson(attendee, other);
+        liveEvent.goToPerson(attendee, other);
       },
     },
     'chat:send': {
       limiter: this.messages,
-      handle: async ({ venue, attendee }, input) => {
+      handle: async ({ liveEvent, attendee }, input) => {
         const draft = parseInput(chatDraftSchema, input);
         const { row, isNew } = await storeMessage(
           this.database,
@@ -109,7 +112,7 @@ export class Handlers {
           draft,
         );
         const message = toMessage(row, attendee.details.name);
-        if (isNew) venue.chat.post(message);
+        if (isNew) liveEvent.chat.post(message);
         if (row.hidden) attendee.line.emit('chat:hidden', row.id);
         return message;
       },

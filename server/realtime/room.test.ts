@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { DEFAULT_AVATAR } from '~/protocol/avatar';
 import { RoomView } from '~/protocol/room-view';
-import { DEFAULT_SCENARIO } from '~/protocol/venue/scenarios';
+import { DEFAULT_VENUE } from '~/protocol/venue/catalog';
 import { Room, TICK_MS, type RoomSnapshot } from './room';
 
 afterEach(() => vi.useRealTimers());
@@ -18,7 +18,7 @@ class Person {
     return { x: this.x, z: 0, yaw: 0, speed: 0 };
   }
   arrive(snapshot: RoomSnapshot) {
-    this.view = new RoomView({ ...snapshot, epoch: 0, scenarioId: DEFAULT_SCENARIO.id }, 0);
+    this.view = new RoomView({ ...snapshot, epoch: 0, scenarioId: DEFAULT_VENUE.id }, 0);
   }
 }
 
@@ -32,7 +32,7 @@ test('whatever order people come, move and go in, everyone sees the room as it i
   fc.assert(
     fc.property(fc.array(step, { minLength: 10, maxLength: 80 }), (steps) => {
       const people = Array.from({ length: 6 }, (_, index) => new Person(`p${index}`));
-      const room = new Room(DEFAULT_SCENARIO.zones[0], 0, 'room', {
+      const room = new Room(DEFAULT_VENUE.zones[0], 0, 'room', {
         emit(name, data?: any) {
           for (const { view } of people) {
             if (name === 'roster') view?.applyRoster(data);

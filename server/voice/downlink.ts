@@ -3,7 +3,7 @@ import type { Frame } from './uplink';
 
 const MARKER = 0x80;
 
-/** One of a listener's slots. To their decoder it is a single stream, whoever speaks in it. */
+/** One of a listener's lanes. To their decoder it is a single stream, whoever speaks in it. */
 export class Downlink {
   private sequence = 0;
   private timestamp = 0;

@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { SECOND } from '~/protocol/limits';
-import { speakerTag, VOICE_SLOTS, type VoiceCloseReason } from '~/protocol/voice';
+import { speakerTag, VOICE_LANES, type VoiceCloseReason } from '~/protocol/voice';
 import { Downlink } from './downlink';
 import type { Command, Report } from './ipc';
 import { reachableAddresses, type VoiceNetwork } from './network';
@@ -53,7 +53,7 @@ export class Forwarder {
     this.router.place(client, command.placement);
   }
 
-  /** Frees the slots of those who fell silent, and follows those who moved. */
+  /** Frees the lanes of those who fell silent, and follows those who moved. */
   tick(now: number): void {
     for (const client of this.clients.values()) {
       if (!client.uplink.isSpeaking(now)) this.router.setSpeaking(client, false);
@@ -84,8 +84,8 @@ export class Forwarder {
       placement,
       uplink: new Uplink(speakerTag(userId), offer),
       downlinks: Array.from(
-        { length: VOICE_SLOTS },
-        (_, slot) => new Downlink(FIRST_SSRC + slot, offer.opusPayloadType),
+        { length: VOICE_LANES },
+        (_, lane) => new Downlink(FIRST_SSRC + lane, offer.opusPayloadType),
       ),
       connectTimer: setTimeout(
         () => this.drop(id, 'unreachable', 'No packet reached the voice port.'),
@@ -123,8 +123,8 @@ export class Forwarder {
     }
     if (!frame) return;
     this.router.setSpeaking(speaker, true);
-    for (const [listener, slot] of this.router.audienceOf(speaker)) {
-      const downlink = listener.downlinks[slot];
+    for (const [listener, lane] of this.router.audienceOf(speaker)) {
+      const downlink = listener.downlinks[lane];
       if (downlink) listener.peer.send(downlink.stamp(frame, now));
     }
   }

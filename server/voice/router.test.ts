@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { VOICE_SLOTS } from '~/protocol/voice';
+import { VOICE_LANES } from '~/protocol/voice';
 import { StreamLimit } from './load';
 import { MAX_STREAMS, Router } from './router';
 import type { VoicePlacement } from './types';
@@ -27,7 +27,7 @@ function setUp(maxStreams?: number) {
       router.setSpeaking(name, true);
     },
     heard: () => speakers.filter((name) => router.audienceOf(name).has('me')),
-    slotOf: (name: string) => router.audienceOf(name).get('me'),
+    laneOf: (name: string) => router.audienceOf(name).get('me'),
   };
 }
 
@@ -44,7 +44,7 @@ describe('who is heard', () => {
     expect(heard()).toEqual(['near', 'stage']);
   });
 
-  it('is the stage and then the nearest, when slots run out', () => {
+  it('is the stage and then the nearest, when lanes run out', () => {
     const { speak, heard } = setUp();
     for (let metres = 12; metres > 0; metres--) speak(`${metres} m`, at(metres));
     speak('stage', at(30, { holdsStage: true }));
@@ -53,7 +53,7 @@ describe('who is heard', () => {
 
   it('does not flip between two speakers who are about as near', () => {
     const { router, speak, heard } = setUp();
-    for (let index = 0; index < VOICE_SLOTS; index++) speak(`first ${index}`, at(5));
+    for (let index = 0; index < VOICE_LANES; index++) speak(`first ${index}`, at(5));
     speak('newcomer', at(4.5));
     expect(heard()).not.toContain('newcomer');
     router.place('newcomer', at(3));
@@ -62,16 +62,16 @@ describe('who is heard', () => {
   });
 });
 
-it('gives a speaker the same slot after a pause, and a newcomer another', () => {
-  const { router, speak, slotOf } = setUp();
+it('gives a speaker the same lane after a pause, and a newcomer another', () => {
+  const { router, speak, laneOf } = setUp();
   speak('ana', at(1));
-  const slot = slotOf('ana');
+  const lane = laneOf('ana');
   router.setSpeaking('ana', false);
-  expect(slotOf('ana')).toBeUndefined();
+  expect(laneOf('ana')).toBeUndefined();
   speak('ben', at(1));
   router.setSpeaking('ana', true);
-  expect(slotOf('ana')).toBe(slot);
-  expect(slotOf('ben')).not.toBe(slot);
+  expect(laneOf('ana')).toBe(lane);
+  expect(laneOf('ben')).not.toBe(lane);
 });
 
 describe('under load', () => {
@@ -115,7 +115,7 @@ describe('under load', () => {
   });
 });
 
-it('never forwards a forbidden stream, shares a slot or passes its limit, whatever happens', () => {
+it('never forwards a forbidden stream, shares a lane or passes its limit, whatever happens', () => {
   const LIMIT = 60;
   const step = fc.record({
     who: fc.nat(23),
@@ -142,18 +142,18 @@ it('never forwards a forbidden stream, shares a slot or passes its limit, whatev
         if (action === 'rebalance') router.rebalance();
         if (action === 'leave' && present.delete(who)) router.remove(who);
 
-        const slots: string[] = [];
+        const lanes: string[] = [];
         for (const [speaker, from] of present) {
-          for (const [listener, slot] of router.audienceOf(speaker)) {
+          for (const [listener, lane] of router.audienceOf(speaker)) {
             const to = present.get(listener)!;
             const inRange = from.instance === to.instance && Math.abs(from.x - to.x) < 15;
             const sameZone = eventOf(speaker) === eventOf(listener) && from.zoneId === to.zoneId;
             const allowed = sameZone && !from.mutedByHost && (from.holdsStage || inRange);
-            if (!allowed || speaker === listener || slot >= VOICE_SLOTS) return false;
-            slots.push(`${listener}/${slot}`);
+            if (!allowed || speaker === listener || lane >= VOICE_LANES) return false;
+            lanes.push(`${listener}/${lane}`);
           }
         }
-        const counts = [slots.length, new Set(slots).size];
+        const counts = [lanes.length, new Set(lanes).size];
         if (counts.some((count) => count !== router.streams || count > LIMIT)) return false;
       }
       return true;

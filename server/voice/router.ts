@@ -1,5 +1,5 @@
 import { voiceGain } from '~/protocol/audibility';
-import { VOICE_SLOTS } from '~/protocol/voice';
+import { VOICE_LANES } from '~/protocol/voice';
 import type { VoicePlacement } from './types';
 
 /** One process saturates near 2,000. */
@@ -8,7 +8,7 @@ const STAGE_PRIORITY = 2;
 /** Someone who is being heard gives way only to a speaker about a metre nearer. */
 const INCUMBENT_BONUS = 0.07;
 
-interface Slot<Key> {
+interface Lane<Key> {
   /** Who is forwarded in it now. */
   speaker: Member<Key> | null;
   /** The id of its last speaker, who gets it back: the listener's volume and pan for it still fit. */
@@ -22,8 +22,8 @@ interface Member<Key> {
   readonly eventId: string;
   placement: VoicePlacement;
   zone: ZoneMembers<Key>;
-  readonly slots: Slot<Key>[];
-  /** Each listener, and which of their slots this member is in. */
+  readonly lanes: Lane<Key>[];
+  /** Each listener, and which of their lanes this member is in. */
   readonly audience: Map<Key, number>;
 }
 
@@ -52,7 +52,7 @@ const byPriority = <Key>(a: Wish<Key>, b: Wish<Key>): number => b.priority - a.p
 const NOBODY = new Map<never, number>();
 
 /**
- * Decides who hears whom, and in which slot. A change that forbids a stream ends it at once; streams
+ * Decides who hears whom, and in which lane. A change that forbids a stream ends it at once; streams
  * that become possible start when their speaker does, or at the next `rebalance`.
  */
 export class Router<Key> {
@@ -78,7 +78,7 @@ export class Router<Key> {
       eventId,
       placement,
       zone: this.zoneOf(eventId, placement),
-      slots: Array.from({ length: VOICE_SLOTS }, () => ({
+      lanes: Array.from({ length: VOICE_LANES }, () => ({
         speaker: null,
         lastSpeakerId: 0,
         freedAt: 0,
@@ -123,7 +123,7 @@ export class Router<Key> {
     }
   }
 
-  /** Each listener who gets this speaker now, and in which of their slots. */
+  /** Each listener who gets this speaker now, and in which of their lanes. */
   audienceOf(key: Key): ReadonlyMap<Key, number> {
     return this.members.get(key)?.audience ?? NOBODY;
   }
@@ -133,12 +133,12 @@ export class Router<Key> {
     this.shed = this.route(zones.flatMap(({ everyone }) => [...everyone]));
   }
 
-  /** Refills these listeners' slots from the streams that others leave. Returns how many it shed. */
+  /** Refills these listeners' lanes from the streams that others leave. Returns how many it shed. */
   private route(listeners: Member<Key>[]): number {
     let wishes = listeners.flatMap((listener) => this.wishesOf(listener));
     const wanted = wishes.length;
     let elsewhere = this.streams;
-    for (const { slots } of listeners) for (const slot of slots) if (slot.speaker) elsewhere--;
+    for (const { lanes } of listeners) for (const lane of lanes) if (lane.speaker) elsewhere--;
     if (elsewhere + wanted > this.chatterLimit) {
       wishes = wishes.sort(byPriority).filter(({ priority }, rank) => {
         const limit = priority >= STAGE_PRIORITY ? this.maxStreams : this.chatterLimit;
@@ -148,8 +148,8 @@ export class Router<Key> {
     const granted = new Map(listeners.map((listener) => [listener, [] as Member<Key>[]]));
     for (const { listener, speaker } of wishes) granted.get(listener)?.push(speaker);
     for (const [listener, speakers] of granted) {
-      for (const slot of listener.slots) {
-        if (slot.speaker && !speakers.includes(slot.speaker)) this.free(listener, slot);
+      for (const lane of listener.lanes) {
+        if (lane.speaker && !speakers.includes(lane.speaker)) this.free(listener, lane);
       }
       for (const speaker of speakers) this.fill(listener, speaker);
     }
@@ -164,25 +164,25 @@ export class Router<Key> {
       const bonus = speaker.audience.has(listener.key) ? INCUMBENT_BONUS : 0;
       wishes.push({ listener, speaker, priority: priority + bonus });
     }
-    return wishes.length > VOICE_SLOTS ? wishes.sort(byPriority).slice(0, VOICE_SLOTS) : wishes;
+    return wishes.length > VOICE_LANES ? wishes.sort(byPriority).slice(0, VOICE_LANES) : wishes;
   }
 
   private fill(listener: Member<Key>, speaker: Member<Key>): void {
     if (speaker.audience.has(listener.key)) return;
-    const free = listener.slots.filter((slot) => !slot.speaker);
-    const slot =
+    const free = listener.lanes.filter((lane) => !lane.speaker);
+    const lane =
       free.find(({ lastSpeakerId }) => lastSpeakerId === speaker.id) ??
       free.reduce((oldest, other) => (other.freedAt < oldest.freedAt ? other : oldest));
-    slot.speaker = speaker;
-    slot.lastSpeakerId = speaker.id;
-    speaker.audience.set(listener.key, listener.slots.indexOf(slot));
+    lane.speaker = speaker;
+    lane.lastSpeakerId = speaker.id;
+    speaker.audience.set(listener.key, listener.lanes.indexOf(lane));
     this.streams++;
   }
 
-  private free(listener: Member<Key>, slot: Slot<Key>): void {
-    slot.speaker?.audience.delete(listener.key);
-    slot.speaker = null;
-    slot.freedAt = ++this.counter;
+  private free(listener: Member<Key>, lane: Lane<Key>): void {
+    lane.speaker?.audience.delete(listener.key);
+    lane.speaker = null;
+    lane.freedAt = ++this.counter;
     this.streams--;
   }
 
@@ -191,13 +191,13 @@ export class Router<Key> {
     member: Member<Key>,
     matches: (listener: Member<Key>, speaker: Member<Key>) => boolean,
   ): void {
-    for (const slot of member.slots) {
-      if (slot.speaker && matches(member, slot.speaker)) this.free(member, slot);
+    for (const lane of member.lanes) {
+      if (lane.speaker && matches(member, lane.speaker)) this.free(member, lane);
     }
     for (const [key, index] of member.audience) {
       const listener = this.members.get(key);
-      const slot = listener?.slots[index];
-      if (listener && slot && matches(listener, member)) this.free(listener, slot);
+      const lane = listener?.lanes[index];
+      if (listener && lane && matches(listener, member)) this.free(listener, lane);
     }
   }
 

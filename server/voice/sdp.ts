@@ -1,8 +1,8 @@
-import { VOICE_SLOTS } from '~/protocol/voice';
+import { VOICE_LANES } from '~/protocol/voice';
 
 export const AUDIO_LEVEL_URI = 'urn:ietf:params:rtp-hdrext:ssrc-audio-level';
 const OPUS_PARAMETERS = 'minptime=20;useinbandfec=1;usedtx=1;maxaveragebitrate=32000';
-/** The SSRC of a listener's first slot; the others follow it. */
+/** The SSRC of a listener's first lane; the others follow it. */
 export const FIRST_SSRC = 0x466f7900;
 
 /** What ICE and DTLS need to know of one end. */
@@ -22,7 +22,7 @@ export interface Endpoint {
 export interface Offer extends Credentials {
   opusPayloadType: number;
   audioLevelId: number;
-  /** The uplink's, then each slot's. */
+  /** The uplink's, then each lane's. */
   mids: string[];
 }
 
@@ -46,8 +46,8 @@ export const readCredentials = (sdp: string): Credentials => ({
 export function readOffer(sdp: string): Offer {
   const sections = sdp.split(/^m=/m).slice(1);
   const [uplink] = sections;
-  if (!uplink || sections.length !== 1 + VOICE_SLOTS || !sections.every(isAudio)) {
-    throw new SyntaxError(`The offer must have ${1 + VOICE_SLOTS} audio sections and no others.`);
+  if (!uplink || sections.length !== 1 + VOICE_LANES || !sections.every(isAudio)) {
+    throw new SyntaxError(`The offer must have ${1 + VOICE_LANES} audio sections and no others.`);
   }
   const mids = sections.map((section) => attribute(section, 'mid:([\\w-]{1,16})', 'media id'));
   if (new Set(mids).size < mids.length) throw new SyntaxError('The offer repeats a media id.');
@@ -110,10 +110,10 @@ export function writeSdp(description: Description): string {
 
 export function writeAnswer(offer: Offer, credentials: Credentials, endpoints: Endpoint[]): string {
   const uplink = ['recvonly', `extmap:${offer.audioLevelId} ${AUDIO_LEVEL_URI}`];
-  const downlink = (slot: number): string[] => [
+  const downlink = (lane: number): string[] => [
     'sendonly',
-    `msid:slot${slot} slot${slot}`,
-    `ssrc:${FIRST_SSRC + slot} cname:slot${slot}`,
+    `msid:lane${lane} lane${lane}`,
+    `ssrc:${FIRST_SSRC + lane} cname:lane${lane}`,
   ];
   return writeSdp({
     credentials,

@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 250;
 /** Places only decide who is in range; the page sets the volume from its own, exact ones. */
 const MIN_MOVE = 0.25;
 
-interface Session {
+interface Call {
   id: number;
   participant: VoiceParticipant;
   attempt: number | undefined;
@@ -26,8 +26,8 @@ const differs = (a: VoicePlacement, b: VoicePlacement): boolean =>
 
 /** The main process's side of voice: it relays signalling and places, and never touches audio. */
 class Voice implements VoiceService {
-  private readonly sessions = new Map<VoiceParticipant, Session>();
-  private readonly sessionsById = new Map<number, Session>();
+  private readonly calls = new Map<VoiceParticipant, Call>();
+  private readonly callsById = new Map<number, Call>();
   private readonly supervisor: Supervisor;
   private poller: NodeJS.Timeout | undefined;
   private nextId = 1;
@@ -37,9 +37,9 @@ class Voice implements VoiceService {
     this.supervisor = new Supervisor(options, {
       onReport: (report) => this.onReport(report),
       onLost: () => {
-        for (const session of this.sessions.values()) {
-          this.forget(session);
-          this.sayUnavailable(session.participant, session.attempt);
+        for (const call of this.calls.values()) {
+          this.forget(call);
+          this.sayUnavailable(call.participant, call.attempt);
         }
       },
     });
@@ -49,7 +49,7 @@ class Voice implements VoiceService {
     await this.supervisor.start();
     this.poller = setInterval(() => {
       const now = performance.now();
-      for (const session of this.sessions.values()) this.place(session, now);
+      for (const call of this.calls.values()) this.place(call, now);
     }, POLL_INTERVAL_MS);
   }
 
@@ -59,23 +59,23 @@ class Voice implements VoiceService {
     const { eventId, userId } = participant;
     const id = this.nextId++;
     const placement = { ...participant.voicePlacement(performance.now()) };
-    const session = { id, participant, attempt: offer.attempt, placement };
-    this.sessions.set(participant, session);
-    this.sessionsById.set(id, session);
+    const call = { id, participant, attempt: offer.attempt, placement };
+    this.calls.set(participant, call);
+    this.callsById.set(id, call);
     this.supervisor.send({ type: 'join', id, eventId, userId, offer, placement });
     if (placement.mutedByHost) participant.sendVoice({ kind: 'muted', muted: true });
   }
 
   refresh(participant: VoiceParticipant): void {
-    const session = this.sessions.get(participant);
-    if (session) this.place(session, performance.now());
+    const call = this.calls.get(participant);
+    if (call) this.place(call, performance.now());
   }
 
   leave(participant: VoiceParticipant): void {
-    const session = this.sessions.get(participant);
-    if (!session) return;
-    this.forget(session);
-    this.supervisor.send({ type: 'leave', id: session.id });
+    const call = this.calls.get(participant);
+    if (!call) return;
+    this.forget(call);
+    this.supervisor.send({ type: 'leave', id: call.id });
   }
 
   close(): Promise<void> {
@@ -83,26 +83,26 @@ class Voice implements VoiceService {
     return this.supervisor.stop();
   }
 
-  private place(session: Session, now: number): void {
-    const placement = session.participant.voicePlacement(now);
-    if (!differs(session.placement, placement)) return;
-    if (placement.mutedByHost !== session.placement.mutedByHost) {
-      session.participant.sendVoice({ kind: 'muted', muted: placement.mutedByHost });
+  private place(call: Call, now: number): void {
+    const placement = call.participant.voicePlacement(now);
+    if (!differs(call.placement, placement)) return;
+    if (placement.mutedByHost !== call.placement.mutedByHost) {
+      call.participant.sendVoice({ kind: 'muted', muted: placement.mutedByHost });
     }
-    session.placement = { ...placement };
-    this.supervisor.send({ type: 'place', id: session.id, placement: session.placement });
+    call.placement = { ...placement };
+    this.supervisor.send({ type: 'place', id: call.id, placement: call.placement });
   }
 
   private onReport(report: Report): void {
     if (report.type === 'heartbeat' && report.shed > 0) this.warnOfShedding(report);
     if (report.type !== 'signal') return;
-    const session = this.sessionsById.get(report.id);
-    if (!session) return;
-    const { participant, attempt } = session;
+    const call = this.callsById.get(report.id);
+    if (!call) return;
+    const { participant, attempt } = call;
     if (report.signal.kind === 'answer') {
       participant.sendVoice({ ...report.signal, attempt, iceServers: this.options.iceServers });
     } else {
-      this.forget(session);
+      this.forget(call);
       participant.sendVoice({ ...report.signal, attempt });
     }
   }
@@ -115,9 +115,9 @@ class Voice implements VoiceService {
     );
   }
 
-  private forget(session: Session): void {
-    this.sessions.delete(session.participant);
-    this.sessionsById.delete(session.id);
+  private forget(call: Call): void {
+    this.calls.delete(call.participant);
+    this.callsById.delete(call.id);
   }
 
   private sayUnavailable(participant: VoiceParticipant, attempt: number | undefined): void {

@@ -3,7 +3,7 @@ import type { EventView } from '~/protocol/event';
 import { SECOND } from '~/protocol/limits';
 import type { Invitation } from '~/src/types/events';
 import { copyText, shareText } from './device/sharing';
-import { isLoopback } from './session/serverAddress';
+import { isLoopback } from '~/client/account/server-address';
 import { useAction } from './useAction';
 import { useFlash } from './useFlash';
 

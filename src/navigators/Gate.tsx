@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useMeQuery } from '~/src/hooks/queries/me';
-import { useSession } from '~/src/hooks/session/SessionProvider';
-import { MeContext } from '~/src/hooks/session/useMe';
+import { useAccount } from '~/src/hooks/account/AccountProvider';
+import { MeContext } from '~/src/hooks/account/useMe';
 import { AvatarBuilder } from '~/src/screens/AvatarScreen';
 import { PendingScreen } from '~/src/screens/PendingScreen';
 import { SignInScreen } from '~/src/screens/SignInScreen';
@@ -18,7 +18,7 @@ interface Props {
  * meanwhile, and a browser its address, so a join link survives both steps and a reload.
  */
 export function Gate({ invitation, children }: Props): ReactNode {
-  const { signedIn } = useSession();
+  const { signedIn } = useAccount();
   return signedIn ? <Member>{children}</Member> : <SignInScreen invitation={invitation} />;
 }
 

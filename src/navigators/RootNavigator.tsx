@@ -7,7 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '~/src/hooks/session/SessionProvider';
+import { useAccount } from '~/src/hooks/account/AccountProvider';
 import { AvatarScreen } from '~/src/screens/AvatarScreen';
 import { CreateEventScreen, EditEventScreen } from '~/src/screens/EventFormScreen';
 import { EventScreen } from '~/src/screens/EventScreen';
@@ -30,7 +30,7 @@ const theme: Theme = {
 export function RootNavigator(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigationContainerRef<Routes>();
-  const { signedIn } = useSession();
+  const { signedIn } = useAccount();
   const wasSignedIn = useRef(signedIn);
 
   // Whoever signs in next starts at Home, unless a join link is waiting for them.

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventView } from '~/protocol/event';
 import { MINUTE } from '~/protocol/limits';
-import { DEFAULT_SCENARIO, scenarioById } from '~/protocol/venue/scenarios';
+import { DEFAULT_VENUE, venueById } from '~/protocol/venue/catalog';
 import { EventFields } from '~/src/components/events/EventFields';
 import { Poster } from '~/src/components/events/Poster';
 import { VenueLine } from '~/src/components/events/VenueLine';
@@ -18,13 +18,13 @@ import {
   newEventValues,
   posterPreview,
   type EventFormOutput,
-} from '~/src/hooks/forms/eventForm';
+} from '~/client/events/event-form';
 import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
 import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useEvent, useEventCalls, useTimeZones } from '~/src/hooks/queries/events';
-import { useMe } from '~/src/hooks/session/useMe';
-import { useIsWide } from '~/src/styles/useIsWide';
+import { useMe } from '~/src/hooks/account/useMe';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import type { ScreenProps } from '~/src/types/navigation';
 import { PendingScreen } from './PendingScreen';
 
@@ -71,7 +71,7 @@ function EventForm({ event, save, onSaved, onBack }: FormProps): ReactNode {
       }
     >
       <EventFields form={form} timeZones={useTimeZones()} onSubmit={submit} />
-      <VenueLine scenario={opened ? scenarioById(opened.scenarioId) : DEFAULT_SCENARIO} />
+      <VenueLine venue={opened ? venueById(opened.scenarioId) : DEFAULT_VENUE} />
       <DiscardDialog {...guard} />
     </Screen>
   );

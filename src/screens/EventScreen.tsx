@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { scheduleOf, type EventView } from '~/protocol/event';
 import { eventStatus } from '~/protocol/event-rules';
 import { SECOND } from '~/protocol/limits';
-import { scenarioById } from '~/protocol/venue/scenarios';
+import { venueById } from '~/protocol/venue/catalog';
 import { InviteCard } from '~/src/components/events/InviteCard';
 import { Poster } from '~/src/components/events/Poster';
 import { VenueLine } from '~/src/components/events/VenueLine';
@@ -17,7 +17,7 @@ import { Screen } from '~/src/components/ui/Screen';
 import { useIsOnline } from '~/src/hooks/device/useIsOnline';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useEvent, useEventCalls } from '~/src/hooks/queries/events';
-import { failureText } from '~/src/hooks/text/failureText';
+import { failureText } from '~/client/format/failure-text';
 import { useAction } from '~/src/hooks/useAction';
 import { useInvitation } from '~/src/hooks/useInvitation';
 import { shared } from '~/src/styles/shared';
@@ -104,7 +104,7 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
       {open && invitation && <InviteCard {...invitation} main={inviting} />}
       <View style={shared.card}>
         <IconLine icon="people" text={t('event.seats', { taken: seatsTaken, capacity })} />
-        <VenueLine scenario={scenarioById(event.scenarioId)} />
+        <VenueLine venue={venueById(event.scenarioId)} />
       </View>
     </Screen>
   );

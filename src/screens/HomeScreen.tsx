@@ -15,11 +15,11 @@ import { useIsOnline } from '~/src/hooks/device/useIsOnline';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useEventCalls, useEvents } from '~/src/hooks/queries/events';
 import { loadMore } from '~/src/hooks/queries/pages';
-import { useMe } from '~/src/hooks/session/useMe';
-import { failureText } from '~/src/hooks/text/failureText';
+import { useMe } from '~/src/hooks/account/useMe';
+import { failureText } from '~/client/format/failure-text';
 import { shared } from '~/src/styles/shared';
 import { space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/styles/useIsWide';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import type { ScreenProps } from '~/src/types/navigation';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {

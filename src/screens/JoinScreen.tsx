@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '~/src/components/ui/Button';
 import { LoadingScreen, MessageScreen } from '~/src/components/ui/States';
 import { useEventCalls } from '~/src/hooks/queries/events';
-import { fixedServer } from '~/src/hooks/session/fixedServer';
-import { readOrigin } from '~/src/hooks/session/serverAddress';
-import { useApi } from '~/src/hooks/session/SessionProvider';
+import { fixedServer } from '~/src/hooks/account/fixedServer';
+import { readOrigin } from '~/client/account/server-address';
+import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useAction } from '~/src/hooks/useAction';
 import type { ScreenProps } from '~/src/types/navigation';
 

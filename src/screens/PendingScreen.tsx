@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { failureCode } from '~/client/failure';
 import { Button } from '~/src/components/ui/Button';
 import { LoadingScreen, MessageScreen } from '~/src/components/ui/States';
-import { useApi } from '~/src/hooks/session/SessionProvider';
-import { failureText } from '~/src/hooks/text/failureText';
+import { useApi } from '~/src/hooks/account/AccountProvider';
+import { failureText } from '~/client/format/failure-text';
 import { useAction } from '~/src/hooks/useAction';
 
 interface Props {

@@ -15,13 +15,13 @@ import { Text } from '~/src/components/ui/Text';
 import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
 import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useSaveMe } from '~/src/hooks/queries/me';
-import { useApi } from '~/src/hooks/session/SessionProvider';
-import { useMe } from '~/src/hooks/session/useMe';
+import { useApi } from '~/src/hooks/account/AccountProvider';
+import { useMe } from '~/src/hooks/account/useMe';
 import { useAction } from '~/src/hooks/useAction';
 import { useFlash } from '~/src/hooks/useFlash';
 import { shared } from '~/src/styles/shared';
 import { colors, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/styles/useIsWide';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import type { ScreenProps } from '~/src/types/navigation';
 
 const valuesOf = ({ displayName, title, company }: Me): ProfileInput => ({

@@ -1,10 +1,10 @@
-import { VOICE_SLOTS } from '~/protocol/voice';
+import { VOICE_LANES } from '~/protocol/voice';
 
 /** Packets come every 20 ms, and the server already bridges the pauses between words. */
 const SPEAKING_HOLD_MS = 200;
 
 /** One downlink. The server tags each packet with its speaker, and the browser tells what it played. */
-export class Slot {
+export class Lane {
   readonly stream: MediaStream;
   speakerTag: number | null = null;
 
@@ -29,10 +29,10 @@ export class Slot {
   }
 }
 
-/** One peer connection to the embedded server: an uplink and the slots, negotiated once. */
+/** One peer connection to the embedded server: an uplink and the lanes, negotiated once. */
 export class Call {
   readonly attempt = Math.floor(Math.random() * 2 ** 31);
-  readonly slots: Slot[];
+  readonly lanes: Lane[];
   isAnswered = false;
 
   private readonly connection = new RTCPeerConnection({ bundlePolicy: 'max-bundle' });
@@ -42,9 +42,9 @@ export class Call {
   constructor(onState: (state: RTCPeerConnectionState) => void) {
     const { connection } = this;
     this.sender = connection.addTransceiver('audio', { direction: 'sendonly' }).sender;
-    this.slots = Array.from(
-      { length: VOICE_SLOTS },
-      () => new Slot(connection.addTransceiver('audio', { direction: 'recvonly' }).receiver),
+    this.lanes = Array.from(
+      { length: VOICE_LANES },
+      () => new Lane(connection.addTransceiver('audio', { direction: 'recvonly' }).receiver),
     );
     connection.onconnectionstatechange = () => onState(connection.connectionState);
   }

@@ -67,9 +67,9 @@ export class EmbeddedTransport implements VoiceTransport {
 
   voices(now: number): IncomingVoice[] {
     if (!this.call?.isAnswered) return [];
-    return this.call.slots.map((slot) => {
-      const speaking = slot.poll(now);
-      return { stream: slot.stream, speakerId: this.idOf(slot.speakerTag), speaking };
+    return this.call.lanes.map((lane) => {
+      const speaking = lane.poll(now);
+      return { stream: lane.stream, speakerId: this.idOf(lane.speakerTag), speaking };
     });
   }
 

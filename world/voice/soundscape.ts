@@ -54,11 +54,11 @@ export class Soundscape {
     this.mixer.resume();
   }
 
-  clap({ slots, total }: Claps): void {
+  clap({ indexes, total }: Claps): void {
     const { room, listener } = this.state;
     if (!room) return;
     const now = performance.now();
-    const peers = slots.flatMap((slot) => room.peers.get(slot) ?? []);
+    const peers = indexes.flatMap((index) => room.peers.get(index) ?? []);
     this.applause.play(
       peers.map((peer) => bearingOf(room, listener, peer, now)),
       total,

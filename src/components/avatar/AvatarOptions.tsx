@@ -12,7 +12,7 @@ import {
   type Avatar,
 } from '~/protocol/avatar';
 import { shared } from '~/src/styles/shared';
-import { useIsWide } from '~/src/styles/useIsWide';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { Choices } from '~/src/components/forms/Choices';
 import { Tabs } from '~/src/components/ui/Tabs';
 

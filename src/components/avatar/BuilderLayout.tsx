@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/styles/useIsWide';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { Footer } from '~/src/components/ui/Screen';
 
 interface Props {

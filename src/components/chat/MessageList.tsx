@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { Channel, Outgoing } from '~/client/chat-log';
+import type { Channel, Outgoing } from '~/client/chat/chat-log';
 import type { ChatMessage } from '~/protocol/chat';
 import { space } from '~/src/styles/theme';
 import { Button } from '~/src/components/ui/Button';

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Outgoing } from '~/client/chat-log';
+import type { Outgoing } from '~/client/chat/chat-log';
 import type { ChatMessage } from '~/protocol/chat';
-import { clockTime } from '~/src/hooks/text/times';
+import { clockTime } from '~/client/format/times';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, space } from '~/src/styles/theme';
 import { Button, IconButton } from '~/src/components/ui/Button';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { EventView } from '~/protocol/event';
 import type { EventStatus } from '~/protocol/event-rules';
-import { ticketDate, timeSpan } from '~/src/hooks/text/times';
+import { ticketDate, timeSpan } from '~/client/format/times';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, space } from '~/src/styles/theme';
 import { Icon } from '~/src/components/ui/Icon';

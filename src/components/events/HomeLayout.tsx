@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { Avatar } from '~/protocol/avatar';
 import { shared } from '~/src/styles/shared';
 import { radius, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/styles/useIsWide';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { Portrait } from '~/src/components/avatar/Portrait';
 import { Logo } from '~/src/components/ui/Logo';
 import { Frame } from '~/src/components/ui/Screen';

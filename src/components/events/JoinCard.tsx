@@ -5,7 +5,7 @@ import { joinRequestSchema } from '~/protocol/join-code';
 import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { shared } from '~/src/styles/shared';
 import { colors, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/styles/useIsWide';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { FormText } from '~/src/components/forms/FormText';
 import { Button } from '~/src/components/ui/Button';
 import { Logo } from '~/src/components/ui/Logo';

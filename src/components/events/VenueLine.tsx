@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Scenario } from '~/protocol/venue/types';
+import type { Venue } from '~/protocol/venue/types';
 import { IconLine } from '~/src/components/ui/IconLine';
 
-export function VenueLine({ scenario: { name, zones } }: { scenario: Scenario }): ReactNode {
+export function VenueLine({ venue: { name, zones } }: { venue: Venue }): ReactNode {
   const { t } = useTranslation();
   const text = t('event.venue', { name, zones: zones.map((zone) => zone.name).join(', ') });
   return <IconLine icon="pin" text={text} />;

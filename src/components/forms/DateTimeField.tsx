@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
-import { fromWallTime, toWallTime } from '~/src/hooks/forms/wallTime';
+import { fromWallTime, toWallTime } from '~/client/format/wall-time';
 import { shared } from '~/src/styles/shared';
 import type { InputProps } from '~/src/types/forms';
 import { Text } from '~/src/components/ui/Text';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { codeRequestSchema, verifyRequestSchema } from '~/protocol/auth';
 import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
-import { serverAddressSchema } from '~/src/hooks/session/serverAddress';
+import { serverAddressSchema } from '~/client/account/server-address';
 import { shared } from '~/src/styles/shared';
 import { Button } from '~/src/components/ui/Button';
 import { ErrorNotice } from '~/src/components/ui/Notice';

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/styles/useIsWide';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { IconButton } from '~/src/components/ui/Button';
 import { Spotlight } from '~/src/components/ui/Spotlight';
 

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shared } from '~/src/styles/shared';
 import { colors, sizes, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/styles/useIsWide';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { IconButton } from './Button';
 import { Heading } from './Text';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import type { Headcount, Place } from '~/protocol/socket';
-import type { Scenario } from '~/protocol/venue/types';
+import type { Venue } from '~/protocol/venue/types';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, space } from '~/src/styles/theme';
 import type { Action } from '~/src/types/forms';
@@ -13,7 +13,7 @@ import { FloorPlan } from './FloorPlan';
 import { StageButton } from './StageButton';
 
 interface Props {
-  scenario: Scenario;
+  venue: Venue;
   place: Place | undefined;
   headcount: Headcount;
   goTo: Action<{ zoneId: string }>;
@@ -21,12 +21,12 @@ interface Props {
   takeStage: Action | null;
 }
 
-export function ZoneMap({ scenario, place, headcount, goTo, takeStage }: Props): ReactNode {
+export function ZoneMap({ venue, place, headcount, goTo, takeStage }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollView contentContainerStyle={[shared.panelBody, shared.tightStack]}>
       <ErrorNotice text={goTo.error} />
-      {scenario.zones.map((zone) => {
+      {venue.zones.map((zone) => {
         const here = zone.id === place?.zoneId;
         return (
           <Pressable

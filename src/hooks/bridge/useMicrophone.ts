@@ -6,7 +6,7 @@ import {
   watchMicrophonePermission,
 } from '~/src/hooks/device/microphonePermission';
 import { useStore } from '~/src/hooks/store';
-import type { WorldLink } from './worldLink';
+import type { WorldLink } from '~/client/world-link';
 
 export function useMicrophone(world: WorldLink): Microphone {
   const { microphone } = useStore(world.status).voice;

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from '~/src/hooks/store';
-import { WorldLink, type WorldStatus } from './worldLink';
+import { WorldLink, type WorldStatus } from '~/client/world-link';
 
 export function useWorld(): [WorldLink, WorldStatus] {
   const [world] = useState(() => new WorldLink());

@@ -8,7 +8,7 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 import { Failure } from '~/client/failure';
-import { failureText } from '~/src/hooks/text/failureText';
+import { failureText } from '~/client/format/failure-text';
 
 export interface SchemaForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useReducer } from 'react';
 import { MINUTE } from '~/protocol/limits';
-import { useApi } from '~/src/hooks/session/SessionProvider';
+import { useApi } from '~/src/hooks/account/AccountProvider';
 
 /** The server's time, ticking, since a device's own clock may be wrong. */
 export function useNow(tickMs: number): number {

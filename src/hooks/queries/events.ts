@@ -12,7 +12,7 @@ import { Failure, failureCode } from '~/client/failure';
 import type { EventInput, EventPatch, EventView } from '~/protocol/event';
 import { SECOND } from '~/protocol/limits';
 import type { Page } from '~/protocol/paging';
-import { useApi } from '~/src/hooks/session/SessionProvider';
+import { useApi } from '~/src/hooks/account/AccountProvider';
 import { paging, uniqueItems } from './pages';
 
 const LIST = ['events'];

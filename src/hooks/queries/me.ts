@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Avatar } from '~/protocol/avatar';
 import type { Me, ProfileInput } from '~/protocol/profile';
-import { useApi } from '~/src/hooks/session/SessionProvider';
+import { useApi } from '~/src/hooks/account/AccountProvider';
 
 const ME = ['me'];
 

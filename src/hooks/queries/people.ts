@@ -13,7 +13,7 @@ import type { Person } from '~/protocol/people';
 import type { Headcount } from '~/protocol/socket';
 import type { Action } from '~/src/types/forms';
 import type { Moderation } from '~/src/types/events';
-import { useApi } from '~/src/hooks/session/SessionProvider';
+import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useAction } from '~/src/hooks/useAction';
 import { paging, uniqueItems } from './pages';
 

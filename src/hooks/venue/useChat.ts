@@ -1,8 +1,8 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { EMPTY_CHANNEL, type Channel, type Outgoing } from '~/client/chat-log';
+import { EMPTY_CHANNEL, type Channel, type Outgoing } from '~/client/chat/chat-log';
 import { chatDraftSchema, EVENT_CHANNEL } from '~/protocol/chat';
 import { useStore } from '~/src/hooks/store';
-import type { Visit } from './visit';
+import type { Visit } from '~/client/visit';
 
 export function useUnread(visit: Visit, channel: string | null): number {
   const { chat } = visit;

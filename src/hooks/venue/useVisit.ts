@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { CloseReason } from '~/client/live-connection';
 import { patchCachedEvent } from '~/src/hooks/queries/events';
-import { useApi } from '~/src/hooks/session/SessionProvider';
-import { useMe } from '~/src/hooks/session/useMe';
-import type { WorldLink } from '~/src/hooks/bridge/worldLink';
-import { Visit } from './visit';
+import { useApi } from '~/src/hooks/account/AccountProvider';
+import { useMe } from '~/src/hooks/account/useMe';
+import type { WorldLink } from '~/client/world-link';
+import { Visit } from '~/client/visit';
 
 /** `visit` is null in the lobby. `onExit` says why the server ended it. */
 export function useVisit(

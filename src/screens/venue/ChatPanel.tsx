@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EVENT_CHANNEL, type ChatMessage } from '~/protocol/chat';
 import type { EventView } from '~/protocol/event';
-import { findZone, scenarioById } from '~/protocol/venue/scenarios';
+import { findZone, venueById } from '~/protocol/venue/catalog';
 import { Composer } from '~/src/components/chat/Composer';
 import { MessageList } from '~/src/components/chat/MessageList';
 import { ConfirmDialog } from '~/src/components/ui/Confirm';
 import { ErrorNotice } from '~/src/components/ui/Notice';
 import { Tabs } from '~/src/components/ui/Tabs';
-import { useApi } from '~/src/hooks/session/SessionProvider';
-import { useMe } from '~/src/hooks/session/useMe';
+import { useApi } from '~/src/hooks/account/AccountProvider';
+import { useMe } from '~/src/hooks/account/useMe';
 import { useStore } from '~/src/hooks/store';
 import { useAction } from '~/src/hooks/useAction';
 import { useChat, useDraft, useUnread } from '~/src/hooks/venue/useChat';
-import type { Visit } from '~/src/hooks/venue/visit';
+import type { Visit } from '~/client/visit';
 import { shared } from '~/src/styles/shared';
 import { space } from '~/src/styles/theme';
 
@@ -26,8 +26,8 @@ export function ChatPanel({ event, visit }: { event: EventView; visit: Visit }):
   const { inZone, setInZone, channel, outbox, loadOlder } = useChat(visit);
   const [hiding, setHiding] = useState<ChatMessage | null>(null);
   const hide = useAction((id: string) => api.hideMessage(event.id, id));
-  const scenario = scenarioById(event.scenarioId);
-  const zone = (findZone(scenario, zoneId ?? '') ?? scenario.zones[0]).name;
+  const venue = venueById(event.scenarioId);
+  const zone = (findZone(venue, zoneId ?? '') ?? venue.zones[0]).name;
   const audience = inZone ? 'zone' : 'event';
 
   return (

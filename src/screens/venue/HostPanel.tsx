@@ -12,7 +12,7 @@ import { StageButton } from '~/src/components/venue/StageButton';
 import { EndWarning } from '~/src/components/venue/VenueNotices';
 import { useEventCalls } from '~/src/hooks/queries/events';
 import { useMuteRoom } from '~/src/hooks/queries/people';
-import { clockTime } from '~/src/hooks/text/times';
+import { clockTime } from '~/client/format/times';
 import { useAction } from '~/src/hooks/useAction';
 import { useInvitation } from '~/src/hooks/useInvitation';
 import { EXTENSION_MINUTES, useExtend } from '~/src/hooks/venue/useExtend';

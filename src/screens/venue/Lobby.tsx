@@ -14,10 +14,10 @@ import { Text } from '~/src/components/ui/Text';
 import { ListenOnlyNotice, MicrophoneHelp } from '~/src/components/venue/ListenOnlyNotice';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useStore } from '~/src/hooks/store';
-import { countdown } from '~/src/hooks/text/times';
+import { countdown } from '~/client/format/times';
 import { useWorldInsets } from '~/src/hooks/bridge/useWorld';
 import { shared } from '~/src/styles/shared';
-import { useIsWide } from '~/src/styles/useIsWide';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import type { VenueParts } from './parts';
 
 export function Lobby(props: VenueParts & { onEnter: () => void }): ReactNode {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { EventView } from '~/protocol/event';
 import type { Person } from '~/protocol/people';
 import type { Destination } from '~/protocol/socket';
-import { scenarioById } from '~/protocol/venue/scenarios';
+import { venueById } from '~/protocol/venue/catalog';
 import { IconButton } from '~/src/components/ui/Button';
 import { Panel } from '~/src/components/ui/Panel';
 import { MicrophoneHelp } from '~/src/components/venue/ListenOnlyNotice';
@@ -12,7 +12,7 @@ import { ConnectionNotice } from '~/src/components/venue/VenueNotices';
 import { ZoneMap } from '~/src/components/venue/ZoneMap';
 import { useStore } from '~/src/hooks/store';
 import { useAction } from '~/src/hooks/useAction';
-import type { Visit } from '~/src/hooks/venue/visit';
+import type { Visit } from '~/client/visit';
 import { ChatPanel } from './ChatPanel';
 import { HostEndWarning, HostPanel } from './HostPanel';
 import { PeoplePanel, PersonPanel } from './PeoplePanel';
@@ -37,7 +37,7 @@ export function Panels({ panel, show, event, visit, muteButton }: Props): ReactN
   const [search, setSearch] = useState('');
   const close = (): void => show(null);
   const goTo = useAction((destination: Destination) => visit.live.goTo(destination), close);
-  const scenario = scenarioById(event.scenarioId);
+  const venue = venueById(event.scenarioId);
   const takeStage = useAction(() => visit.live.goTo({ stage: true }), close);
   const people = { event, headcount, goTo };
   const { kind } = panel;
@@ -69,7 +69,7 @@ export function Panels({ panel, show, event, visit, muteButton }: Props): ReactN
       {kind === 'person' && <PersonPanel {...people} id={panel.id} listed={panel.listed} />}
       {kind === 'map' && (
         <ZoneMap
-          scenario={scenario}
+          venue={venue}
           place={visit.live.place}
           headcount={headcount}
           goTo={goTo}

@@ -5,7 +5,7 @@ import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { EventView } from '~/protocol/event';
 import type { Person } from '~/protocol/people';
 import type { Headcount } from '~/protocol/socket';
-import { findZone, scenarioById } from '~/protocol/venue/scenarios';
+import { findZone, venueById } from '~/protocol/venue/catalog';
 import { TextField } from '~/src/components/forms/TextField';
 import { HostActions } from '~/src/components/people/HostActions';
 import { PersonCard } from '~/src/components/people/PersonCard';
@@ -15,8 +15,8 @@ import { ErrorNotice, Notice } from '~/src/components/ui/Notice';
 import { EmptyState, Loading } from '~/src/components/ui/States';
 import { loadMore } from '~/src/hooks/queries/pages';
 import { useModerate, usePeople, usePerson } from '~/src/hooks/queries/people';
-import { useMe } from '~/src/hooks/session/useMe';
-import { failureText } from '~/src/hooks/text/failureText';
+import { useMe } from '~/src/hooks/account/useMe';
+import { failureText } from '~/client/format/failure-text';
 import { useDebounced } from '~/src/hooks/useDebounced';
 import { shared } from '~/src/styles/shared';
 import { space } from '~/src/styles/theme';
@@ -29,7 +29,7 @@ interface CommonProps {
 }
 
 const zoneNameOf = (event: EventView, { zoneId }: Person): string | undefined =>
-  findZone(scenarioById(event.scenarioId), zoneId ?? '')?.name;
+  findZone(venueById(event.scenarioId), zoneId ?? '')?.name;
 
 function LoadFailure({ query }: { query: Pick<UseQueryResult, 'error' | 'refetch'> }): ReactNode {
   const { t } = useTranslation();

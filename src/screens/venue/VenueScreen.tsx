@@ -8,7 +8,7 @@ import { MessageScreen } from '~/src/components/ui/States';
 import { Curtain } from '~/src/components/world/Curtain';
 import { WorldView } from '~/src/components/world/WorldView';
 import { useEvent } from '~/src/hooks/queries/events';
-import { useApi } from '~/src/hooks/session/SessionProvider';
+import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useVisit } from '~/src/hooks/venue/useVisit';
 import { useMicrophone } from '~/src/hooks/bridge/useMicrophone';
 import { useWorld } from '~/src/hooks/bridge/useWorld';

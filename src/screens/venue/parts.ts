@@ -1,5 +1,5 @@
 import type { EventView } from '~/protocol/event';
-import type { WorldLink } from '~/src/hooks/bridge/worldLink';
+import type { WorldLink } from '~/client/world-link';
 import type { Microphone } from '~/src/types/world';
 
 /** What the lobby hands on to the venue's controls. */

@@ -1,5 +1,5 @@
 import { PerspectiveCamera, Scene } from 'three';
-import { scenarioById } from '~/protocol/venue/scenarios';
+import { venueById } from '~/protocol/venue/catalog';
 import type { WorldState } from '~/world/world-state';
 import type { Activity } from '~/world/scene/pacer';
 import type { Rooms } from '~/world/scene/rooms/rooms';
@@ -28,7 +28,7 @@ export class LobbyView implements View {
   update(frame: Frame): void {
     const { event, insets } = this.state;
     if (!event) return;
-    const [hall] = scenarioById(event.scenarioId).zones;
+    const [hall] = venueById(event.scenarioId).zones;
     this.rooms.show(this.scene, hall, event.title);
     const drift = frame.calm ? 0 : Math.sin(frame.now / 14_000);
     this.camera.position.set(drift * 1.4, 2.6, DISTANCE - hall.depth / 2);

@@ -36,9 +36,9 @@ export class VenueView implements View {
     private readonly walker: Walker,
   ) {
     this.scene.add(this.crowd.group);
-    bridge.on('claps', ({ slots }) => {
-      for (const slot of slots) {
-        const peer = state.room?.peers.get(slot);
+    bridge.on('claps', ({ indexes }) => {
+      for (const index of indexes) {
+        const peer = state.room?.peers.get(index);
         if (peer) this.figures.get(peer)?.startClapping(performance.now());
       }
     });
@@ -87,7 +87,7 @@ export class VenueView implements View {
   }
 
   private figureOf(peer: SeenPeer): Figure {
-    const figure = this.figures.get(peer) ?? new Figure(peer.avatar, peer.slot);
+    const figure = this.figures.get(peer) ?? new Figure(peer.avatar, peer.index);
     this.figures.set(peer, figure);
     return figure;
   }

@@ -1,9 +1,9 @@
 import { EVENT_CHANNEL, type ChatDraft, type ChatMessage } from '~/protocol/chat';
 import { SECOND } from '~/protocol/limits';
-import type { Api } from './api';
-import { failureCode, type FailureCode } from './failure';
-import type { LiveConnection } from './live-connection';
-import { randomId } from './random-id';
+import type { Api } from '~/client/api';
+import { failureCode, type FailureCode } from '~/client/failure';
+import type { LiveConnection } from '~/client/live-connection';
+import { randomId } from '~/client/random-id';
 
 const CATCH_UP_RETRY_MS = 3 * SECOND;
 /** How much of a channel stays in memory while nobody reads it. The rest is paged in again. */

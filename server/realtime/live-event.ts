@@ -3,8 +3,8 @@ import { holdsStage, isMutedByHost } from '~/protocol/audibility';
 import { unpackPose } from '~/protocol/motion';
 import type { Headcount, Place, PositionReport, ServerEvents } from '~/protocol/socket';
 import { freeSpotNear, isInsideZone, yawTowards } from '~/protocol/venue/floor';
-import { scenarioById } from '~/protocol/venue/scenarios';
-import type { Scenario, Spot } from '~/protocol/venue/types';
+import { venueById } from '~/protocol/venue/catalog';
+import type { Venue, Spot } from '~/protocol/venue/types';
 import { fieldRefusal, Refusal } from '~/server/refusal';
 import type { EventRow, MembershipRow, UserRow } from '~/server/storage/tables';
 import type { VoiceService } from '~/server/voice/types';
@@ -21,10 +21,10 @@ const summaryOf = (event: EventRow): Parameters<ServerEvents['event']>[0] => ({
 });
 
 /** One event while people are in it: who stands where, and what the host allows them. */
-export class Venue {
+export class LiveEvent {
   readonly attendees = new Set<Attendee>();
   readonly chat: ChatRelay;
-  private readonly scenario: Scenario;
+  private readonly venue: Venue;
   private readonly zones = new Map<string, Instances>();
   private toldHeadcount: Headcount | null = null;
 
@@ -33,17 +33,17 @@ export class Venue {
     private readonly groups: Groups,
     private readonly voice: Pick<VoiceService, 'refresh' | 'leave'>,
   ) {
-    this.scenario = scenarioById(event.scenarioId);
+    this.venue = venueById(event.scenarioId);
     this.chat = new ChatRelay(event.id, groups);
-    for (const zone of this.scenario.zones) {
-      this.zones.set(zone.id, new Instances(zone, this.scenario.maxPerZone, event.id, groups));
+    for (const zone of this.venue.zones) {
+      this.zones.set(zone.id, new Instances(zone, this.venue.maxPerZone, event.id, groups));
     }
   }
 
   /** A reconnect gets its very spot back. A new visit goes near its last one, where there is space. */
   enter(visit: Visit, place: Place | undefined, reconnecting: boolean): Attendee {
     const known = place && this.zones.has(place.zoneId) ? place : undefined;
-    const instances = this.instancesOf(known?.zoneId ?? this.scenario.zones[0].id);
+    const instances = this.instancesOf(known?.zoneId ?? this.venue.zones[0].id);
     const { zone } = instances;
     const oldRoom =
       reconnecting && known?.instance !== undefined
@@ -51,7 +51,7 @@ export class Venue {
         : undefined;
     const room = oldRoom ?? instances.firstWithSpace();
     const wanted = known?.spot && isInsideZone(zone, known.spot) ? known.spot : zone.spawn;
-    const attendee = new Attendee(visit, this.scenario.id, room);
+    const attendee = new Attendee(visit, this.venue.id, room);
     this.attendees.add(attendee);
     visit.line.join(this.event.id);
     visit.line.emit('event', summaryOf(this.event));
@@ -98,7 +98,7 @@ export class Venue {
   }
 
   goOnStage(attendee: Attendee): void {
-    const [{ id, stage, spawn }] = this.scenario.zones;
+    const [{ id, stage, spawn }] = this.venue.zones;
     const room =
       attendee.room.zone.id === id ? attendee.room : this.instancesOf(id).firstWithSpace();
     this.place(attendee, room, stage?.spot ?? spawn);

@@ -10,8 +10,8 @@ import {
 import { LIMITS, MINUTE } from '~/protocol/limits';
 import { compact } from '~/protocol/text';
 import type { EventFormValues } from '~/src/types/forms';
-import { zoneLabel } from '~/src/hooks/text/times';
-import { fromWallTime, toWallTime } from './wallTime';
+import { zoneLabel } from '~/client/format/times';
+import { fromWallTime, toWallTime } from '~/client/format/wall-time';
 
 const QUARTER_HOUR = 15 * MINUTE;
 type TimeField = 'startsAt' | 'endsAt';

@@ -5,18 +5,18 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import type { Api } from '~/client/api';
 import { DAY, PROTOCOL_VERSION } from '~/protocol/limits';
 import { storage } from '~/src/hooks/device/storage';
-import { userKey } from '~/src/hooks/device/userStorage';
+import { userKey } from '~/client/user-storage';
 import { watchDevice } from '~/src/hooks/device/watchDevice';
 import { useStore } from '~/src/hooks/store';
-import { Session } from './session';
+import { Account } from '~/client/account/account';
 
-interface SessionValue {
-  session: Session;
+interface AccountValue {
+  account: Account;
   api: Api;
   signedIn: boolean;
 }
 
-const SessionContext = createContext<SessionValue | null>(null);
+const AccountContext = createContext<AccountValue | null>(null);
 
 const persistOptions = {
   persister: createAsyncStoragePersister({ storage, key: userKey('cache'), throttleTime: 250 }),
@@ -30,25 +30,25 @@ const persistOptions = {
   },
 };
 
-export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
-  const [session] = useState(() => new Session());
-  const state = useStore(session.state);
+export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
+  const [account] = useState(() => new Account());
+  const state = useStore(account.state);
   useEffect(() => {
     watchDevice();
-    void session.restore();
-  }, [session]);
+    void account.restore();
+  }, [account]);
 
   return (
-    <PersistQueryClientProvider client={session.queries} persistOptions={persistOptions}>
-      {state && <SessionContext value={{ session, ...state }}>{children}</SessionContext>}
+    <PersistQueryClientProvider client={account.queries} persistOptions={persistOptions}>
+      {state && <AccountContext value={{ account, ...state }}>{children}</AccountContext>}
     </PersistQueryClientProvider>
   );
 }
 
-export function useSession(): SessionValue {
-  const value = use(SessionContext);
-  if (!value) throw new Error('useSession needs a SessionProvider above it');
+export function useAccount(): AccountValue {
+  const value = use(AccountContext);
+  if (!value) throw new Error('useAccount needs a AccountProvider above it');
   return value;
 }
 
-export const useApi = (): Api => useSession().api;
+export const useApi = (): Api => useAccount().api;

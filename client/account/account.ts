@@ -2,15 +2,15 @@ import { QueryClient } from '@tanstack/react-query';
 import { Api } from '~/client/api';
 import { failureCode } from '~/client/failure';
 import { storage } from '~/src/hooks/device/storage';
-import { clearUserStorage } from '~/src/hooks/device/userStorage';
+import { clearUserStorage } from '~/client/user-storage';
 import { Store } from '~/src/hooks/store';
-import { fixedServer } from './fixedServer';
-import { openTokenVault } from './tokenVault';
+import { fixedServer } from '~/src/hooks/account/fixedServer';
+import { openTokenVault } from '~/src/hooks/account/tokenVault';
 
 const SERVER_KEY = 'foyer.server';
 
 /** Which server the app talks to, and whether it is signed in there. */
-export class Session {
+export class Account {
   /** Null until the device's storage is read. `baseUrl` is empty until a server is chosen. */
   readonly state = new Store<{ api: Api; signedIn: boolean } | null>(null);
 

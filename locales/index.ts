@@ -1,5 +1,5 @@
 import i18next, { type i18n } from 'i18next';
-import en from '~/locales/en.json';
+import en from './en.json';
 
 export function startI18n(): i18n {
   void i18next.init({

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import * as z from 'zod';
 import { codeReplySchema } from '~/protocol/auth';
 import { LIMITS } from '~/protocol/limits';
-import { readStored, writeStored } from '~/src/hooks/device/userStorage';
-import { useSession } from './SessionProvider';
+import { readStored, writeStored } from '~/client/user-storage';
+import { useAccount } from './AccountProvider';
 
 const STORED_AS = 'sentCode';
 
@@ -18,7 +18,7 @@ interface SignIn {
 }
 
 export function useSignIn(): SignIn {
-  const { session, api } = useSession();
+  const { account, api } = useAccount();
   const [sent, setSent] = useState<SentCode | null>(null);
   const remember = (code: SentCode | null): void => {
     setSent(code);
@@ -35,7 +35,7 @@ export function useSignIn(): SignIn {
   return {
     sent,
     async requestCode({ email, server }) {
-      const { delivery } = await (await session.chooseServer(server)).requestCode(email);
+      const { delivery } = await (await account.chooseServer(server)).requestCode(email);
       remember({ email, delivery, sentAt: Date.now() });
     },
     async verify({ email, code }) {

@@ -4,11 +4,11 @@ import type { EventRow, MembershipRow, UserRow } from '~/server/storage/tables';
 import type { VoiceService } from '~/server/voice/types';
 import type { Attendee, Visit } from './attendee';
 import type { Groups } from './audience';
-import { Venue } from './venue';
+import { LiveEvent } from './live-event';
 
 /** Every event that has people in it. Routes report stored changes here, for those present. */
-export class Venues {
-  private readonly byEvent = new Map<string, Venue>();
+export class LiveEvents {
+  private readonly byEvent = new Map<string, LiveEvent>();
   /** An account is in one place at a time. */
   private readonly byUser = new Map<string, Attendee>();
 
@@ -17,7 +17,7 @@ export class Venues {
     private readonly voice: Pick<VoiceService, 'refresh' | 'leave'>,
   ) {}
 
-  venue(eventId: string): Venue | undefined {
+  liveEvent(eventId: string): LiveEvent | undefined {
     return this.byEvent.get(eventId);
   }
 
@@ -31,23 +31,23 @@ export class Venues {
     event: EventRow,
     visit: Visit,
     { place, reconnecting }: Handshake,
-  ): { venue: Venue; attendee: Attendee } {
+  ): { liveEvent: LiveEvent; attendee: Attendee } {
     const earlier = this.byUser.get(visit.user.id);
     if (earlier) this.dismiss(earlier, 'replaced');
-    const venue = this.byEvent.get(event.id) ?? new Venue(event, this.groups, this.voice);
-    this.byEvent.set(event.id, venue);
-    const attendee = venue.enter(visit, place, reconnecting);
+    const liveEvent = this.byEvent.get(event.id) ?? new LiveEvent(event, this.groups, this.voice);
+    this.byEvent.set(event.id, liveEvent);
+    const attendee = liveEvent.enter(visit, place, reconnecting);
     this.byUser.set(attendee.userId, attendee);
-    return { venue, attendee };
+    return { liveEvent, attendee };
   }
 
   /** Does nothing for someone who has left already. */
   leave(attendee: Attendee): void {
-    const venue = this.byEvent.get(attendee.eventId);
-    if (!venue?.attendees.has(attendee)) return;
+    const liveEvent = this.byEvent.get(attendee.eventId);
+    if (!liveEvent?.attendees.has(attendee)) return;
     this.byUser.delete(attendee.userId);
-    venue.leave(attendee);
-    if (venue.attendees.size === 0) this.byEvent.delete(attendee.eventId);
+    liveEvent.leave(attendee);
+    if (liveEvent.attendees.size === 0) this.byEvent.delete(attendee.eventId);
   }
 
   dismiss(attendee: Attendee, reason: ExitReason): void {
@@ -57,34 +57,34 @@ export class Venues {
   }
 
   eventChanged(event: EventRow): void {
-    const venue = this.byEvent.get(event.id);
-    if (!venue) return;
-    venue.eventChanged(event);
-    this.closeIfOver(venue);
+    const liveEvent = this.byEvent.get(event.id);
+    if (!liveEvent) return;
+    liveEvent.eventChanged(event);
+    this.closeIfOver(liveEvent);
   }
 
   userChanged(user: UserRow): void {
     const attendee = this.attendee(user.id);
-    if (attendee) this.venue(attendee.eventId)?.userChanged(attendee, user);
+    if (attendee) this.liveEvent(attendee.eventId)?.userChanged(attendee, user);
   }
 
   memberChanged(member: MembershipRow): void {
     const attendee = this.attendee(member.userId, member.eventId);
     if (!attendee) return;
     if (member.state === 'removed' || member.state === 'left') this.dismiss(attendee, member.state);
-    else this.venue(member.eventId)?.memberChanged(attendee, member);
+    else this.liveEvent(member.eventId)?.memberChanged(attendee, member);
   }
 
   /** Call it once a second. */
   sweep(): void {
-    for (const venue of this.byEvent.values()) {
-      this.closeIfOver(venue);
-      venue.tellHeadcountIfChanged();
+    for (const liveEvent of this.byEvent.values()) {
+      this.closeIfOver(liveEvent);
+      liveEvent.tellHeadcountIfChanged();
     }
   }
 
-  private closeIfOver(venue: Venue): void {
-    const doors = doorsState(venue.event, Date.now());
-    if (doors !== 'open') for (const attendee of venue.attendees) this.dismiss(attendee, doors);
+  private closeIfOver(liveEvent: LiveEvent): void {
+    const doors = doorsState(liveEvent.event, Date.now());
+    if (doors !== 'open') for (const attendee of liveEvent.attendees) this.dismiss(attendee, doors);
   }
 }

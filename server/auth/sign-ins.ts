@@ -6,7 +6,7 @@ import type { Database } from '~/server/storage/tables';
 
 const TOKEN_LIFETIME_MS = HOUR;
 /** Counted from the last refresh. */
-const SESSION_LIFETIME_MS = 90 * DAY;
+const SIGN_IN_LIFETIME_MS = 90 * DAY;
 
 export interface Caller {
   userId: string;
@@ -26,7 +26,7 @@ async function issueToken(database: Database, sessionId: string): Promise<string
   return token;
 }
 
-export async function startSession(transaction: Database, userId: string): Promise<Tokens> {
+export async function startSignIn(transaction: Database, userId: string): Promise<Tokens> {
   const id = randomUUID();
   const refreshToken = newToken();
   await transaction
@@ -35,13 +35,13 @@ export async function startSession(transaction: Database, userId: string): Promi
       id,
       userId,
       refreshHash: hashOf(refreshToken),
-      expiresAt: Date.now() + SESSION_LIFETIME_MS,
+      expiresAt: Date.now() + SIGN_IN_LIFETIME_MS,
     })
     .execute();
   return { token: await issueToken(transaction, id), refreshToken };
 }
 
-export async function findSession(database: Database, refreshToken: string): Promise<string> {
+export async function findSignIn(database: Database, refreshToken: string): Promise<string> {
   const { id } = await database
     .selectFrom('sessions')
     .select('id')
@@ -52,11 +52,11 @@ export async function findSession(database: Database, refreshToken: string): Pro
 }
 
 /** The refresh token stays the same, so that a reply lost on a bad network signs nobody out. */
-export function renewSession(database: Database, sessionId: string): Promise<string> {
+export function renewSignIn(database: Database, sessionId: string): Promise<string> {
   return database.transaction().execute(async (transaction) => {
     await transaction
       .updateTable('sessions')
-      .set({ expiresAt: Date.now() + SESSION_LIFETIME_MS })
+      .set({ expiresAt: Date.now() + SIGN_IN_LIFETIME_MS })
       .where('id', '=', sessionId)
       .returning('id')
       .executeTakeFirstOrThrow(notSignedIn);
@@ -74,11 +74,11 @@ export function authenticate(database: Database, token: string): Promise<Caller>
     .executeTakeFirstOrThrow(notSignedIn);
 }
 
-export async function endSession(database: Database, sessionId: string): Promise<void> {
+export async function endSignIn(database: Database, sessionId: string): Promise<void> {
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
-export async function forgetExpiredSessions(database: Database): Promise<void> {
+export async function forgetExpiredSignIns(database: Database): Promise<void> {
   for (const table of ['accessTokens', 'sessions'] as const) {
     await database.deleteFrom(table).where('expiresAt', '<', Date.now()).execute();
   }

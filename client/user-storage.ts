@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import { storage } from './storage';
+import { storage } from '~/src/hooks/device/storage';
 
 const PREFIX = 'foyer.user.';
 

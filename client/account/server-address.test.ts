@@ -1,4 +1,4 @@
-import { isLoopback, readOrigin } from './serverAddress';
+import { isLoopback, readOrigin } from './server-address';
 
 test.each([
   [' Events.Example.com ', 'https://events.example.com'],

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
 import '~/testing/seed-properties';
-import { READY_GRACE_MS, WorldLink } from './worldLink';
+import { READY_GRACE_MS, WorldLink } from './world-link';
 
 function linked() {
   const world = new WorldLink();

@@ -1,14 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import * as z from 'zod';
-import type { Api } from '~/client/api';
-import { ChatLog } from '~/client/chat-log';
-import { LiveConnection, type LiveStatus } from '~/client/live-connection';
+import type { Api } from './api';
+import { ChatLog } from './chat/chat-log';
+import { LiveConnection, type LiveStatus } from './live-connection';
 import { chatDraftSchema, EVENT_CHANNEL } from '~/protocol/chat';
 import { SECOND } from '~/protocol/limits';
 import { placeSchema, type Headcount, type Standing } from '~/protocol/socket';
-import { readStored, writeStored } from '~/src/hooks/device/userStorage';
+import { readStored, writeStored } from './user-storage';
 import { Store } from '~/src/hooks/store';
-import type { WorldLink } from '~/src/hooks/bridge/worldLink';
+import type { WorldLink } from './world-link';
 
 const SAVE_EVERY_MS = 3 * SECOND;
 

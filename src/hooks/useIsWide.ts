@@ -1,4 +1,4 @@
 import { useWindowDimensions } from 'react-native';
-import { sizes } from './theme';
+import { sizes } from '~/src/styles/theme';
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= sizes.wide;

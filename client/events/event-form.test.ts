@@ -2,8 +2,14 @@ import fc from 'fast-check';
 import type { EventView } from '~/protocol/event';
 import { HOUR, MINUTE } from '~/protocol/limits';
 import '~/testing/seed-properties';
-import { startI18n } from '~/src/hooks/text/i18n';
-import { changedFields, eventFormSchema, eventValues, movedEnd, newEventValues } from './eventForm';
+import { startI18n } from '~/locales/index';
+import {
+  changedFields,
+  eventFormSchema,
+  eventValues,
+  movedEnd,
+  newEventValues,
+} from './event-form';
 
 startI18n();
 
