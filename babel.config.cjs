@@ -3,6 +3,6 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which React Native's preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
-    ['module-resolver', { alias: { '~': __dirname } }],
+    ['module-resolver', { alias: { '~': __dirname }, extensions: ['.ts', '.tsx', '.json'] }],
   ],
 };

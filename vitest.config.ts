@@ -1,11 +1,15 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   resolve: { tsconfigPaths: true },
   test: {
     include: ['{protocol,client,server,world}/**/*.test.ts'],
     setupFiles: ['testing/seed-properties.ts'],
     testTimeout: 30_000,
     hookTimeout: 30_000,
+    ...(mode === 'postgres' && {
+      include: ['{client,server}/**/*.test.ts'],
+      globalSetup: 'testing/postgres-cluster.ts',
+    }),
   },
-});
+}));

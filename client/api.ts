@@ -6,22 +6,20 @@ import type { Health } from '~/protocol/health';
 import type { Page, PageQuery } from '~/protocol/paging';
 import type { PeopleQuery, Person, PersonPatch } from '~/protocol/people';
 import type { Me, ProfileInput } from '~/protocol/profile';
-import type { Venue } from '~/protocol/venue/types';
 import { Http } from './http';
 
-function query(values: Record<string, string | number | undefined>): string {
+export function query(values: Record<string, string | number | undefined>): string {
   const given = Object.entries(values).filter(([, value]) => value !== undefined);
   return `?${new URLSearchParams(given.map(([name, value]): [string, string] => [name, String(value)])).toString()}`;
 }
 
-const eventPath = (id: string): string => `/events/${encodeURIComponent(id)}`;
+export const eventPath = (id: string): string => `/events/${encodeURIComponent(id)}`;
 const personPath = (eventId: string, personId: string): string =>
   `${eventPath(eventId)}/people/${encodeURIComponent(personId)}`;
 
 /** One method for each REST call. Each rejects with a Failure. */
 export class Api extends Http {
   health = (): Promise<Health> => this.anonymous('GET', '/health');
-  scenarios = (): Promise<Venue[]> => this.anonymous('GET', '/scenarios');
   timeZones = (): Promise<string[]> => this.anonymous('GET', '/time-zones');
 
   requestCode = (email: string): Promise<CodeReply> =>
@@ -51,12 +49,16 @@ export class Api extends Http {
   events = (page: Partial<PageQuery> = {}): Promise<Page<EventView>> =>
     this.signedIn('GET', `/events${query(page)}`);
   event = (id: string): Promise<EventView> => this.signedIn('GET', eventPath(id));
-  createEvent = (input: EventInput): Promise<EventView> => this.signedIn('POST', '/events', input);
+  createEvent = (input: EventInput, creationKey?: string): Promise<EventView> =>
+    this.signedIn('POST', '/events', input, creationKey);
   updateEvent = (id: string, patch: EventPatch): Promise<EventView> =>
     this.signedIn('PATCH', eventPath(id), patch);
-  deleteDraft = (id: string): Promise<void> => this.signedIn('DELETE', eventPath(id));
+  /** A draft, or an event that has ended. */
+  deleteEvent = (id: string): Promise<void> => this.signedIn('DELETE', eventPath(id));
   publishEvent = (id: string): Promise<EventView> =>
     this.signedIn('POST', `${eventPath(id)}/publish`);
+  changeJoinCode = (id: string, replaces?: string): Promise<EventView> =>
+    this.signedIn('POST', `${eventPath(id)}/join-code`, { replaces });
   endEvent = (id: string): Promise<EventView> => this.signedIn('POST', `${eventPath(id)}/end`);
   join = (code: string): Promise<EventView> => this.signedIn('POST', '/join', { code });
   leaveEvent = (id: string): Promise<void> => this.signedIn('POST', `${eventPath(id)}/leave`);

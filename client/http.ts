@@ -1,15 +1,15 @@
 import type { Tokens } from '~/protocol/auth';
 import { errorBodySchema } from '~/protocol/errors';
 import { SECOND } from '~/protocol/limits';
-import { Failure, failureCode, networkFailure } from './failure';
+import { Failure, failureCode, networkFailure, signedOut } from './failure';
 
 // Longer than the server waits for its mail server, so that its clearer error arrives first.
 const TIMEOUT_MS = 20 * SECOND;
 
 /** Where the tokens live. `set(null)` means that the user is signed out. */
 export interface TokenStore {
-  get(): Tokens | null;
-  set(tokens: Tokens | null): void | Promise<void>;
+  get: () => Tokens | null;
+  set: (tokens: Tokens | null) => void | Promise<void>;
 }
 
 export function memoryTokenStore(initial: Tokens | null = null): TokenStore {
@@ -24,8 +24,6 @@ export function memoryTokenStore(initial: Tokens | null = null): TokenStore {
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
-const signedOut = (): Failure => new Failure({ code: 'unauthorized', message: 'Sign in to go on' });
-
 /** Sends JSON to the server. A 401 gets one refresh, and signs the user out if that is refused. */
 export class Http {
   private refreshing: Promise<string> | null = null;
@@ -39,7 +37,7 @@ export class Http {
     method: Method,
     path: string,
     body?: unknown,
-    token?: string,
+    headers: Record<string, string> = {},
   ): Promise<Result> {
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
@@ -49,7 +47,7 @@ export class Http {
         method,
         signal: abort.signal,
         headers: {
-          ...(token && { authorization: `Bearer ${token}` }),
+          ...headers,
           ...(body !== undefined && { 'content-type': 'application/json' }),
         },
         body: JSON.stringify(body),
@@ -66,14 +64,25 @@ export class Http {
     throw refusal.success ? new Failure(refusal.data) : networkFailure(reply);
   }
 
-  async signedIn<Result>(method: Method, path: string, body?: unknown): Promise<Result> {
+  /** `creationKey` makes a call that creates something safe to repeat: keep it the same across retries. */
+  async signedIn<Result>(
+    method: Method,
+    path: string,
+    body?: unknown,
+    creationKey?: string,
+  ): Promise<Result> {
+    const send = (token: string): Promise<Result> =>
+      this.anonymous(method, path, body, {
+        authorization: `Bearer ${token}`,
+        ...(creationKey && { 'idempotency-key': creationKey }),
+      });
     const token = this.tokens.get()?.token;
     if (!token) throw signedOut();
     try {
-      return await this.anonymous<Result>(method, path, body, token);
+      return await send(token);
     } catch (error) {
       if (failureCode(error) !== 'unauthorized') throw error;
-      return this.anonymous<Result>(method, path, body, await this.refresh());
+      return send(await this.refresh());
     }
   }
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE } from '~/protocol/limits';
+import { ROSTER } from '~/protocol/socket';
 import { FlakyLink } from '~/testing/flaky-link';
 import { skipTime, useServer } from '~/testing/in-process';
 import { tokenOf } from '~/testing/raw';
@@ -36,7 +37,7 @@ test('a silent drop is noticed, and the user returns to the same spot as one ava
   await until(() => Math.abs(hostIn.sees(guest!)[0]!.pose.x - x - 0.2) < 0.01);
   const spot = hostIn.sees(guest!)[0]!.pose;
   let most = 0;
-  hostIn.live.socket.on('roster', () => (most = Math.max(most, hostIn.sees(guest!).length)));
+  hostIn.live.on(ROSTER, () => (most = Math.max(most, hostIn.sees(guest!).length)));
 
   link.goSilent();
   await until(() => guestIn.live.status.state === 'reconnecting', 12_000);

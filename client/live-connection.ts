@@ -1,21 +1,21 @@
+import mitt from 'mitt';
 import { io, type Socket } from 'socket.io-client';
-import type { ChatDraft, ChatMessage } from '~/protocol/chat';
-import { errorBodySchema, type ErrorCode } from '~/protocol/errors';
+import { createStore } from 'zustand/vanilla';
+import { errorBodySchema } from '~/protocol/errors';
 import { PROTOCOL_VERSION, SECOND } from '~/protocol/limits';
+import { BATCH, type LiveRequest, type Notice, type Reply, type Told } from '~/protocol/live';
 import { unpackPose } from '~/protocol/motion';
 import { RoomView } from '~/protocol/room-view';
-import type {
-  ClientEvents,
-  Destination,
-  ExitReason,
-  Handshake,
-  Place,
-  PositionReport,
-  Reply,
-  ServerEvents,
+import {
+  DISMISSED,
+  type ExitReason,
+  type Handshake,
+  type Place,
+  POSITION,
+  type PositionReport,
+  REDIRECT,
 } from '~/protocol/socket';
-import type { VoiceRequest } from '~/protocol/voice';
-import { Failure, failureCode, networkFailure } from './failure';
+import { Failure, type FailureCode, failureCode, mayPass, networkFailure } from './failure';
 import type { Http } from './http';
 import { randomId } from './random-id';
 
@@ -26,11 +26,15 @@ export const retryDelay = (failures: number): number => Math.min(2 ** failures, 
 
 export type CloseReason = ExitReason | 'outdated_app' | 'closed';
 
-export type LiveStatus =
-  { state: 'connecting' | 'live' | 'reconnecting' } | { state: 'closed'; reason: CloseReason };
+export type Closed = { state: 'closed' } & (
+  | { reason: CloseReason }
+  /** A refusal with no screen of its own, which only the server's words explain. */
+  | { reason: 'refused'; failure: Failure }
+);
 
-/** Refusals that no retry will change. */
-const FINAL_REFUSALS: Partial<Record<ErrorCode, CloseReason>> = {
+export type LiveStatus = { state: 'connecting' | 'live' | 'reconnecting' } | Closed;
+
+const CLOSE_REASONS: Partial<Record<FailureCode, CloseReason>> = {
   removed: 'removed',
   event_ended: 'ended',
   not_open: 'not_open',
@@ -41,13 +45,12 @@ const FINAL_REFUSALS: Partial<Record<ErrorCode, CloseReason>> = {
 
 /** One visit to one event: it owns the socket, and brings it back after a drop. */
 export class LiveConnection {
-  /** For listening to the server's events. Send through the methods below. */
-  readonly socket: Socket<ServerEvents, ClientEvents>;
-  status: LiveStatus = { state: 'connecting' };
   /** Where the user was last. Store it, and pass it to a later visit to come back there. */
   place: Place | undefined;
 
-  private readonly listeners = new Set<(status: LiveStatus) => void>();
+  private readonly socket: Socket;
+  private readonly notices = mitt<Record<string, unknown>>();
+  private readonly statusStore = createStore<LiveStatus>(() => ({ state: 'connecting' }));
   private readonly visitId = randomId();
   private epoch = -1;
   private failures = 0;
@@ -61,7 +64,8 @@ export class LiveConnection {
   ) {
     this.place = place;
     this.socket = io(http.baseUrl, {
-      transports: ['websocket'],
+      transports: ['websocket', 'polling'],
+      tryAllTransports: true,
       forceNew: true,
       autoConnect: false,
       // Socket.IO's own retries keep to other times, and stop at a refused handshake.
@@ -69,7 +73,11 @@ export class LiveConnection {
       timeout: ANSWER_TIMEOUT_MS,
       auth: (answer) => answer(this.handshake()),
     });
-    this.socket.on('redirect', (redirect) => {
+    this.socket.onAny((name: string, data: unknown) => {
+      const notices = name === BATCH ? (data as Told[]) : [[name, data] as const];
+      for (const [eachName, eachData] of notices) this.notices.emit(eachName, eachData);
+    });
+    this.on(REDIRECT, (redirect) => {
       const { x, z, yaw } = new RoomView(redirect, 0).self.pose;
       this.place = { zoneId: redirect.zoneId, instance: redirect.instance, spot: { x, z, yaw } };
       this.epoch = redirect.epoch;
@@ -77,7 +85,7 @@ export class LiveConnection {
       this.refreshed = false;
       this.setStatus({ state: 'live' });
     });
-    this.socket.on('removed', (reason) => this.close(reason));
+    this.on(DISMISSED, (reason) => this.close(reason));
     this.socket.on('connect_error', (error) => void this.onRefusal(error));
     this.socket.on('disconnect', (reason) => {
       if (reason !== 'io client disconnect') this.retryLater();
@@ -90,8 +98,39 @@ export class LiveConnection {
   }
 
   onStatus(listener: (status: LiveStatus) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.statusStore.subscribe(listener);
+  }
+
+  get status(): LiveStatus {
+    return this.statusStore.getState();
+  }
+
+  /** Listens to one of the server's notices, and returns the way to stop. */
+  on<Data>({ name }: Notice<Data>, listener: (data: Data) => void): () => void {
+    const handler = listener as (data: unknown) => void;
+    this.notices.on(name, handler);
+    return () => this.notices.off(name, handler);
+  }
+
+  /**
+   * Rejects with a Failure. A request that has no output never does: it is dropped while the
+   * connection is away, and its refusal comes as the notice REFUSED.
+   */
+  async request<Input, Output>(
+    { name, output }: LiveRequest<Input, Output>,
+    ...input: undefined extends Input ? [] : [NoInfer<Input>]
+  ): Promise<Output> {
+    if (!output) {
+      if (this.isLive) this.socket.emit(name, ...input);
+      return undefined as Output;
+    }
+    if (!this.isLive) throw networkFailure(this.status);
+    const reply = (await this.socket
+      .timeout(ANSWER_TIMEOUT_MS)
+      .emitWithAck(name, ...input)
+      .catch((cause: unknown) => Promise.reject(networkFailure(cause)))) as Reply<Output>;
+    if (!reply.ok) throw new Failure(reply.error);
+    return reply.value;
   }
 
   /** For when the network or the app comes back. */
@@ -109,10 +148,7 @@ export class LiveConnection {
   }
 
   close(reason: CloseReason = 'closed'): void {
-    if (this.status.state === 'closed') return;
-    clearTimeout(this.timer);
-    this.setStatus({ state: 'closed', reason });
-    this.socket.disconnect();
+    this.end({ state: 'closed', reason });
   }
 
   sendPosition(report: PositionReport): void {
@@ -120,31 +156,7 @@ export class LiveConnection {
     if (!this.isLive || !this.place || epoch !== this.epoch) return;
     const pose = unpackPose([x, z, yaw, speed]);
     this.place = { ...this.place, spot: { x: pose.x, z: pose.z, yaw: pose.yaw } };
-    this.socket.emit('pos', report);
-  }
-
-  clap(): void {
-    if (this.isLive) this.socket.emit('clap');
-  }
-
-  resync(): void {
-    if (this.isLive) this.socket.emit('resync');
-  }
-
-  sendVoice(request: VoiceRequest): void {
-    if (this.isLive) this.socket.emit('voice', request);
-  }
-
-  /** Jumps to a zone, a person's side or the stage. A redirect follows. */
-  async goTo(destination: Destination): Promise<void> {
-    await this.ask<null>(() =>
-      this.socket.timeout(ANSWER_TIMEOUT_MS).emitWithAck('zone:enter', destination),
-    );
-  }
-
-  /** Resolves once the message is stored. Sending the same draft again is safe. */
-  sendChat(draft: ChatDraft): Promise<ChatMessage> {
-    return this.ask(() => this.socket.timeout(ANSWER_TIMEOUT_MS).emitWithAck('chat:send', draft));
+    this.socket.emit(POSITION, report);
   }
 
   // Nothing is sent while away, since Socket.IO would deliver it late, on the next connection.
@@ -152,13 +164,10 @@ export class LiveConnection {
     return this.status.state === 'live';
   }
 
-  private async ask<Value>(send: () => Promise<Reply<Value>>): Promise<Value> {
-    if (!this.isLive) throw networkFailure(this.status);
-    const reply = await send().catch((cause: unknown) => {
-      throw networkFailure(cause);
-    });
-    if (!reply.ok) throw new Failure(reply.error);
-    return reply.value;
+  private end(status: Closed): void {
+    clearTimeout(this.timer);
+    this.setStatus(status);
+    this.socket.disconnect();
   }
 
   private handshake(): Handshake {
@@ -173,10 +182,14 @@ export class LiveConnection {
   }
 
   private async onRefusal(error: Error & { data?: unknown }): Promise<void> {
-    const code = errorBodySchema.safeParse(error.data).data?.code;
-    const final = code && FINAL_REFUSALS[code];
-    if (final) return this.close(final);
-    if (code !== 'unauthorized' || this.refreshed) return this.retryLater();
+    const body = errorBodySchema.safeParse(error.data).data;
+    if (!body) return this.retryOtherwise(error);
+    const failure = new Failure(body);
+    const reason = CLOSE_REASONS[failure.code];
+    if (reason) return this.close(reason);
+    if (mayPass(failure)) return this.retryLater();
+    if (failure.code !== 'unauthorized' || this.refreshed)
+      return this.end({ state: 'closed', reason: 'refused', failure });
     try {
       await this.http.refresh();
       this.refreshed = true;
@@ -185,6 +198,12 @@ export class LiveConnection {
       if (failureCode(refusal) === 'unauthorized') this.close('signed_out');
       else this.retryLater();
     }
+  }
+
+  /** Socket.IO goes on to polling when a WebSocket is refused, but not when a proxy leaves it hanging. */
+  private retryOtherwise({ message }: Error): void {
+    if (message === 'timeout') this.socket.io.opts.transports?.reverse();
+    this.retryLater();
   }
 
   private retryLater(): void {
@@ -197,7 +216,6 @@ export class LiveConnection {
 
   private setStatus(status: LiveStatus): void {
     if (status.state === this.status.state || this.status.state === 'closed') return;
-    this.status = status;
-    for (const listener of this.listeners) listener(status);
+    this.statusStore.setState(status, true);
   }
 }

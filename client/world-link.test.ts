@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { afterEach, expect, test, vi } from 'vitest';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
-import '~/testing/seed-properties';
 import { READY_GRACE_MS, WorldLink } from './world-link';
 
 function linked() {
@@ -12,8 +12,8 @@ function linked() {
 }
 
 afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
+  vi.useRealTimers();
+  vi.restoreAllMocks();
 });
 
 test('a page gets the latest settings when it starts, and no stale frames', () => {
@@ -36,22 +36,22 @@ test('a microphone that failed is not opened by the next page', () => {
 });
 
 test('only a page that stays silent is loaded again', () => {
-  jest.useFakeTimers();
+  vi.useFakeTimers();
   const { world, start } = linked();
   world.loadEnded();
-  jest.advanceTimersByTime(READY_GRACE_MS);
-  expect(world.status.get().generation).toBe(1);
+  vi.advanceTimersByTime(READY_GRACE_MS);
+  expect(world.status.getState().generation).toBe(1);
   world.loadEnded();
   start();
-  jest.advanceTimersByTime(READY_GRACE_MS);
-  expect(world.status.get().generation).toBe(1);
+  vi.advanceTimersByTime(READY_GRACE_MS);
+  expect(world.status.getState().generation).toBe(1);
 });
 
 test('malformed messages are refused and change nothing', () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const warn = vi.spyOn(console, 'warn').mockImplementation(() => undefined);
   const { world, start } = linked();
   start();
-  const before = world.status.get();
+  const before = world.status.getState();
   const wrongData = fc
     .tuple(fc.constantFrom('ready', 'view', 'voiceState', 'pos'), fc.jsonValue())
     .map(([type, data]) => JSON.stringify({ type, data }));
@@ -60,7 +60,7 @@ test('malformed messages are refused and change nothing', () => {
       warn.mockClear();
       world.receive(text);
       expect(warn).toHaveBeenCalledTimes(1);
-      expect(world.status.get()).toBe(before);
+      expect(world.status.getState()).toBe(before);
     }),
   );
 });

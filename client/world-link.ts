@@ -1,15 +1,14 @@
 import mitt from 'mitt';
+import { createStore } from 'zustand/vanilla';
 import {
-  fromWorldSchema,
-  readBridgeMessage,
   type DataByType,
   type FromWorld,
+  fromWorldSchema,
+  readBridgeMessage,
   type ToWorld,
   type VoiceState,
 } from '~/protocol/bridge';
 import { PROTOCOL_VERSION, SECOND } from '~/protocol/limits';
-import type { WorldHost } from '~/src/types/world';
-import { Store } from '~/src/hooks/store';
 
 /** How long after its load a page may stay silent before it is loaded again. */
 export const READY_GRACE_MS = 4 * SECOND;
@@ -36,9 +35,13 @@ const FRESH_PAGE = {
 } as const;
 
 /** The app's end of the bridge. It outlives the page, and tells each new one what it missed. */
-export class WorldLink implements WorldHost {
-  readonly status = new Store<WorldStatus>({ ...FRESH_PAGE, generation: 0, outdated: false });
-  readonly microphoneLevel = new Store(0);
+export class WorldLink {
+  readonly status = createStore<WorldStatus>(() => ({
+    ...FRESH_PAGE,
+    generation: 0,
+    outdated: false,
+  }));
+  readonly microphoneLevel = createStore(() => 0);
 
   private readonly incoming = mitt<Incoming>();
   private readonly settings = new Map<Setting['type'], Setting>();
@@ -78,7 +81,7 @@ export class WorldLink implements WorldHost {
 
   restart = (): void => {
     this.ready = false;
-    this.status.patch({ ...FRESH_PAGE, generation: this.status.get().generation + 1 });
+    this.status.setState({ ...FRESH_PAGE, generation: this.status.getState().generation + 1 });
   };
 
   receive = (text: unknown): void => {
@@ -90,9 +93,9 @@ export class WorldLink implements WorldHost {
     }
     if (message.type === 'ready') this.greet(message.data.protocol);
     if (!this.ready) return;
-    if (message.type === 'view') this.status.patch({ view: message.data });
-    if (message.type === 'testTone') this.status.patch({ tone: message.data });
-    if (message.type === 'microphoneLevel') this.microphoneLevel.set(message.data);
+    if (message.type === 'view') this.status.setState({ view: message.data });
+    if (message.type === 'testTone') this.status.setState({ tone: message.data });
+    if (message.type === 'microphoneLevel') this.microphoneLevel.setState(message.data);
     if (message.type === 'voiceState') this.noteVoice(message.data);
     this.incoming.emit(message.type, message.data);
   };
@@ -100,13 +103,13 @@ export class WorldLink implements WorldHost {
   private greet(protocol: number): void {
     clearTimeout(this.watchdog);
     this.ready = protocol === PROTOCOL_VERSION;
-    this.status.patch({ ...FRESH_PAGE, outdated: !this.ready });
+    this.status.setState({ ...FRESH_PAGE, outdated: !this.ready });
     for (const setting of this.settings.values()) this.send(setting);
   }
 
   private noteVoice(voice: VoiceState): void {
     // After a failure the button shows "muted", so a later page must not open the microphone.
     if (!['off', 'starting', 'on'].includes(voice.microphone)) this.settings.delete('microphone');
-    this.status.patch({ voice });
+    this.status.setState({ voice });
   }
 }

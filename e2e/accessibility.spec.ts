@@ -1,3 +1,4 @@
+import { SEND_CHAT } from '~/protocol/chat';
 import { DAY, HOUR } from '~/protocol/limits';
 import { newMember, publishEvent, signUp } from '~/testing/people';
 import { audit, SCREENSHOTS } from './support/audit';
@@ -97,7 +98,9 @@ for (const viewport of SIZES) {
     for (const [displayName, title, company, body] of COLLEAGUES) {
       const user = await newMember(server, event, displayName);
       await user.api.saveProfile({ displayName, title, company });
-      await (await visit(user, event)).live.sendChat({ id: user.id, channel: 'event', body });
+      await (
+        await visit(user, event)
+      ).live.request(SEND_CHAT, { id: user.id, channel: 'event', body });
     }
     await audit(page, 'venue');
 

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import { randomId } from '~/client/random-id';
+import { SEND_CHAT } from '~/protocol/chat';
 import { newMember } from '~/testing/people';
 import type { Visitor } from '~/testing/visitor';
 import { button, enterVenue, field, pressEnter, roomOf, scrollUntil, words } from './support/pages';
 import { expect, test } from './support/test';
 
 const say = (visitor: Visitor, body: string, channel = 'event') =>
-  visitor.live.sendChat({ id: randomId(), channel, body });
+  visitor.live.request(SEND_CHAT, { id: randomId(), channel, body });
 const openChat = (page: Page) => button(page, /^Chat/).click();
 /** Newest first. */
 const messages = (page: Page) => page.getByTestId('message');

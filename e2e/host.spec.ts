@@ -1,4 +1,5 @@
 import { randomId } from '~/client/random-id';
+import { SEND_CHAT } from '~/protocol/chat';
 import { MINUTE } from '~/protocol/limits';
 import { isOnStage } from '~/protocol/venue/floor';
 import { PLAYHOUSE } from '~/protocol/venue/playhouse';
@@ -48,7 +49,7 @@ test('the host mutes the room, hides a message and takes the stage', async ({
 }) => {
   const { event, host, guest } = await meeting();
   const gus = await visit(guest, event);
-  await gus.live.sendChat({ id: randomId(), channel: 'event', body: 'Something rude' });
+  await gus.live.request(SEND_CHAT, { id: randomId(), channel: 'event', body: 'Something rude' });
   const page = await device({ user: host });
   await enterVenue(page, event.id);
   await button(page, 'Chat').click();

@@ -1,3 +1,4 @@
+import { CLAPS } from '~/protocol/claps';
 import { distance } from '~/protocol/venue/floor';
 import { newMember } from '~/testing/people';
 import {
@@ -69,7 +70,7 @@ test('a clap reaches others, and hammering the button sends no more', async ({
 }) => {
   const { event, host, guest } = await meeting();
   let heard = 0;
-  (await visit(host, event)).live.socket.on('claps', ({ total }) => (heard += total));
+  (await visit(host, event)).live.on(CLAPS, ({ total }) => (heard += total));
   const page = await device({ user: guest });
   let sent = 0;
   page.on('websocket', (socket) =>

@@ -1,4 +1,5 @@
 import { randomId } from '~/client/random-id';
+import { SEND_CHAT } from '~/protocol/chat';
 import { distance } from '~/protocol/venue/floor';
 import { until } from '~/testing/visitor';
 import {
@@ -33,7 +34,7 @@ test('acceptance 11: after a cut, the user is back in the same zone with the dra
   await page.context().setOffline(true);
   await expect(words(page, 'Reconnecting…')).toBeVisible();
   await expect.poll(async () => (await roomOf(page)).frozen).toBe(true);
-  await hana.live.sendChat({ id: randomId(), channel: 'event', body: 'Are you there?' });
+  await hana.live.request(SEND_CHAT, { id: randomId(), channel: 'event', body: 'Are you there?' });
   await button(page, 'Close').click();
   await expect(words(page, 'Reconnecting…')).toBeVisible();
 

@@ -1,3 +1,4 @@
+import { CLAP } from '~/protocol/claps';
 import { speakerTag } from '~/protocol/voice';
 import { newMember, publishEvent, signUp } from '~/testing/people';
 import { until } from '~/testing/visitor';
@@ -118,7 +119,7 @@ test('the stage and applause fill the hall and its mirror instances', async ({
   expect(single.peak).toBeGreaterThan(0.05);
 
   // All at the same instant is the loudest case.
-  const clapAll = () => crowd.forEach((visitor) => visitor.live.clap());
+  const clapAll = () => crowd.forEach((visitor) => void visitor.live.request(CLAP));
   const clapping = setInterval(clapAll, 1100);
   clapAll();
   const [amid, mirrored] = await Promise.all([presenter.listen(3), listener.listen(3)]);

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
+import type { Pose } from '~/protocol/motion';
 import { AVATAR_RADIUS, turnBetween } from '~/protocol/venue/floor';
 import { PLAYHOUSE } from '~/protocol/venue/playhouse';
-import type { Pose } from '~/protocol/motion';
 import { button, enterVenue, roomOf, worldFrame } from './support/pages';
-import { test as base, expect } from './support/test';
+import { expect, test as base } from './support/test';
 import { poseSeenBy, untilDrawn } from './world-support/scene';
 
 const [hall] = PLAYHOUSE.zones;

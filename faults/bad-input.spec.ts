@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 import { DEFAULT_AVATAR } from '~/protocol/avatar';
-import { ERROR_STATUS, errorBodySchema } from '~/protocol/errors';
+import { ERROR_STATUS, errorBodySchema, type ErrorCode } from '~/protocol/errors';
 import { LIMITS } from '~/protocol/limits';
-import type { ClientEvents } from '~/protocol/socket';
 import { damaged, nested, oddValue, SEED } from '~/testing/bad-input';
 import { liveTimes, newMember, publishEvent, signUp } from '~/testing/people';
-import { call, handshakeOf, rawSocket, tokenOf } from '~/testing/raw';
+import { call, handshakeOf, listRoutes, rawSocket, tokenOf } from '~/testing/raw';
 import { until } from '~/testing/visitor';
-import { expect, listRoutes, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 const EVENT = {
   title: 'Launch',
@@ -28,12 +27,13 @@ const VALID_BODIES: Record<string, object> = {
   'POST /events': EVENT,
   'PATCH /events/{id}': EVENT,
   'POST /join': { code: 'AB3K9Z' },
-  'PATCH /events/{id}/people/{personId}': { muted: true, presenter: true },
+  'PATCH /events/{id}/people/{personId}': { muted: true, presenter: true, silenced: true },
+  'POST /events/{id}/join-code': { replaces: 'AB3K9Z' },
   'PUT /events/{id}/room-mute': { muted: true },
 };
 
 function expectClearRefusal(body: unknown) {
-  const { code, message } = errorBodySchema.parse(body);
+  const { code, message } = errorBodySchema.parse(body) as { code: ErrorCode; message: string };
   expect(ERROR_STATUS[code], message).toBeLessThan(500);
   expect(message.length).toBeGreaterThan(5);
   return code;
@@ -138,7 +138,7 @@ test('every socket event refuses malformed, oversized and deeply nested input', 
   const host = await signUp(server);
   const event = await publishEvent(host);
   const watcher = await enter(host, event.id);
-  const valid: Record<keyof ClientEvents, unknown> = {
+  const valid = {
     pos: [1, 1, 0, 0, 1],
     clap: null,
     'chat:send': { id: 'a-message', channel: 'event', body: 'Hello' },

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { failureCode } from '~/client/failure';
+import { SEND_CHAT } from '~/protocol/chat';
 import { newMember, publishEvent, signUp } from '~/testing/people';
 import { readAll } from '~/testing/read-all';
 import { until } from '~/testing/visitor';
@@ -37,7 +38,7 @@ test('kill -9 under chat and join load loses and doubles nothing, and everyone c
   const chatting = talkers.map(async ({ live }, talker) => {
     for (let count = 0; running; count++) {
       const draft = { id: `talker-${talker}-${count}`, channel: 'event', body: `Message ${count}` };
-      acknowledged.set(draft.id, (await persist(() => live.sendChat(draft))).seq);
+      acknowledged.set(draft.id, (await persist(() => live.request(SEND_CHAT, draft))).seq);
       await sleep(20);
     }
   });

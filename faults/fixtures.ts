@@ -30,11 +30,3 @@ export const test = base.extend<Fixtures>({
 });
 
 export { expect } from '@playwright/test';
-
-/** Every call that the server says it has, as `METHOD /path/{parameter}`. */
-export async function listRoutes(server: ServerProcess) {
-  const { paths } = await (await fetch(`${server.url}/api/openapi.json`)).json();
-  return Object.entries<object>(paths).flatMap(([path, methods]) =>
-    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/^\/api/, '')}`),
-  );
-}

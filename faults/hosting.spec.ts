@@ -1,8 +1,8 @@
-import { test as base, expect, type Browser } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
+import { type Browser, expect, test as base } from '@playwright/test';
 import { enterVenue, openDevice } from '~/e2e/support/pages';
 import { talkingChromium } from '~/e2e/voice-support/ears';
 import { publishEvent, signUp } from '~/testing/people';

@@ -2,6 +2,7 @@ import { execFileSync, spawn } from 'node:child_process';
 import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { SEND_CHAT } from '~/protocol/chat';
 import { ROOT } from '~/scripts/steps.js';
 import { MailServer } from '~/testing/mail-server';
 import { newEmail, publishEvent, signUp } from '~/testing/people';
@@ -46,7 +47,7 @@ test('a full disk refuses the write, damages nothing, and needs no restart once 
     const event = await publishEvent(host);
     const visitor = await enter(host, event.id);
     const say = (body: string) =>
-      visitor.live.sendChat({ id: `message-${body}`, channel: 'event', body });
+      visitor.live.request(SEND_CHAT, { id: `message-${body}`, channel: 'event', body });
     await say('before');
 
     expect(() => writeFileSync(join(disk, 'filler'), Buffer.alloc(5_000_000))).toThrow('ENOSPC');

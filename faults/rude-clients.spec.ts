@@ -1,6 +1,7 @@
 import type { Socket as TcpSocket } from 'node:net';
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { Socket } from 'socket.io-client';
+import { SEND_CHAT } from '~/protocol/chat';
 import { newMember, publishEvent, signUp } from '~/testing/people';
 import { memoryMb } from '~/testing/process-usage';
 import { handshakeOf, rawSocket, tokenOf } from '~/testing/raw';
@@ -56,7 +57,7 @@ test('chat past the limit is refused with the reason, and the sender stays', asy
   const { live } = await enter(host, (await publishEvent(host)).id);
   const replies = await Promise.allSettled(
     Array.from({ length: 40 }, (_, index) =>
-      live.sendChat({ id: `message-${index}`, channel: 'event', body: 'Hi' }),
+      live.request(SEND_CHAT, { id: `message-${index}`, channel: 'event', body: 'Hi' }),
     ),
   );
   expect(replies.filter(({ status }) => status === 'fulfilled')).toHaveLength(30);
@@ -95,7 +96,7 @@ test('a client that stops reading is dropped, even if it fakes its heartbeat', a
     // Enough to fill the kernel's buffers, after which the backlog would be the server's.
     for (const { live } of talkers)
       void live
-        .sendChat({ id: `message-${count++}`, channel: 'event', body: '🎉'.repeat(1000) })
+        .request(SEND_CHAT, { id: `message-${count++}`, channel: 'event', body: '🎉'.repeat(1000) })
         .catch(() => undefined);
   }, 400);
   try {

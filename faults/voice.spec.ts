@@ -1,12 +1,14 @@
-import { expect, test } from '@playwright/test';
-import fc from 'fast-check';
+import '~/testing/seed-properties';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, test } from '@playwright/test';
+import fc from 'fast-check';
 import type { EventView } from '~/protocol/event';
+import { REFUSED } from '~/protocol/socket';
 import { speakerTag } from '~/protocol/voice';
+import { SIGNAL_VOICE, VOICE_SIGNAL } from '~/protocol/voice';
 import { newMember, publishEvent, signUp } from '~/testing/people';
-import '~/testing/seed-properties';
 import { freePort, ServerProcess } from '~/testing/server-process';
 import { until, Visitor } from '~/testing/visitor';
 import { offerSdp, signallingOf, speechPacket, VoiceClient } from '~/testing/voice-client';
@@ -92,10 +94,11 @@ test('malformed signalling gets a clear reply, and stops nothing', async () => {
   await fc.assert(
     fc.asyncProperty(request, async (input) => {
       if (sent++ % REQUESTS_PER_VISITOR === 0) visitor = await visit();
-      const { socket } = visitor.live;
+      const { live } = visitor;
       const reply = await new Promise<any>((resolve) => {
-        socket.off('voice').off('refused').once('voice', resolve).once('refused', resolve);
-        socket.emit('voice', input as any);
+        live.on(VOICE_SIGNAL, resolve);
+        live.on(REFUSED, resolve);
+        void live.request(SIGNAL_VOICE, input as any);
       });
       outcomes.add(reply.code ?? reply.reason ?? reply.kind);
       // Damage to a line that the server does not read leaves a usable offer.

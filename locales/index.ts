@@ -1,13 +1,40 @@
-import i18next, { type i18n } from 'i18next';
-import en from './en.json';
+import i18next, { type ParseKeys } from 'i18next';
+import { en } from './en';
 
-export function startI18n(): i18n {
-  void i18next.init({
-    lng: 'en',
-    resources: { en: { translation: en } },
-    initAsync: false,
-    // React draws text as text, so escaping would show "&amp;" to people.
-    interpolation: { escapeValue: false },
-  });
-  return i18next;
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
 }
+
+export type WordKey = ParseKeys;
+
+/** Words that are not in a language yet. A value may be a phrase too. */
+export interface Phrase<Key extends string = WordKey> {
+  key: Key;
+  values?: Record<string, string | number | Phrase<Key>>;
+}
+
+void i18next.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React draws text as text and mail is plain, so escaping would show "&amp;" to people.
+  interpolation: { escapeValue: false },
+});
+
+export const i18n = i18next;
+
+/** The phrase in the present language. The server's is English. */
+export function say({ key, values = {} }: Phrase): string {
+  const said = Object.entries(values).map(([name, value]): [string, string | number] => [
+    name,
+    typeof value === 'object' ? say(value) : value,
+  ]);
+  return i18n.t(key, Object.fromEntries(said));
+}
+
+/** False for a phrase from a later server, which has words that this app lacks. */
+export const canSay = (phrase: Phrase<string>): phrase is Phrase =>
+  i18n.exists(phrase.key, phrase.values) &&
+  Object.values(phrase.values ?? {}).every((value) => typeof value !== 'object' || canSay(value));

@@ -1,24 +1,26 @@
-import type { Role } from './event';
+import * as z from 'zod';
+import { can, type Member } from './permissions';
 import { distance, isOnStage, turnBetween, yawTowards } from './venue/floor';
 import type { Point, Spot, Zone } from './venue/types';
 
 export const HEARING_RANGE = 15;
 
 /** The host's word on one member: it overrides the room's mute, either way. */
-export type Speech = 'default' | 'muted' | 'allowed';
+export const speechSchema = z.enum(['default', 'muted', 'allowed']);
+export type Speech = z.infer<typeof speechSchema>;
 
-/** A presenter on the stage is heard and seen across the zone. The organizer is always a presenter. */
+/** A presenter on the stage is heard and seen across the zone. */
 export const holdsStage = (zone: Zone, point: Point, presenter: boolean): boolean =>
   presenter && isOnStage(zone, point);
 
 export function isMutedByHost(
-  member: { role: Role; speech: Speech },
+  member: Member & { speech: Speech },
   roomMuted: boolean,
   holdingStage: boolean,
 ): boolean {
-  if (member.role === 'organizer') return false;
+  if (can(member, 'voice.speakAlways')) return false;
   if (member.speech !== 'default') return member.speech === 'muted';
-  return roomMuted && !holdingStage;
+  return roomMuted && !holdingStage && !can(member, 'voice.speakInMutedRoom');
 }
 
 /** From 0 to 1, for two people in the same zone. */

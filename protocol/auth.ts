@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { issue } from './issue';
 import { tidyCode } from './text';
 
-const BAD_EMAIL = 'Enter an email address such as ana@example.com';
+const BAD_EMAIL = issue('signIn.fields.badEmail');
 
 export const emailSchema = z
   .string(BAD_EMAIL)
@@ -12,7 +13,7 @@ export const emailSchema = z
       .trim()
       .toLowerCase(),
   )
-  .max(254, { error: 'That email address is too long', abort: true })
+  .max(254, { error: issue('signIn.fields.longEmail'), abort: true })
   // Letters of any script, and none of the characters that mean something in a mail header.
   .regex(
     /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u,
@@ -24,7 +25,7 @@ export const codeRequestSchema = z.object({ email: emailSchema });
 export const codeReplySchema = z.object({ delivery: z.enum(['email', 'console']) });
 export type CodeReply = z.infer<typeof codeReplySchema>;
 
-const BAD_CODE = 'The code has six digits';
+const BAD_CODE = issue('signIn.fields.badCode');
 
 export const verifyRequestSchema = z.object({
   email: emailSchema,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { issue } from './issue';
 
 export const BODIES = ['slim', 'regular', 'broad'] as const;
 export const HAIR_STYLES = [
@@ -58,7 +59,7 @@ export const SECONDARY_COLORS = [
 const hexColor = z
   .string()
   .trim()
-  .regex(/^#[0-9a-f]{6}$/i, 'Use a colour such as #24365E');
+  .regex(/^#[0-9a-f]{6}$/i, issue('fields.badColor'));
 
 export const avatarSchema = z.object({
   body: z.enum(BODIES),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { avatarSchema } from './avatar';
-import { clapsSchema, positionSchema, redirectSchema, rosterSchema } from './socket';
+import { clapsSchema } from './claps';
+import { positionSchema, redirectSchema, rosterSchema } from './socket';
 import { voiceRequestSchema, voiceSignalSchema } from './voice';
 
 /** Where the server serves the 3D page. */
@@ -14,8 +15,8 @@ const message = <Type extends string, Data extends z.ZodType>(
   z.object({ type: z.literal(type), data });
 
 export const voiceStateSchema = z.object({
-  /** What the microphone is really doing, whatever was asked of it. */
-  microphone: z.enum(['off', 'starting', 'on', 'denied', 'missing', 'insecure']),
+  /** What the microphone is really doing, whatever was asked of it. `paused`: open, but silenced by the system. */
+  microphone: z.enum(['off', 'starting', 'on', 'paused', 'denied', 'missing', 'insecure']),
   /** `unreachable`: no media path to the voice port. `unavailable`: the voice server is down. Both are retried. */
   link: z.enum(['idle', 'connecting', 'connected', 'unreachable', 'unavailable', 'unsupported']),
   /** The browser wants a tap before it plays sound; answer the tap with `resumeAudio`. */

@@ -1,3 +1,4 @@
+import type { Phrase } from '~/locales';
 import { HOUR, LIMITS } from './limits';
 
 export const EVENT_STATUSES = ['draft', 'published', 'live', 'ended'] as const;
@@ -27,10 +28,10 @@ export function doorsState(schedule: Schedule, now: number): 'not_open' | 'open'
 }
 
 /** What is wrong with the end time, if anything. */
-export function endTimeProblem(startsAt: number, endsAt: number): string | null {
-  if (endsAt <= startsAt) return 'The end must be after the start';
+export function endTimeProblem(startsAt: number, endsAt: number): Phrase | null {
+  if (endsAt <= startsAt) return { key: 'fields.endBeforeStart' };
   if (endsAt - startsAt > LIMITS.eventDurationMs) {
-    return `An event lasts at most ${LIMITS.eventDurationMs / HOUR} hours`;
+    return { key: 'fields.tooManyHours', values: { count: LIMITS.eventDurationMs / HOUR } };
   }
   return null;
 }

@@ -1,6 +1,8 @@
 import * as z from 'zod';
-import { EVENT_STATUSES, endTimeProblem, type Schedule } from './event-rules';
+import { endTimeProblem, EVENT_STATUSES, type Schedule } from './event-rules';
+import { issue } from './issue';
 import { LIMITS } from './limits';
+import { roleSchema } from './permissions';
 import { singleLine } from './text';
 import { DEFAULT_VENUE, VENUES } from './venue/catalog';
 
@@ -18,9 +20,6 @@ export const EVENT_TYPES = [
 ] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
-export const roleSchema = z.enum(['organizer', 'attendee']);
-export type Role = z.infer<typeof roleSchema>;
-
 /** The zone's name in its proper letter case; empty if there is no such zone. */
 function properZoneName(typed: string): string {
   try {
@@ -34,7 +33,7 @@ function properZoneName(typed: string): string {
 
 // A time without an offset could mean the event's zone or the sender's, so it is refused.
 const instant = z
-  .string('Enter a date and time')
+  .string(issue('fields.missingTime'))
   .trim()
   .toUpperCase()
   .overwrite((text) =>
@@ -44,29 +43,24 @@ const instant = z
     z.iso.datetime({
       offset: true,
       abort: true,
-      error: 'Use an ISO 8601 time with an offset, such as 2027-03-28T10:00:00+02:00',
+      error: issue('fields.badTime'),
     }),
   );
 
-const BAD_CAPACITY = `Capacity is a whole number from ${LIMITS.capacity.min} to ${LIMITS.capacity.max}`;
+const BAD_CAPACITY = issue('fields.badCapacity', LIMITS.capacity);
 
 export const eventFields = {
-  title: singleLine('The title', LIMITS.eventTitle),
+  title: singleLine('fields.labels.title', LIMITS.eventTitle),
   type: z.enum(EVENT_TYPES),
   scenarioId: z.enum(VENUES.map((venue) => venue.id)),
   startsAt: instant,
   endsAt: instant,
-  timeZone: z
-    .string()
-    .trim()
-    .max(64)
-    .overwrite(properZoneName)
-    .min(1, 'Use a time zone such as Europe/Berlin'),
+  timeZone: z.string().trim().max(64).overwrite(properZoneName).min(1, issue('fields.badTimeZone')),
   capacity: z
     .int(BAD_CAPACITY)
     .min(LIMITS.capacity.min, BAD_CAPACITY)
     .max(LIMITS.capacity.max, BAD_CAPACITY),
-  visibility: z.literal('code', 'Events are joined by code; there are no invite-only events'),
+  visibility: z.literal('code', issue('fields.badVisibility')),
 };
 
 export const eventInputSchema = z
@@ -79,12 +73,17 @@ export const eventInputSchema = z
     visibility: eventFields.visibility.default('code'),
   })
   .superRefine(({ startsAt, endsAt }, context) => {
-    const message = endTimeProblem(Date.parse(startsAt), Date.parse(endsAt));
-    if (message) context.addIssue({ code: 'custom', path: ['endsAt'], message });
+    const problem = endTimeProblem(Date.parse(startsAt), Date.parse(endsAt));
+    if (problem)
+      context.addIssue({
+        code: 'custom',
+        path: ['endsAt'],
+        message: issue(problem.key, problem.values),
+      });
   });
 export type EventInput = z.input<typeof eventInputSchema>;
 
-export const eventPatchSchema = z.object(eventFields).partial();
+export const eventPatchSchema = z.object({ ...eventFields, doorsClosed: z.boolean() }).partial();
 export type EventPatch = z.infer<typeof eventPatchSchema>;
 
 export const eventSchema = z.object({
@@ -106,6 +105,8 @@ export const eventSchema = z.object({
   status: z.enum(EVENT_STATUSES),
   joinCode: z.string().nullable(),
   joinUrl: z.string().nullable(),
+  /** Nobody new can join. Members still come and go. */
+  doorsClosed: z.boolean(),
   /** The caller's role. */
   role: roleSchema,
 });

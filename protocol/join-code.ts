@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { issue } from './issue';
 import { tidyCode } from './text';
 
 export const JOIN_CODE_LENGTH = 6;
@@ -12,7 +13,7 @@ export function readJoinCode(text: string): string {
   return tidyCode(/\/join\/([a-z0-9]+)/i.exec(text)?.[1] ?? text);
 }
 
-const BAD_JOIN_CODE = 'A join code has six letters and digits';
+const BAD_JOIN_CODE = issue('fields.badJoinCode');
 
 export const joinRequestSchema = z.object({
   code: z
@@ -20,3 +21,8 @@ export const joinRequestSchema = z.object({
     .overwrite(readJoinCode)
     .regex(/^[A-Z0-9]{6}$/, BAD_JOIN_CODE),
 });
+
+/** `replaces` is the code as the sender knows it, so that a repeat changes nothing more. */
+export const newJoinCodeSchema = z
+  .object({ replaces: joinRequestSchema.shape.code.optional() })
+  .nullish();

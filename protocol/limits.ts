@@ -1,10 +1,19 @@
+import type { WordKey } from '~/locales';
+
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 /** Raised whenever the socket protocol or the WebView bridge changes incompatibly. */
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
+
+/** How many, in how long. `what` completes "Too many …". */
+export interface Rate {
+  count: number;
+  ms: number;
+  what: WordKey;
+}
 
 export const LIMITS = {
   displayName: { min: 2, max: 40 },
@@ -17,7 +26,8 @@ export const LIMITS = {
   eventDurationMs: 72 * HOUR,
   doorsOpenBeforeMs: 30 * MINUTE,
   endWarningMs: 5 * MINUTE,
-  clapIntervalMs: SECOND,
+  draftsPerUser: 200,
+  creationsPerUserAndDay: 500,
   /** How far "Go to" and reconnects may exceed a full instance. */
   instanceOverflow: 10,
   /** The largest REST body and the largest socket message. */

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { predict, SendPolicy, unpackPose, walk, WALK_SPEED, type Pose } from './motion';
-import { distance, isWalkable } from './venue/floor';
+import { type Pose, predict, SendPolicy, unpackPose, walk, WALK_SPEED } from './motion';
 import { DEFAULT_VENUE } from './venue/catalog';
+import { distance, isWalkable } from './venue/floor';
 
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 const [hall] = DEFAULT_VENUE.zones;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { SPEED_STEPS, YAW_STEPS, type PackedPose } from './motion';
-import { decodeFrame, encodeFrame, type Baseline } from './position-codec';
+import { type PackedPose, SPEED_STEPS, YAW_STEPS } from './motion';
+import { type Baseline, decodeFrame, encodeFrame } from './position-codec';
 
 const coordinate = fc.integer({ min: -5000, max: 5000 });
 const pose = fc.tuple(coordinate, coordinate, fc.nat(YAW_STEPS - 1), fc.nat(SPEED_STEPS));

@@ -1,5 +1,5 @@
 import { BitReader, BitWriter } from './bits';
-import { SPEED_STEPS, YAW_STEPS, type PackedPose } from './motion';
+import { type PackedPose, SPEED_STEPS, YAW_STEPS } from './motion';
 
 /** The pose of whoever has this index in a room. */
 export type FrameEntry = readonly [index: number, pose: PackedPose];

@@ -5,9 +5,9 @@ import { singleLine } from './text';
 
 /** `title` and `company` keep their value when left out; null or empty text clears them. */
 export const profileInputSchema = z.object({
-  displayName: singleLine('Your name', LIMITS.displayName),
-  title: singleLine('The title', LIMITS.profileLine).nullish(),
-  company: singleLine('The company', LIMITS.profileLine).nullish(),
+  displayName: singleLine('fields.labels.name', LIMITS.displayName),
+  title: singleLine('fields.labels.title', LIMITS.profileLine).nullish(),
+  company: singleLine('fields.labels.company', LIMITS.profileLine).nullish(),
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
 

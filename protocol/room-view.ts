@@ -1,5 +1,5 @@
-import { predictWithin, unpackPose, type Pose } from './motion';
-import { decodeFrame, type Baseline } from './position-codec';
+import { type Pose, predictWithin, unpackPose } from './motion';
+import { type Baseline, decodeFrame } from './position-codec';
 import type { Peer, Redirect, Roster } from './socket';
 import { findZone, venueById } from './venue/catalog';
 import type { Zone } from './venue/types';

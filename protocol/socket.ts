@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import { avatarSchema } from './avatar';
-import type { ChatDraft, ChatMessage } from './chat';
-import type { ErrorBody } from './errors';
+import { errorBodySchema } from './errors';
+import { issue } from './issue';
+import { type Rate, SECOND } from './limits';
+import { liveRequest, notice } from './live';
 import { SPEED_STEPS, YAW_STEPS } from './motion';
-import type { VoiceRequest, VoiceSignal } from './voice';
+import { roleSchema } from './permissions';
 
 const id = z.string().max(64);
 const count = z.int().min(0);
@@ -40,7 +42,7 @@ export type PositionReport = z.infer<typeof positionSchema>;
 
 export const destinationSchema = z.union(
   [z.object({ zoneId: id }), z.object({ personId: id }), z.object({ stage: z.literal(true) })],
-  'Name a zoneId, a personId or the stage',
+  issue('fields.badDestination'),
 );
 export type Destination = z.infer<typeof destinationSchema>;
 
@@ -70,51 +72,60 @@ export type Redirect = z.infer<typeof redirectSchema>;
 export const rosterSchema = z.object({ left: z.array(count), joined: z.array(peerSchema) });
 export type Roster = z.infer<typeof rosterSchema>;
 
-/** Who just clapped in this room, and how many did in all instances of the zone. */
-export const clapsSchema = z.object({ indexes: z.array(count), total: count });
-export type Claps = z.infer<typeof clapsSchema>;
+/** This client's role, and what the host has decided about it. */
+const standingSchema = z.object({
+  role: roleSchema,
+  muted: z.boolean(),
+  presenter: z.boolean(),
+  silenced: z.boolean(),
+  roomMuted: z.boolean(),
+});
+export type Standing = z.infer<typeof standingSchema>;
 
-/** What the host has decided about this client. */
-export interface Standing {
-  muted: boolean;
-  presenter: boolean;
-  roomMuted: boolean;
-}
+const headcountSchema = z.object({ total: count, zones: z.record(z.string(), count) });
+export type Headcount = z.infer<typeof headcountSchema>;
 
-export interface Headcount {
-  total: number;
-  zones: Record<string, number>;
-}
+const exitSchema = z.enum(['removed', 'ended', 'replaced', 'left', 'signed_out', 'not_open']);
+export type ExitReason = z.infer<typeof exitSchema>;
 
-export type ExitReason = 'removed' | 'ended' | 'replaced' | 'left' | 'signed_out' | 'not_open';
+const summarySchema = z.object({
+  title: z.string(),
+  startsAt: z.string(),
+  endsAt: z.string(),
+  doorsClosed: z.boolean(),
+});
+export type EventSummary = z.infer<typeof summarySchema>;
 
-export type Reply<Value> = { ok: true; value: Value } | { ok: false; error: ErrorBody };
-export type Acknowledge<Value> = (reply: Reply<Value>) => void;
+/** The event that carries a PositionReport. It is nearly all of the traffic, so it is no LiveRequest. */
+export const POSITION = 'pos';
 
-export interface ClientEvents {
-  pos: (report: PositionReport) => void;
-  clap: () => void;
-  'chat:send': (draft: ChatDraft, acknowledge: Acknowledge<ChatMessage>) => void;
-  'zone:enter': (destination: Destination, acknowledge: Acknowledge<null>) => void;
-  /** Asks for a new redirect to the present spot, for a 3D page that was restarted. */
-  resync: () => void;
-  voice: (request: VoiceRequest) => void;
-}
+const JUMPS: Rate = { count: 30, ms: 10 * SECOND, what: 'refusals.rates.jumps' };
 
-export interface ServerEvents {
-  redirect: (redirect: Redirect) => void;
-  roster: (roster: Roster) => void;
-  peers: (frame: string) => void;
-  claps: (claps: Claps) => void;
-  'chat:msg': (messages: ChatMessage[]) => void;
-  'chat:hidden': (messageId: string) => void;
-  muted: (standing: Standing) => void;
-  headcount: (headcount: Headcount) => void;
-  /** Sent on entry and whenever the organizer changes the event. */
-  event: (event: { title: string; startsAt: string; endsAt: string }) => void;
-  /** The server disconnects right after this, and the client does not come back by itself. */
-  removed: (reason: ExitReason) => void;
-  /** The refusal of a message that asked for no acknowledgement. */
-  refused: (error: ErrorBody) => void;
-  voice: (signal: VoiceSignal) => void;
-}
+/** Jumps to a zone, a person's side or the stage. A redirect follows. */
+export const GO_TO = liveRequest({
+  name: 'zone:enter',
+  input: destinationSchema,
+  output: z.void(),
+  rate: JUMPS,
+  permission: 'event.attend',
+});
+
+/** Asks for a new redirect to the present spot, for a 3D page that was restarted. */
+export const RESYNC = liveRequest({
+  name: 'resync',
+  input: z.null().optional(),
+  rate: JUMPS,
+  permission: 'event.attend',
+});
+
+export const REDIRECT = notice('redirect', redirectSchema);
+export const ROSTER = notice('roster', rosterSchema);
+export const PEERS = notice('peers', z.string());
+export const STANDING = notice('muted', standingSchema);
+export const HEADCOUNT = notice('headcount', headcountSchema);
+/** Sent on entry and whenever the event changes. */
+export const EVENT_SUMMARY = notice('event', summarySchema);
+/** The server disconnects right after this, and the client does not come back by itself. */
+export const DISMISSED = notice('removed', exitSchema);
+/** The refusal of a request that has no acknowledgement. */
+export const REFUSED = notice('refused', errorBodySchema);

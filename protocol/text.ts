@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import type { WordKey } from '~/locales';
+import { issue } from './issue';
 
 const INVISIBLE = /[\s\p{Cf}]/gu;
 // Controls and lone surrogates cannot be drawn, and the latter cannot be stored as typed.
@@ -10,33 +12,29 @@ export const countCharacters = (text: string): number => Array.from(text).length
 /** Turns full-width letters and digits into plain ones, and drops spaces and invisible marks. */
 export const compact = (text: string): string => text.normalize('NFKC').replace(INVISIBLE, '');
 
-/** The form in which names are searched and sorted: no case, accents or width variants. */
-export const foldForSearch = (text: string): string =>
-  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim();
-
 type Length = { min: number; max: number };
 
 function boundedText(
-  label: string,
+  label: WordKey,
   { min, max }: Length,
   tidy: (text: string) => string,
 ): z.ZodString {
-  const tooShort = min > 1 ? `${label} needs at least ${min} characters` : `${label} is empty`;
+  const problem = (key: WordKey, count = 0): string => issue(key, { label: { key: label }, count });
   const isLongEnough = (text: string): boolean =>
     min === 0 || (countCharacters(text) >= min && compact(text) !== '');
   return z
-    .string(`${label} must be text`)
+    .string(problem('fields.notText'))
     .overwrite(tidy)
-    .refine(isLongEnough, tooShort)
-    .refine((text) => countCharacters(text) <= max, `${label} can have at most ${max} characters`)
-    .refine((text) => !UNPRINTABLE.test(text), `${label} has characters that cannot be shown`);
+    .refine(isLongEnough, problem(min > 1 ? 'fields.tooShort' : 'fields.empty', min))
+    .refine((text) => countCharacters(text) <= max, problem('fields.tooLong', max))
+    .refine((text) => !UNPRINTABLE.test(text), problem('fields.unprintable'));
 }
 
 /** One line of a person's text, kept as typed apart from stray white space. */
-export const singleLine = (label: string, length: Length): z.ZodString =>
+export const singleLine = (label: WordKey, length: Length): z.ZodString =>
   boundedText(label, length, (text) => text.replace(/[ \t\r\n]+/g, ' ').trim());
 
-export const multiLine = (label: string, length: Length): z.ZodString =>
+export const multiLine = (label: WordKey, length: Length): z.ZodString =>
   boundedText(label, length, (text) => text.replace(/\r\n?/g, '\n').trim());
 
 // The zero of each script whose keyboards type digits of their own.

@@ -103,7 +103,7 @@ test.each(['2027-03-28T10:00:00', '03/04/2027', '2027-02-30T10:00:00Z'])(
   'the unclear time %j is refused',
   (typed) => {
     expect(eventFields.startsAt.safeParse(typed).error?.issues[0]?.message).toMatch(
-      /with an offset/,
+      /fields.badTime/,
     );
   },
 );

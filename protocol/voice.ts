@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { SECOND } from './limits';
+import { liveRequest, notice } from './live';
 
 /** How many people one listener can hear at once. An offer has one uplink, then this many downlinks. */
 export const VOICE_LANES = 8;
@@ -44,6 +46,17 @@ export const voiceSignalSchema = z.discriminatedUnion('kind', [
 ]);
 export type VoiceSignal = z.infer<typeof voiceSignalSchema>;
 export type VoiceCloseReason = Extract<VoiceSignal, { kind: 'closed' }>['reason'];
+
+export const SIGNAL_VOICE = liveRequest({
+  name: 'voice',
+  input: voiceRequestSchema,
+  rate: { count: 20, ms: 10 * SECOND, what: 'refusals.rates.voice' },
+  permission: 'event.attend',
+});
+export const VOICE_SIGNAL = notice('voice', voiceSignalSchema);
+
+/** To those who run the event: whether the server is leaving some of its sound out, for lack of capacity. */
+export const SOUND_LEFT_OUT = notice('voice:short', z.boolean());
 
 /**
  * The number that names a speaker in each forwarded packet, as its RTP contributing source. Both

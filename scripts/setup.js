@@ -4,7 +4,13 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { ROOT, run, runTool, whenStale } from './steps.js';
 
-const SHARED_INPUTS = ['protocol', 'package.json', 'package-lock.json'];
+const SHARED_INPUTS = [
+  'protocol',
+  'locales',
+  'tsconfig.base.json',
+  'package.json',
+  'package-lock.json',
+];
 
 /** @type {(folder: string) => import('./steps.js').Step} */
 const packagesIn = (folder) => ({
@@ -78,7 +84,6 @@ export async function build() {
         'src',
         'client',
         'world',
-        'locales',
         'public',
         'app.json',
         'index.html',

@@ -26,6 +26,7 @@ const inBrowser = (project) => (args) => {
 /** @type {Record<string, (args: string[]) => void>} */
 const SUITES = {
   unit: (args) => runTool('vitest/vitest.mjs', ['run', ...args]),
+  postgres: (args) => runTool('vitest/vitest.mjs', ['run', '--mode=postgres', ...args]),
   app: (args) => runTool('jest/bin/jest.js', args),
   e2e: inBrowser('e2e'),
   faults: inBrowser('faults'),

@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { setFlagsFromString } from 'node:v8';
-import { readSettings, SETTINGS_HELP, type Settings } from './settings';
+import { readSettings, type Settings, SETTINGS_HELP } from './settings';
 import { startServer } from './start';
 import { backUp } from './storage/backup';
 import { VERSION } from './version';
@@ -52,7 +52,9 @@ async function main(): Promise<void> {
   if (command === undefined) return serve(readSettings(process.env));
   if (command !== 'backup') throw new Error(`There is no command "${command}". See foyer --help.`);
   if (file === undefined || extra.length > 0) throw new Error('Name one file: foyer backup FILE');
-  backUp(readSettings(process.env).DATA_DIR, resolve(file));
+  const { DATABASE_URL, DATA_DIR } = readSettings(process.env);
+  if (DATABASE_URL) throw new Error('The data is in PostgreSQL. Back it up with pg_dump.');
+  backUp(DATA_DIR, resolve(file));
   console.log(`Backed up to ${resolve(file)}`);
 }
 

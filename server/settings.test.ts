@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { networkOf } from './limiter';
+import { networkOf } from './core/limiter';
 import { readSettings } from './settings';
 
 test('defaults listen on this computer only, and follow PORT', () => {

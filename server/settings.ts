@@ -45,6 +45,11 @@ const settingsSchema = z
       .optional()
       .describe('Address that guests open (http://localhost:PORT)'),
     DATA_DIR: z.string().default('./data').describe('Folder of the database (./data)'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//i, 'must look like postgres://user:password@host/database')
+      .optional()
+      .describe('A PostgreSQL database, in place of SQLite in DATA_DIR'),
     SMTP_URL: z
       .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@mail.example.com' })
       .optional()

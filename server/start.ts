@@ -1,24 +1,16 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { pino, type Logger } from 'pino';
-import { HOUR } from '~/protocol/limits';
-import { SignInCodes } from './auth/codes';
-import { createMailer } from './auth/mailer';
-import { forgetExpiredSignIns } from './auth/sign-ins';
+import { pino } from 'pino';
+import { embeddedIdentity } from './auth/sign-ins';
+import { MemoryBus } from './core/bus';
+import type { Feature, FeatureParts, Installation, Services } from './core/feature';
+import { MemoryPresence } from './core/presence';
+import { FEATURES } from './features';
 import { createHttpApp } from './http/app';
 import { Gateway } from './realtime/gateway';
 import type { Settings } from './settings';
-import { openStorage } from './storage/database';
+import { openStorage } from './storage/open';
 import type { Database } from './storage/tables';
-import { startVoice } from './voice/service';
-
-export interface Installation {
-  /** The built web app and 3D page. */
-  webRoot: string;
-  voiceProcessPath: string;
-  /** Writes a line for whoever runs the server. */
-  print(line: string): void;
-}
 
 export interface RunningServer {
   database: Database;
@@ -28,29 +20,23 @@ export interface RunningServer {
 /** Asked before the voice server starts, which by default would stumble over the same number first. */
 async function requireFreePort({ HOST, PORT }: Settings): Promise<void> {
   const probe = createServer().listen(PORT, HOST);
-  await once(probe, 'listening').catch((cause: NodeJS.ErrnoException) => {
+  await once(probe, 'listening').catch((cause: unknown) => {
+    const { code = '' } = cause as NodeJS.ErrnoException;
     const reasons: Record<string, string> = {
       EADDRINUSE: `Port ${PORT} is in use. Stop what uses it, or set PORT to another number.`,
       EACCES: `Port ${PORT} needs more rights. Set PORT to a number above 1023.`,
     };
-    const otherwise = `HOST ${HOST} is not an address of this machine (${cause.code}).`;
-    throw new Error(reasons[cause.code ?? ''] ?? otherwise, { cause });
+    const otherwise = `HOST ${HOST} is not an address of this machine (${code}).`;
+    throw new Error(reasons[code] ?? otherwise, { cause });
   });
   probe.close();
-}
-
-function forgetExpiredHourly(database: Database, codes: SignInCodes, log: Logger): NodeJS.Timeout {
-  return setInterval(() => {
-    Promise.all([codes.forgetExpired(), forgetExpiredSignIns(database)]).catch((error: unknown) =>
-      log.error(error),
-    );
-  }, HOUR);
 }
 
 /** Starts every part. If one cannot start, it closes the others and rejects with one clear line. */
 export async function startServer(
   settings: Settings,
   installation: Installation,
+  features: readonly Feature[] = FEATURES,
 ): Promise<RunningServer> {
   const log = pino(
     { level: 'warn', base: null, timestamp: pino.stdTimeFunctions.isoTime },
@@ -61,36 +47,23 @@ export async function startServer(
     for (const closeOne of closers.splice(0).reverse()) await closeOne();
   };
   try {
-    const storage = await openStorage(settings.DATA_DIR);
-    const { database } = storage;
-    closers.push(() => storage.close());
+    const { database, scrub, close: closeStorage } = await openStorage(settings, log);
+    closers.push(closeStorage);
     await requireFreePort(settings);
 
-    const codes = await SignInCodes.open(database);
-    const housekeeping = forgetExpiredHourly(database, codes, log);
-    const mailer = createMailer(settings, installation.print, log);
-    closers.push(
-      () => clearInterval(housekeeping),
-      () => mailer.close(),
-    );
+    const identity = embeddedIdentity(database);
+    const [bus, presence] = [new MemoryBus(), new MemoryPresence()];
+    const services: Services = { settings, installation, database, scrub, log, bus, presence };
+    const parts: FeatureParts[] = [];
+    for (const feature of features) {
+      const part = await feature(services);
+      parts.push(part);
+      if (part.stop) closers.push(part.stop);
+    }
 
-    const voice = await startVoice({
-      processPath: installation.voiceProcessPath,
-      host: settings.HOST,
-      port: settings.VOICE_PORT,
-      publicIp: settings.VOICE_PUBLIC_IP,
-      iceServers: settings.ICE_SERVERS,
-      log,
-    });
-    closers.push(() => voice.close());
-
-    const gateway = new Gateway(database, voice, log);
-    const app = await createHttpApp(
-      { settings, database, codes, mailer, liveEvents: gateway.liveEvents },
-      installation.webRoot,
-      log,
-    );
-    gateway.attach(app.server);
+    const routes = parts.flatMap((part) => part.routes ?? []);
+    const app = await createHttpApp(services, identity, routes);
+    const gateway = new Gateway(app.server, services, identity, parts);
     closers.push(
       () => app.close(),
       () => gateway.close(),

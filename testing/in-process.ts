@@ -1,27 +1,40 @@
 import { rmSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { afterAll, afterEach, beforeAll, vi } from 'vitest';
+import type { Role } from '~/protocol/permissions';
+import type { Feature } from '~/server/core/feature';
 import { readSettings } from '~/server/settings';
-import { startServer, type RunningServer } from '~/server/start';
+import { type RunningServer, startServer } from '~/server/start';
 import { CodeInbox } from './code-inbox';
 import { newMember, publishEvent, signUp, type User } from './people';
+import { scratchDatabase } from './postgres';
 import { freePort, scratchFolder } from './server-process';
 import { Visitor } from './visitor';
 
 const built = (path: string) => fileURLToPath(new URL(`../dist/${path}`, import.meta.url));
 
 /** The real server inside the test's process, where the test can move its clock and read its tables. */
-export function useServer(environment: Record<string, string> = {}) {
+export function useServer(environment: Record<string, string> = {}, features?: Feature[]) {
   let running: RunningServer;
   let port: number;
+  let DATABASE_URL: string | undefined;
   const visitors: Visitor[] = [];
   const start = async () => {
-    const settings = readSettings({ PORT: String(port), DATA_DIR: server.dataDir, ...environment });
-    running = await startServer(settings, {
-      webRoot: built('web'),
-      voiceProcessPath: built('server/voice.js'),
-      print: (line) => server.codes.read(line),
+    const settings = readSettings({
+      PORT: String(port),
+      DATA_DIR: server.dataDir,
+      DATABASE_URL,
+      ...environment,
     });
+    running = await startServer(
+      settings,
+      {
+        webRoot: built('web'),
+        voiceProcessPath: built('server/voice.js'),
+        print: (line) => server.codes.read(line),
+      },
+      features,
+    );
   };
   const server = {
     url: '',
@@ -29,6 +42,15 @@ export function useServer(environment: Record<string, string> = {}) {
     codes: new CodeInbox(),
     get database() {
       return running.database;
+    },
+    /** No route gives out roles yet. It takes effect at the next call or entry. */
+    async giveRole(event: { id: string }, user: User, role: Role) {
+      await running.database
+        .updateTable('memberships')
+        .set({ role })
+        .where('eventId', '=', event.id)
+        .where('userId', '=', user.id)
+        .execute();
     },
     async restart() {
       await running.close();
@@ -52,6 +74,7 @@ export function useServer(environment: Record<string, string> = {}) {
   };
   beforeAll(async () => {
     port = await freePort();
+    DATABASE_URL = await scratchDatabase();
     server.url = `http://127.0.0.1:${port}`;
     await start();
   });

@@ -29,13 +29,13 @@ export class MailServer {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
-      onData: async (stream, session, done) => {
-        const raw = await text(stream);
-        const to = session.envelope.rcptTo.map(({ address }) => address);
-        this.messages.push({ to, raw });
-        this.codes.read(`Sign-in code for ${to[0]}: ${/^Subject: (\d{6})/m.exec(raw)?.[1]}`);
-        done();
-      },
+      onData: (stream, session, done) =>
+        void text(stream).then((raw) => {
+          const to = session.envelope.rcptTo.map(({ address }) => address);
+          this.messages.push({ to, raw });
+          this.codes.read(`Sign-in code for ${to[0]}: ${/^Subject: (\d{6})/m.exec(raw)?.[1]}`);
+          done();
+        }),
     });
     // A client that is killed resets its connection.
     this.smtp.on('error', () => undefined);

@@ -1,5 +1,6 @@
 import { io, type Socket } from 'socket.io-client';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
+import { BATCH, type Told } from '~/protocol/live';
 import type { User } from './people';
 
 export const tokenOf = (user: User) => user.api.tokens.get()!.token;
@@ -45,6 +46,11 @@ export function rawSocket(server: { url: string }, auth: object): Promise<Socket
     auth,
   });
   return new Promise((resolve, reject) => {
+    // Listeners then need not care which notices came in one write.
+    socket.on(BATCH, (notices: Told[]) => {
+      for (const [name, data] of notices)
+        for (const listener of socket.listeners(name)) listener(data);
+    });
     socket.once('redirect', () => resolve(socket));
     socket.once('disconnect', () => reject({ code: 'disconnected' }));
     socket.once('connect_error', (error: any) => {
@@ -52,4 +58,12 @@ export function rawSocket(server: { url: string }, auth: object): Promise<Socket
       reject(error.data ?? error);
     });
   });
+}
+
+/** Every call that the server says it has, as `METHOD /path/{parameter}`. */
+export async function listRoutes(server: { url: string }) {
+  const { paths } = await (await fetch(`${server.url}/api/openapi.json`)).json();
+  return Object.entries<object>(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/^\/api/, '')}`),
+  );
 }

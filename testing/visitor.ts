@@ -2,7 +2,18 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { LiveConnection } from '~/client/live-connection';
 import { packPose } from '~/protocol/motion';
 import { RoomView } from '~/protocol/room-view';
-import type { Destination, Headcount, Place, Standing } from '~/protocol/socket';
+import {
+  type Destination,
+  GO_TO,
+  HEADCOUNT,
+  type Headcount,
+  PEERS,
+  type Place,
+  REDIRECT,
+  ROSTER,
+  STANDING,
+  type Standing,
+} from '~/protocol/socket';
 import type { User } from './people';
 
 /** Waits until the check holds, and fails with the check's own text if it never does. */
@@ -17,6 +28,7 @@ export async function until(check: () => unknown, timeoutMs = 15_000) {
 /** Someone in the venue with no browser: the app's own connection, and the room as they see it. */
 export class Visitor {
   readonly live: LiveConnection;
+  readonly stopFollowingPositions: () => void;
   room!: RoomView;
   standing?: Standing;
   headcount?: Headcount;
@@ -28,12 +40,13 @@ export class Visitor {
     place?: Place,
   ) {
     this.live = new LiveConnection(user.api, eventId, place);
-    this.live.socket
-      .on('redirect', (redirect) => (this.room = new RoomView(redirect, performance.now())))
-      .on('roster', (roster) => this.room.applyRoster(roster))
-      .on('peers', (frame) => this.room.applyFrame(frame, performance.now()))
-      .on('muted', (standing) => (this.standing = standing))
-      .on('headcount', (headcount) => (this.headcount = headcount));
+    this.live.on(REDIRECT, (redirect) => (this.room = new RoomView(redirect, performance.now())));
+    this.live.on(ROSTER, (roster) => this.room.applyRoster(roster));
+    this.stopFollowingPositions = this.live.on(PEERS, (frame) =>
+      this.room.applyFrame(frame, performance.now()),
+    );
+    this.live.on(STANDING, (standing) => (this.standing = standing));
+    this.live.on(HEADCOUNT, (headcount) => (this.headcount = headcount));
   }
 
   static enter(user: User, eventId: string, place?: Place) {
@@ -57,7 +70,7 @@ export class Visitor {
 
   async goTo(destination: Destination) {
     const before = this.room;
-    await this.live.goTo(destination);
+    await this.live.request(GO_TO, destination);
     await until(() => this.room !== before);
   }
 

@@ -1,8 +1,14 @@
 import { Audio, PeerConnection, type Track } from 'node-datachannel';
 import type { LiveConnection } from '~/client/live-connection';
-import { VOICE_LANES, type VoiceRequest, type VoiceSignal } from '~/protocol/voice';
+import {
+  SIGNAL_VOICE,
+  VOICE_LANES,
+  VOICE_SIGNAL,
+  type VoiceRequest,
+  type VoiceSignal,
+} from '~/protocol/voice';
 import { FRAME_TICKS } from '~/server/voice/rtp';
-import { AUDIO_LEVEL_URI, readCredentials, writeSdp, type Credentials } from '~/server/voice/sdp';
+import { AUDIO_LEVEL_URI, type Credentials, readCredentials, writeSdp } from '~/server/voice/sdp';
 
 export const FORMAT = { opusPayloadType: 111, audioLevelId: 1 };
 export const SPEECH_LEVEL = 25;
@@ -54,8 +60,8 @@ export interface Signalling {
 }
 
 export const signallingOf = (live: LiveConnection): Signalling => ({
-  send: (request) => live.sendVoice(request),
-  listen: (listener) => live.socket.on('voice', listener),
+  send: (request) => void live.request(SIGNAL_VOICE, request),
+  listen: (listener) => live.on(VOICE_SIGNAL, listener),
 });
 
 /** A voice connection with no browser, on loopback. Its packets hold no real sound. */

@@ -1,10 +1,10 @@
 import mitt from 'mitt';
 import {
-  readBridgeMessage,
-  toWorldSchema,
   type DataByType,
   type FromWorld,
+  readBridgeMessage,
   type ToWorld,
+  toWorldSchema,
 } from '~/protocol/bridge';
 
 declare global {

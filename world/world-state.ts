@@ -1,5 +1,5 @@
 import type { Avatar } from '~/protocol/avatar';
-import { SendPolicy, type Pose } from '~/protocol/motion';
+import { type Pose, SendPolicy } from '~/protocol/motion';
 import { RoomView } from '~/protocol/room-view';
 import type { Spot } from '~/protocol/venue/types';
 import type { Bridge } from './bridge';

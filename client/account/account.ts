@@ -1,54 +1,52 @@
-import { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 import { Api } from '~/client/api';
-import { failureCode } from '~/client/failure';
-import { storage } from '~/src/hooks/device/storage';
-import { clearUserStorage } from '~/client/user-storage';
-import { Store } from '~/src/hooks/store';
-import { fixedServer } from '~/src/hooks/account/fixedServer';
-import { openTokenVault } from '~/src/hooks/account/tokenVault';
+import type { TokenStore } from '~/client/http';
+import { type DeviceStorage, UserStorage } from '~/client/user-storage';
 
 const SERVER_KEY = 'foyer.server';
+
+export interface Device {
+  storage: DeviceStorage;
+  /** The server that is built into the app. Without one, the user is asked. */
+  fixedServer: string | null;
+  openTokenVault: (server: string, onChange: () => void) => Promise<TokenStore>;
+  /** Drops whatever was fetched for the user before. */
+  forgetCache: () => void;
+}
 
 /** Which server the app talks to, and whether it is signed in there. */
 export class Account {
   /** Null until the device's storage is read. `baseUrl` is empty until a server is chosen. */
-  readonly state = new Store<{ api: Api; signedIn: boolean } | null>(null);
+  readonly state = createStore<{ api: Api; signedIn: boolean } | null>(() => null);
+  readonly storage: UserStorage;
 
-  // Calls are made even offline, so that they fail with a message and do not wait unseen.
-  readonly queries = new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        refetchOnReconnect: true,
-        gcTime: Infinity,
-        retry: (failures, error) => failures < 1 && failureCode(error) === 'network',
-      },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
+  constructor(private readonly device: Device) {
+    this.storage = new UserStorage(device.storage);
+  }
 
   async restore(): Promise<void> {
+    const { fixedServer, storage } = this.device;
     await this.connect(fixedServer ?? (await storage.getItem(SERVER_KEY)) ?? '');
   }
 
   async chooseServer(server: string): Promise<Api> {
-    const current = this.state.get()?.api;
+    const current = this.state.getState()?.api;
     if (current?.baseUrl === server) return current;
-    await storage.setItem(SERVER_KEY, server);
+    await this.device.storage.setItem(SERVER_KEY, server);
     return this.connect(server);
   }
 
   private async connect(server: string): Promise<Api> {
     const publish = (): void => {
       const signedIn = api.tokens.get() !== null;
-      const before = this.state.get();
+      const before = this.state.getState();
       if (before?.api === api && before.signedIn === signedIn) return;
-      this.state.set({ api, signedIn });
+      this.state.setState({ api, signedIn });
       // Cleared on the way in too: whatever was cached belongs to whoever was here before.
-      if (before) this.queries.clear();
-      if (before?.signedIn) void clearUserStorage();
+      if (before) this.device.forgetCache();
+      if (before?.signedIn) void this.storage.clear();
     };
-    const api = new Api(server, await openTokenVault(server, publish));
+    const api = new Api(server, await this.device.openTokenVault(server, publish));
     publish();
     return api;
   }

@@ -1,3 +1,4 @@
+import { expect, test } from 'vitest';
 import { isLoopback, readOrigin } from './server-address';
 
 test.each([

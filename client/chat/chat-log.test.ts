@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { SEND_CHAT } from '~/protocol/chat';
 import { useServer } from '~/testing/in-process';
 import type { User } from '~/testing/people';
 import { until, Visitor } from '~/testing/visitor';
@@ -52,7 +53,7 @@ test('after a drop, missed messages arrive, hidden ones go, and unsent ones are 
   const { host, event, guests } = await server.party(4);
   const away = await chatAs(host, event.id, onTestFinished);
   const talkers = await Promise.all(guests.map((guest) => server.enter(guest, event.id)));
-  await talkers[0]!.live.sendChat({ id: 'rude-remark', channel: 'event', body: 'rude' });
+  await talkers[0]!.live.request(SEND_CHAT, { id: 'rude-remark', channel: 'event', body: 'rude' });
   await until(() => away.bodies().length === 1);
 
   const retryNow = away.visitor.live.retryNow;
@@ -63,7 +64,11 @@ test('after a drop, missed messages arrive, hidden ones go, and unsent ones are 
   await host.api.hideMessage(event.id, 'rude-remark');
   const missed = Array.from({ length: 80 }, (_, index) => `missed ${index}`);
   for (const [index, body] of missed.entries())
-    await talkers[index % 4]!.live.sendChat({ id: `message-${index}`, channel: 'event', body });
+    await talkers[index % 4]!.live.request(SEND_CHAT, {
+      id: `message-${index}`,
+      channel: 'event',
+      body,
+    });
   retryNow.call(away.visitor.live);
 
   await until(
@@ -83,8 +88,8 @@ test("a zone's messages go to that zone, and wait there for those who come later
   const { host, event, guests } = await server.party(1);
   const inHall = await chatAs(host, event.id, onTestFinished);
   const inLounge = await server.enter(guests[0]!, event.id, { zoneId: 'lounge' });
-  await inLounge.live.sendChat({ id: 'lounge-talk', channel: 'lounge', body: 'Coffee?' });
-  await inLounge.live.sendChat({ id: 'event-talk', channel: 'event', body: 'Hello' });
+  await inLounge.live.request(SEND_CHAT, { id: 'lounge-talk', channel: 'lounge', body: 'Coffee?' });
+  await inLounge.live.request(SEND_CHAT, { id: 'event-talk', channel: 'event', body: 'Hello' });
   await until(() => inHall.bodies().length === 1);
   expect(inHall.bodies('lounge')).toEqual([]);
   await inHall.visitor.goTo({ zoneId: 'lounge' });
@@ -92,6 +97,6 @@ test("a zone's messages go to that zone, and wait there for those who come later
   await host.api.hideMessage(event.id, 'lounge-talk');
   await until(() => inHall.bodies('lounge').length === 0);
   await expect(
-    inHall.visitor.live.sendChat({ id: 'event-talk', channel: 'event', body: 'Mine' }),
+    inHall.visitor.live.request(SEND_CHAT, { id: 'event-talk', channel: 'event', body: 'Mine' }),
   ).rejects.toMatchObject({ code: 'conflict' });
 });

@@ -1,9 +1,18 @@
-import { EVENT_CHANNEL, type ChatDraft, type ChatMessage } from '~/protocol/chat';
-import { SECOND } from '~/protocol/limits';
+import { createStore } from 'zustand/vanilla';
 import type { Api } from '~/client/api';
-import { failureCode, type FailureCode } from '~/client/failure';
+import { type FailureCode, failureCode } from '~/client/failure';
 import type { LiveConnection } from '~/client/live-connection';
 import { randomId } from '~/client/random-id';
+import {
+  CHAT_HIDDEN,
+  CHAT_MESSAGES,
+  type ChatDraft,
+  type ChatMessage,
+  EVENT_CHANNEL,
+  SEND_CHAT,
+} from '~/protocol/chat';
+import { SECOND } from '~/protocol/limits';
+import { REDIRECT } from '~/protocol/socket';
 
 const CATCH_UP_RETRY_MS = 3 * SECOND;
 /** How much of a channel stays in memory while nobody reads it. The rest is paged in again. */
@@ -37,9 +46,8 @@ export const EMPTY_CHANNEL: Channel = {
 
 /** The chat of one visit: each message once and in the server's order, across drops and retries. */
 export class ChatLog {
-  state: ChatState;
+  readonly store = createStore<ChatState>(() => ({ channels: {}, outbox: [] }));
 
-  private readonly listeners = new Set<() => void>();
   private readonly hidden = new Set<string>();
   private readonly readUpTo = new Map<string, number>();
   private readonly catchUps = new Map<string, number>();
@@ -52,20 +60,18 @@ export class ChatLog {
     private readonly selfId: string,
     unsent: readonly ChatDraft[] = [],
   ) {
-    this.state = {
-      channels: {},
-      outbox: unsent.map((draft) => ({ ...draft, failure: 'network' })),
-    };
-    live.socket.on('chat:msg', (messages) => this.receive(messages));
-    live.socket.on('chat:hidden', (id) => this.hide(id));
-    live.socket.on('disconnect', () => (this.zoneId = null));
-    live.socket.on('redirect', ({ zoneId }) => this.onArrival(zoneId));
+    this.setOutbox(unsent.map((draft) => ({ ...draft, failure: 'network' })));
+    live.on(CHAT_MESSAGES, (messages) => this.receive(messages));
+    live.on(CHAT_HIDDEN, (ids) => ids.forEach((id) => this.hide(id)));
+    live.on(REDIRECT, ({ zoneId }) => this.onArrival(zoneId));
+    live.onStatus(({ state }) => {
+      if (state !== 'live') this.zoneId = null;
+    });
   }
 
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  get state(): ChatState {
+    return this.store.getState();
+  }
 
   send(channel: string, body: string): void {
     const draft = { id: randomId(), channel, body, failure: null };
@@ -81,7 +87,7 @@ export class ChatLog {
         this.state.outbox.map((draft) => (draft.id === id ? { ...draft, failure } : draft)),
       );
     mark(null);
-    this.live.sendChat({ id, channel: outgoing.channel, body: outgoing.body }).then(
+    this.live.request(SEND_CHAT, { id, channel: outgoing.channel, body: outgoing.body }).then(
       (message) => this.receive([message]),
       (error: unknown) => mark(failureCode(error)),
     );
@@ -189,18 +195,13 @@ export class ChatLog {
     ).length;
     const { channels, outbox } = this.state;
     const delivered = outbox.some(({ id }) => byId.has(id));
-    this.publish({
+    this.store.setState({
       channels: { ...channels, [name]: { ...channel, messages, unread } },
       outbox: delivered ? outbox.filter(({ id }) => !byId.has(id)) : outbox,
     });
   }
 
   private setOutbox(outbox: readonly Outgoing[]): void {
-    this.publish({ ...this.state, outbox });
-  }
-
-  private publish(state: ChatState): void {
-    this.state = state;
-    for (const listener of this.listeners) listener();
+    this.store.setState({ outbox });
   }
 }

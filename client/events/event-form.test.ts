@@ -1,8 +1,8 @@
 import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { issueText } from '~/client/format/failure-text';
 import type { EventView } from '~/protocol/event';
 import { HOUR, MINUTE } from '~/protocol/limits';
-import '~/testing/seed-properties';
-import { startI18n } from '~/locales/index';
 import {
   changedFields,
   eventFormSchema,
@@ -10,8 +10,6 @@ import {
   movedEnd,
   newEventValues,
 } from './event-form';
-
-startI18n();
 
 const zones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
 const instants = fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2036, 0) });
@@ -58,7 +56,9 @@ test.each([
     title: 'Talk',
   };
   const { error } = eventFormSchema().safeParse({ ...good, [name]: value });
-  expect(error?.issues).toMatchObject([{ path: [name], message }]);
+  expect(error?.issues.map((issue) => [issue.path, issueText(issue.message)])).toEqual([
+    [[name], message],
+  ]);
 });
 
 test('the end moves with the start, once the start is a whole time', () => {

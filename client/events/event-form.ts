@@ -1,17 +1,26 @@
 import { t } from 'i18next';
 import { DateTime } from 'luxon';
 import * as z from 'zod';
+import { zoneLabel } from '~/client/format/times';
+import { fromWallTime, toWallTime } from '~/client/format/wall-time';
 import {
-  eventInputSchema,
   type EventInput,
+  eventInputSchema,
   type EventPatch,
   type EventView,
 } from '~/protocol/event';
 import { LIMITS, MINUTE } from '~/protocol/limits';
 import { compact } from '~/protocol/text';
-import type { EventFormValues } from '~/src/types/forms';
-import { zoneLabel } from '~/client/format/times';
-import { fromWallTime, toWallTime } from '~/client/format/wall-time';
+
+/** The event form as typed. Its times are a wall clock's in `timeZone`, as in 2027-03-28T10:00. */
+export interface EventFormValues {
+  title: string;
+  type: string;
+  startsAt: string;
+  endsAt: string;
+  timeZone: string;
+  capacity: string;
+}
 
 const QUARTER_HOUR = 15 * MINUTE;
 type TimeField = 'startsAt' | 'endsAt';

@@ -1,7 +1,7 @@
 import {
-  expect,
   type Browser,
   type BrowserContextOptions,
+  expect,
   type Locator,
   type Page,
 } from '@playwright/test';

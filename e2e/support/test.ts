@@ -1,9 +1,9 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, type Page, test as base } from '@playwright/test';
 import type { EventInput, EventView } from '~/protocol/event';
 import { newMember, publishEvent, signUp, type User } from '~/testing/people';
 import { ServerProcess } from '~/testing/server-process';
 import { Visitor } from '~/testing/visitor';
-import { openDevice, type DeviceOptions } from './pages';
+import { type DeviceOptions, openDevice } from './pages';
 
 interface Fixtures {
   /** Opens a page on a new device. An uncaught error in it fails the test. */

@@ -1,5 +1,5 @@
-import type { Frame } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
+import type { Frame } from '@playwright/test';
 import { chromiumOptions } from '~/testing/chromium';
 
 /** Made with espeak-ng. Noise suppression would remove a plain tone. */

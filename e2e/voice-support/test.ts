@@ -1,7 +1,7 @@
-import type { EventView } from '~/protocol/event';
-import type { User } from '~/testing/people';
 import type { DeviceOptions } from '~/e2e/support/pages';
 import { test as base } from '~/e2e/support/test';
+import type { EventView } from '~/protocol/event';
+import type { User } from '~/testing/people';
 import { Attendee } from './attendee';
 import { talkingChromium } from './ears';
 

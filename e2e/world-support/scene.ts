@@ -1,7 +1,7 @@
 import { expect, type Frame } from '@playwright/test';
-import type { WorldStats } from '~/world/scene';
 import type { User } from '~/testing/people';
 import type { Visitor } from '~/testing/visitor';
+import type { WorldStats } from '~/world/scene';
 
 /** What the last frame drew; undefined until the 3D view has loaded. */
 export const statsOf = (world: Frame) =>

@@ -1,4 +1,4 @@
-import { expect, type Browser } from '@playwright/test';
+import { type Browser, expect } from '@playwright/test';
 import { button, field, openDevice, pressEnter, signInThroughForm } from '~/e2e/support/pages';
 import { Attendee } from '~/e2e/voice-support/attendee';
 import { installEars } from '~/e2e/voice-support/ears';

@@ -52,7 +52,7 @@ const sittingGroup = (x: number, z: number): Furniture[] => [
 // The aisle, 3 m to each side of the middle, stays clear from the doors to the screen.
 const hall: Zone = {
   id: 'hall',
-  name: 'Main hall',
+  name: 'venues.playhouse.hall',
   width: 22,
   depth: 32,
   height: 7,
@@ -85,7 +85,7 @@ const hall: Zone = {
 
 const lounge: Zone = {
   id: 'lounge',
-  name: 'Lounge',
+  name: 'venues.playhouse.lounge',
   width: 20,
   depth: 20,
   height: 5,
@@ -119,7 +119,7 @@ const lounge: Zone = {
 // The middle stays empty: forty people stand there within earshot of each other.
 const meetingRoom: Zone = {
   id: 'meeting',
-  name: 'Meeting room',
+  name: 'venues.playhouse.meeting',
   width: 12,
   depth: 12,
   height: 4.5,
@@ -141,7 +141,7 @@ const meetingRoom: Zone = {
 
 export const PLAYHOUSE: Venue = {
   id: 'playhouse',
-  name: 'The Playhouse',
+  name: 'venues.playhouse.name',
   zones: [hall, lounge, meetingRoom],
   maxPerZone: 100,
 };

@@ -1,3 +1,5 @@
+import type { WordKey } from '~/locales';
+
 /**
  * Each zone is a room of its own, centred on the origin and measured in metres. `y` is up.
  * A yaw of 0 faces +z and a yaw of π/2 faces +x, as with three.js's `rotation.y`.
@@ -45,7 +47,7 @@ export interface Furniture extends Area {
 
 export interface Zone {
   id: string;
-  name: string;
+  name: WordKey;
   width: number;
   depth: number;
   height: number;
@@ -57,7 +59,7 @@ export interface Zone {
 
 export interface Venue {
   id: string;
-  name: string;
+  name: WordKey;
   /** The first zone is where people arrive, and has the stage. */
   zones: readonly [Zone, ...Zone[]];
   maxPerZone: number;

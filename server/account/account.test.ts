@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { randomAvatar } from '~/protocol/avatar';
+import { SEND_CHAT } from '~/protocol/chat';
 import { useServer } from '~/testing/in-process';
 import { liveTimes, publishEvent, signUp } from '~/testing/people';
 import { call, tokenOf } from '~/testing/raw';
@@ -41,7 +42,7 @@ test('deleting an account ends its tokens and events, frees its seats and unsign
   await host.api.join(own.joinCode!);
   const inOwn = await server.enter(host, own.id);
   const speaker = await server.enter(leaver!, event.id);
-  await speaker.live.sendChat({ id: 'goodbye-1', channel: 'event', body: 'Bye' });
+  await speaker.live.request(SEND_CHAT, { id: 'goodbye-1', channel: 'event', body: 'Bye' });
   const token = tokenOf(leaver!);
 
   await leaver!.api.deleteAccount();

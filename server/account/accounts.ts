@@ -1,16 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { DEFAULT_AVATAR, type Avatar } from '~/protocol/avatar';
+import type { Avatar } from '~/protocol/avatar';
 import type { Me, ProfileInput } from '~/protocol/profile';
-import { foldForSearch } from '~/protocol/text';
-import type { Database, EventRow, UserRow } from '~/server/storage/tables';
-
-const UNNAMED = 'Guest';
-
-export const shownName = (user: Pick<UserRow, 'displayName'>): string =>
-  user.displayName ?? UNNAMED;
-
-export const shownAvatar = (user: Pick<UserRow, 'avatar'>): Avatar =>
-  user.avatar === null ? DEFAULT_AVATAR : (JSON.parse(user.avatar) as Avatar);
+import { lockEvent } from '~/server/core/access';
+import { saveEvent } from '~/server/core/events';
+import { lockUser, notSignedIn, shownAvatar } from '~/server/core/users';
+import type { Database, UserRow } from '~/server/storage/tables';
 
 export const toMe = (user: UserRow): Me => ({
   id: user.id,
@@ -22,23 +15,6 @@ export const toMe = (user: UserRow): Me => ({
   createdAt: new Date(user.createdAt).toISOString(),
 });
 
-export const searchTextOf = (user: Pick<UserRow, 'displayName' | 'title' | 'company'>): string =>
-  foldForSearch([shownName(user), user.title, user.company].join(' '));
-
-export async function findOrCreateUser(database: Database, email: string): Promise<string> {
-  const blank = { displayName: null, title: null, company: null };
-  const { id } = await database
-    .insertInto('users')
-    .values({ id: randomUUID(), email, searchText: searchTextOf(blank), createdAt: Date.now() })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
-}
-
-export const readUser = (database: Database, userId: string): Promise<UserRow> =>
-  database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
-
 const updateUser = (
   database: Database,
   userId: string,
@@ -49,7 +25,7 @@ const updateUser = (
     .set(change)
     .where('id', '=', userId)
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(notSignedIn);
 
 export function saveProfile(
   database: Database,
@@ -58,13 +34,10 @@ export function saveProfile(
 ): Promise<UserRow> {
   const emptyAsNull = (text: string | null | undefined): string | null | undefined =>
     text === '' ? null : text;
-  return database.transaction().execute(async (transaction) => {
-    const user = await updateUser(transaction, userId, {
-      displayName: input.displayName,
-      title: emptyAsNull(input.title),
-      company: emptyAsNull(input.company),
-    });
-    return updateUser(transaction, userId, { searchText: searchTextOf(user) });
+  return updateUser(database, userId, {
+    displayName: input.displayName,
+    title: emptyAsNull(input.title),
+    company: emptyAsNull(input.company),
   });
 }
 
@@ -72,17 +45,18 @@ export const saveAvatar = (database: Database, userId: string, avatar: Avatar): 
   updateUser(database, userId, { avatar: JSON.stringify(avatar) });
 
 /**
- * Frees the user's seats, deletes their drafts and ends their events, which it returns. The schema
- * then takes their sessions and memberships, and leaves their messages without a sender.
+ * Frees the user's seats, deletes their drafts and ends their events, whose ids it returns. The schema
+ * then takes their sign-ins and memberships, and leaves their messages without a sender.
  */
-export function deleteAccount(database: Database, userId: string): Promise<EventRow[]> {
+export function deleteAccount(database: Database, userId: string): Promise<string[]> {
   const now = Date.now();
   return database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
     const seats = transaction
       .selectFrom('memberships')
       .select('eventId')
       .where('userId', '=', userId)
-      .where('state', '=', 'joined');
+      .where('hasSeat', '=', 1);
     await transaction
       .updateTable('events')
       .set((event) => ({ seatsTaken: event('seatsTaken', '-', 1) }))
@@ -93,15 +67,18 @@ export function deleteAccount(database: Database, userId: string): Promise<Event
       .where('ownerId', '=', userId)
       .where('publishedAt', 'is', null)
       .execute();
-    const ended = await transaction
-      .updateTable('events')
-      .set({ endedAt: now })
+    const running = await transaction
+      .selectFrom('events')
+      .select('id')
       .where('ownerId', '=', userId)
       .where('endedAt', 'is', null)
       .where('endsAt', '>', now)
-      .returningAll()
       .execute();
+    for (const { id } of running) {
+      const event = await lockEvent(transaction, id);
+      if (event?.endedAt === null) await saveEvent(transaction, event, { endedAt: now });
+    }
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
-    return ended;
+    return running.map(({ id }) => id);
   });
 }

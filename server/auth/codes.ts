@@ -1,13 +1,25 @@
-import { createHmac, randomBytes, randomInt } from 'node:crypto';
+import { createHmac, randomInt } from 'node:crypto';
 import { LIMITS } from '~/protocol/limits';
-import { tooMany } from '~/server/limiter';
-import { Refusal } from '~/server/refusal';
+import { tooMany } from '~/server/core/limiter';
+import { fieldRefusal, Refusal } from '~/server/core/refusal';
+import { secretNamed } from '~/server/storage/secrets';
 import type { Database } from '~/server/storage/tables';
 
 const MAX_FAILURES = 5;
 /** Counted from the last wrong try. No shorter than a code's life, so no code gets a sixth. */
 const FAILURE_MEMORY_MS = LIMITS.signInCodeLifetimeMs;
-const WRONG_CODE = 'That code is wrong or has expired';
+
+declare module '~/server/storage/tables' {
+  interface Tables {
+    signInCodes: {
+      email: string;
+      codeHash: string;
+      expiresAt: number;
+      failures: number;
+      failedAt: number;
+    };
+  }
+}
 
 /** One-time sign-in codes. An address has one at a time, and its wrong tries outlast the code. */
 export class SignInCodes {
@@ -17,18 +29,7 @@ export class SignInCodes {
   ) {}
 
   static async open(database: Database): Promise<SignInCodes> {
-    const name = 'sign-in-codes';
-    await database
-      .insertInto('secrets')
-      .values({ name, value: randomBytes(32).toString('base64url') })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    const { value } = await database
-      .selectFrom('secrets')
-      .select('value')
-      .where('name', '=', name)
-      .executeTakeFirstOrThrow();
-    return new SignInCodes(database, value);
+    return new SignInCodes(database, await secretNamed(database, 'sign-in-codes'));
   }
 
   async issue(email: string): Promise<string> {
@@ -58,7 +59,7 @@ export class SignInCodes {
       const row = await ofAddress.set({ email }).returningAll().executeTakeFirst();
       const failures = row && now < row.failedAt + FAILURE_MEMORY_MS ? row.failures : 0;
       if (row && failures >= MAX_FAILURES)
-        return tooMany('wrong codes', row.failedAt + FAILURE_MEMORY_MS - now);
+        return tooMany('signIn.rates.wrongCodes', row.failedAt + FAILURE_MEMORY_MS - now);
       if (row && now < row.expiresAt) {
         if (row.codeHash === this.hash(email, code)) {
           await transaction.deleteFrom('signInCodes').where('email', '=', email).execute();
@@ -66,7 +67,7 @@ export class SignInCodes {
         }
         await ofAddress.set({ failures: failures + 1, failedAt: now }).execute();
       }
-      return new Refusal('wrong_code', WRONG_CODE, { code: WRONG_CODE });
+      return fieldRefusal('code', { key: 'signIn.refusals.wrongCode' }, 'wrong_code');
     });
     if (outcome instanceof Refusal) throw outcome;
     return outcome;

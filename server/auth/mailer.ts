@@ -2,7 +2,7 @@ import nodemailer from 'nodemailer';
 import type { Logger } from 'pino';
 import type { CodeReply } from '~/protocol/auth';
 import { LIMITS, MINUTE, SECOND } from '~/protocol/limits';
-import { Refusal } from '~/server/refusal';
+import { refusal } from '~/server/core/refusal';
 import type { Settings } from '~/server/settings';
 
 // Nodemailer's own timeouts run to minutes, and someone is waiting at the sign-in form.
@@ -51,10 +51,7 @@ export function createMailer(
         });
       } catch (error) {
         log.error({ reason: (error as Error).message }, 'A sign-in code could not be mailed');
-        throw new Refusal(
-          'mail_unavailable',
-          'The mail server did not take the code. Check the address, or try again shortly',
-        );
+        throw refusal('mail_unavailable', 'signIn.refusals.mailUnavailable');
       }
     },
     close: () => transport.close(),

@@ -1,27 +1,29 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Tokens } from '~/protocol/auth';
 import { DAY, HOUR } from '~/protocol/limits';
-import { Refusal } from '~/server/refusal';
+import type { Identity } from '~/server/core/identity';
+import { notSignedIn } from '~/server/core/users';
 import type { Database } from '~/server/storage/tables';
 
 const TOKEN_LIFETIME_MS = HOUR;
 /** Counted from the last refresh. */
 const SIGN_IN_LIFETIME_MS = 90 * DAY;
 
-export interface Caller {
-  userId: string;
-  sessionId: string;
+declare module '~/server/storage/tables' {
+  interface Tables {
+    signIns: { id: string; userId: string; refreshHash: string; expiresAt: number };
+    accessTokens: { hash: string; signInId: string; expiresAt: number };
+  }
 }
 
 const newToken = (): string => randomBytes(32).toString('base64url');
 const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
-const notSignedIn = (): Refusal => new Refusal('unauthorized', 'Sign in to go on');
 
-async function issueToken(database: Database, sessionId: string): Promise<string> {
+async function issueToken(database: Database, signInId: string): Promise<string> {
   const token = newToken();
   await database
     .insertInto('accessTokens')
-    .values({ hash: hashOf(token), sessionId, expiresAt: Date.now() + TOKEN_LIFETIME_MS })
+    .values({ hash: hashOf(token), signInId, expiresAt: Date.now() + TOKEN_LIFETIME_MS })
     .execute();
   return token;
 }
@@ -30,7 +32,7 @@ export async function startSignIn(transaction: Database, userId: string): Promis
   const id = randomUUID();
   const refreshToken = newToken();
   await transaction
-    .insertInto('sessions')
+    .insertInto('signIns')
     .values({
       id,
       userId,
@@ -43,7 +45,7 @@ export async function startSignIn(transaction: Database, userId: string): Promis
 
 export async function findSignIn(database: Database, refreshToken: string): Promise<string> {
   const { id } = await database
-    .selectFrom('sessions')
+    .selectFrom('signIns')
     .select('id')
     .where('refreshHash', '=', hashOf(refreshToken))
     .where('expiresAt', '>', Date.now())
@@ -52,34 +54,38 @@ export async function findSignIn(database: Database, refreshToken: string): Prom
 }
 
 /** The refresh token stays the same, so that a reply lost on a bad network signs nobody out. */
-export function renewSignIn(database: Database, sessionId: string): Promise<string> {
+export function renewSignIn(database: Database, signInId: string): Promise<string> {
   return database.transaction().execute(async (transaction) => {
     await transaction
-      .updateTable('sessions')
+      .updateTable('signIns')
       .set({ expiresAt: Date.now() + SIGN_IN_LIFETIME_MS })
-      .where('id', '=', sessionId)
+      .where('id', '=', signInId)
       .returning('id')
       .executeTakeFirstOrThrow(notSignedIn);
-    return issueToken(transaction, sessionId);
+    return issueToken(transaction, signInId);
   });
 }
 
-export function authenticate(database: Database, token: string): Promise<Caller> {
-  return database
-    .selectFrom('accessTokens')
-    .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
-    .select(['userId', 'sessionId'])
-    .where('hash', '=', hashOf(token))
-    .where('accessTokens.expiresAt', '>', Date.now())
-    .executeTakeFirstOrThrow(notSignedIn);
-}
+export const embeddedIdentity = (database: Database): Identity => ({
+  authenticate: (token) =>
+    database
+      .selectFrom('accessTokens')
+      .innerJoin('signIns', 'signIns.id', 'signInId')
+      .select(['userId', 'signInId'])
+      .where('hash', '=', hashOf(token))
+      .where('accessTokens.expiresAt', '>', Date.now())
+      .executeTakeFirstOrThrow(notSignedIn),
+  isSignedIn: async ({ signInId }) =>
+    (await database.selectFrom('signIns').select('id').where('id', '=', signInId).execute())
+      .length > 0,
+});
 
-export async function endSignIn(database: Database, sessionId: string): Promise<void> {
-  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+export async function endSignIn(database: Database, signInId: string): Promise<void> {
+  await database.deleteFrom('signIns').where('id', '=', signInId).execute();
 }
 
 export async function forgetExpiredSignIns(database: Database): Promise<void> {
-  for (const table of ['accessTokens', 'sessions'] as const) {
+  for (const table of ['accessTokens', 'signIns'] as const) {
     await database.deleteFrom(table).where('expiresAt', '<', Date.now()).execute();
   }
 }

@@ -1,42 +1,73 @@
+import { setImmediate as nextLoop } from 'node:timers/promises';
 import {
-  EVENT_CHANNEL,
   type ChatDraft,
   type ChatMessage,
+  EVENT_CHANNEL,
   type HistoryQuery,
 } from '~/protocol/chat';
 import type { Page } from '~/protocol/paging';
+import type { Role } from '~/protocol/permissions';
 import { findZone, venueById } from '~/protocol/venue/catalog';
-import { shownName } from '~/server/account/accounts';
-import { requireMember, requireNotEnded, withEventLocked } from '~/server/events/access';
-import { saveEvent } from '~/server/events/lifecycle';
-import { fieldRefusal, Refusal } from '~/server/refusal';
-import type { Database, EventRow, MessageRow } from '~/server/storage/tables';
+import type { Zone } from '~/protocol/venue/types';
+import { type Asker, requireNotEnded, withEventLocked } from '~/server/core/access';
+import { saveEvent } from '~/server/core/events';
+import { fieldRefusal, refusal } from '~/server/core/refusal';
+import { shownName } from '~/server/core/users';
+import type { Database, EventRow, Flag } from '~/server/storage/tables';
 
-export const toMessage = (row: MessageRow, senderName: string | null): ChatMessage => ({
+const ERASED_AT_ONCE = 250;
+
+interface MessageRow {
+  eventId: string;
+  id: string;
+  seq: number;
+  channel: string;
+  senderId: string | null;
+  body: string;
+  sentAt: number;
+  hidden: Flag;
+}
+
+declare module '~/server/storage/tables' {
+  interface Tables {
+    messages: MessageRow;
+  }
+}
+
+export const toMessage = (
+  row: MessageRow,
+  senderName: string | null,
+  senderRole: Role | null,
+): ChatMessage => ({
   id: row.id,
   seq: row.seq,
   channel: row.channel,
   senderId: row.senderId,
   senderName,
+  senderRole,
   body: row.body,
   sentAt: new Date(row.sentAt).toISOString(),
 });
 
-function requireChannel(event: EventRow, channel: string): void {
-  if (channel !== EVENT_CHANNEL && !findZone(venueById(event.scenarioId), channel)) {
-    throw fieldRefusal('channel', `The channel is "${EVENT_CHANNEL}" or a zone's id`);
-  }
+/** Null for the event's own channel. */
+function zoneOfChannel(event: EventRow, channel: string): Zone | null {
+  if (channel === EVENT_CHANNEL) return null;
+  const zone = findZone(venueById(event.scenarioId), channel);
+  if (zone) return zone;
+  throw fieldRefusal('channel', {
+    key: 'chat.fields.badChannel',
+    values: { channel: EVENT_CHANNEL },
+  });
 }
 
 /** Stores a message under the event's next number. A retry gets the stored one, and `isNew: false`. */
 export function storeMessage(
   database: Database,
-  eventId: string,
-  senderId: string,
+  sender: Asker & { zoneId: string },
   draft: ChatDraft,
 ): Promise<{ row: MessageRow; isNew: boolean }> {
-  return withEventLocked(database, eventId, async (transaction) => {
-    const { event } = await requireMember(transaction, eventId, senderId);
+  const { eventId, userId: senderId } = sender;
+  return withEventLocked(database, sender, 'chat.send', async (transaction, { event }) => {
     const stored = await transaction
       .selectFrom('messages')
       .selectAll()
@@ -44,9 +75,11 @@ export function storeMessage(
       .where('id', '=', draft.id)
       .executeTakeFirst();
     if (stored?.senderId === senderId) return { row: stored, isNew: false };
-    if (stored) throw new Refusal('conflict', "Someone else's message has that id");
+    if (stored) throw refusal('conflict', 'chat.refusals.idTaken');
     requireNotEnded(event);
-    requireChannel(event, draft.channel);
+    const zone = zoneOfChannel(event, draft.channel);
+    if (zone && zone.id !== sender.zoneId)
+      throw refusal('forbidden', 'chat.refusals.notInRoom', { zone: { key: zone.name } });
     const row: MessageRow = {
       ...draft,
       eventId,
@@ -55,7 +88,7 @@ export function storeMessage(
       sentAt: Date.now(),
       hidden: 0,
     };
-    await saveEvent(transaction, eventId, { lastMessageSeq: row.seq });
+    await saveEvent(transaction, event, { lastMessageSeq: row.seq });
     await transaction.insertInto('messages').values(row).execute();
     return { row, isNew: true };
   });
@@ -67,22 +100,25 @@ export async function readHistory(
   event: EventRow,
   { channel, cursor, limit }: HistoryQuery,
 ): Promise<Page<ChatMessage>> {
-  requireChannel(event, channel);
+  zoneOfChannel(event, channel);
   const rows = await database
     .selectFrom('messages')
-    .leftJoin('users', 'users.id', 'messages.senderId')
+    .leftJoin('users', 'users.id', 'senderId')
+    .leftJoin('memberships', (join) =>
+      join.onRef('memberships.eventId', '=', 'messages.eventId').onRef('userId', '=', 'senderId'),
+    )
     .selectAll('messages')
-    .select('displayName')
-    .where('eventId', '=', event.id)
+    .select(['displayName', 'role'])
+    .where('messages.eventId', '=', event.id)
     .where('channel', '=', channel)
     .where('hidden', '=', 0)
-    .where('seq', '<', Number(cursor ?? event.lastMessageSeq + 1))
+    .where('seq', '<', Math.min(Number(cursor ?? Infinity), event.lastMessageSeq + 1))
     .orderBy('seq', 'desc')
     .limit(limit + 1)
     .execute();
   const items = rows
     .slice(0, limit)
-    .map((row) => toMessage(row, row.senderId === null ? null : shownName(row)));
+    .map((row) => toMessage(row, row.senderId === null ? null : shownName(row), row.role));
   return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.seq) : null };
 }
 
@@ -97,5 +133,18 @@ export async function hideMessage(
     .where('eventId', '=', eventId)
     .where('id', '=', messageId)
     .returning('id')
-    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'Message not found'));
+    .executeTakeFirstOrThrow(() => refusal('not_found', 'chat.refusals.notFound'));
+}
+
+export async function eraseMessages(database: Database, eventId: string): Promise<void> {
+  const some = database
+    .selectFrom('messages')
+    .select('id')
+    .where('eventId', '=', eventId)
+    .limit(ERASED_AT_ONCE);
+  const step = database
+    .deleteFrom('messages')
+    .where('eventId', '=', eventId)
+    .where('id', 'in', some);
+  while ((await step.executeTakeFirst()).numDeletedRows > 0) await nextLoop();
 }

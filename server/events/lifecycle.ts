@@ -1,87 +1,37 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import type * as z from 'zod';
-import type { eventInputSchema, EventPatch } from '~/protocol/event';
+import { randomInt } from 'node:crypto';
+import type { EventPatch } from '~/protocol/event';
 import { endTimeProblem, eventStatus } from '~/protocol/event-rules';
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '~/protocol/join-code';
-import { fieldRefusal, Refusal } from '~/server/refusal';
-import type { Database, EventRow } from '~/server/storage/tables';
-import { asOrganizer, requireOrganizer, withEventLocked } from './access';
-
-export const saveEvent = (
-  transaction: Database,
-  id: string,
-  change: Partial<EventRow>,
-): Promise<EventRow> =>
-  transaction
-    .updateTable('events')
-    .set(change)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+import { type Asker, beforeTheEnd, requireAccess, withEventLocked } from '~/server/core/access';
+import { EVENT_ERASING } from '~/server/core/changes';
+import { saveEvent } from '~/server/core/events';
+import type { Services } from '~/server/core/feature';
+import { fieldRefusal, refusal } from '~/server/core/refusal';
+import { type Database, type EventRow, flagIfGiven } from '~/server/storage/tables';
 
 function requireEndInFuture(endsAt: number): void {
-  if (endsAt <= Date.now()) throw fieldRefusal('endsAt', 'The end is in the past');
-}
-
-export function createEvent(
-  database: Database,
-  ownerId: string,
-  input: z.output<typeof eventInputSchema>,
-): Promise<EventRow> {
-  const { visibility, ...fields } = input;
-  return database.transaction().execute(async (transaction) => {
-    const event = await transaction
-      .insertInto('events')
-      .values({
-        ...fields,
-        id: randomUUID(),
-        ownerId,
-        startsAt: Date.parse(input.startsAt),
-        endsAt: Date.parse(input.endsAt),
-        seatsTaken: 0,
-        roomMuted: 0,
-        lastMessageSeq: 0,
-        createdAt: Date.now(),
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await transaction
-      .insertInto('memberships')
-      .values({
-        eventId: event.id,
-        userId: ownerId,
-        role: 'organizer',
-        state: 'invited',
-        presenter: 1,
-        speech: 'default',
-      })
-      .execute();
-    return event;
-  });
+  if (endsAt <= Date.now()) throw fieldRefusal('endsAt', { key: 'fields.endInPast' });
 }
 
 export function updateEvent(
   database: Database,
-  eventId: string,
-  userId: string,
+  asker: Asker,
   patch: EventPatch,
 ): Promise<EventRow> {
   const { visibility, ...fields } = patch;
-  return asOrganizer(database, eventId, userId, (transaction, event) => {
+  return beforeTheEnd(database, asker, 'event.run', (transaction, { event }) => {
     const startsAt = patch.startsAt === undefined ? event.startsAt : Date.parse(patch.startsAt);
     const endsAt = patch.endsAt === undefined ? event.endsAt : Date.parse(patch.endsAt);
     const problem = endTimeProblem(startsAt, endsAt);
     if (problem) throw fieldRefusal('endsAt', problem);
     // Ending is for good, so a slip in the date must not do it.
     if (event.publishedAt !== null) requireEndInFuture(endsAt);
-    // The organizer's seat may be one too many, which must not block other edits.
-    if (
-      patch.capacity !== undefined &&
-      patch.capacity < Math.min(event.seatsTaken, event.capacity)
-    ) {
-      throw fieldRefusal('capacity', `${event.seatsTaken} people have joined already`);
+    if ((patch.capacity ?? event.capacity) < event.seatsTaken) {
+      const values = { count: event.seatsTaken };
+      throw fieldRefusal('capacity', { key: 'fields.capacityTaken', values });
     }
-    return saveEvent(transaction, eventId, { ...fields, startsAt, endsAt });
+    const doorsClosed = flagIfGiven(patch.doorsClosed);
+    return saveEvent(transaction, event, { ...fields, startsAt, endsAt, doorsClosed });
   });
 }
 
@@ -97,36 +47,51 @@ async function unusedJoinCode(database: Database): Promise<string> {
 }
 
 /** Publishing twice keeps the first code. */
-export function publishEvent(
-  database: Database,
-  eventId: string,
-  userId: string,
-): Promise<EventRow> {
-  return asOrganizer(database, eventId, userId, async (transaction, event) => {
+export function publishEvent(database: Database, asker: Asker): Promise<EventRow> {
+  return beforeTheEnd(database, asker, 'event.run', async (transaction, { event }) => {
     if (event.publishedAt !== null) return event;
     requireEndInFuture(event.endsAt);
-    return saveEvent(transaction, eventId, {
-      publishedAt: Date.now(),
-      joinCode: await unusedJoinCode(transaction),
-    });
+    const joinCode = await unusedJoinCode(transaction);
+    return saveEvent(transaction, event, { publishedAt: Date.now(), joinCode });
+  });
+}
+
+/** The old code and its link stop working. Members stay. */
+export function changeJoinCode(
+  database: Database,
+  asker: Asker,
+  replaces: string | undefined,
+): Promise<EventRow> {
+  return beforeTheEnd(database, asker, 'event.run', async (transaction, { event }) => {
+    if (event.joinCode === null) throw refusal('conflict', 'refusals.draft');
+    if (replaces !== undefined && replaces !== event.joinCode) return event;
+    return saveEvent(transaction, event, { joinCode: await unusedJoinCode(transaction) });
   });
 }
 
 /** Ending twice is harmless, so that a retry after a lost reply succeeds. */
-export function endEvent(database: Database, eventId: string, userId: string): Promise<EventRow> {
-  return withEventLocked(database, eventId, async (transaction) => {
-    const event = await requireOrganizer(transaction, eventId, userId);
+export function endEvent(database: Database, asker: Asker): Promise<EventRow> {
+  return withEventLocked(database, asker, 'event.run', async (transaction, { event }) => {
     const status = eventStatus(event, Date.now());
-    if (status === 'draft')
-      throw new Refusal('conflict', 'A draft has not begun; delete it instead');
-    return status === 'ended' ? event : saveEvent(transaction, eventId, { endedAt: Date.now() });
+    if (status === 'draft') throw refusal('conflict', 'refusals.draftNotBegun');
+    return status === 'ended' ? event : saveEvent(transaction, event, { endedAt: Date.now() });
   });
 }
 
-export function deleteDraft(database: Database, eventId: string, userId: string): Promise<void> {
-  return asOrganizer(database, eventId, userId, async (transaction, event) => {
-    if (event.publishedAt !== null)
-      throw new Refusal('conflict', 'Only a draft can be deleted; end this event instead');
-    await transaction.deleteFrom('events').where('id', '=', eventId).execute();
+function requireErasable(event: EventRow): void {
+  const status = eventStatus(event, Date.now());
+  if (status !== 'draft' && status !== 'ended') throw refusal('conflict', 'refusals.deleteRunning');
+}
+
+/** Deletes a draft or an ended event. The schema takes all that belongs to it. */
+export async function eraseEvent({ database, bus, scrub }: Services, asker: Asker): Promise<void> {
+  const { event } = await requireAccess(database, asker, 'event.delete');
+  requireErasable(event);
+  // A draft could still be published meanwhile, and has little in it anyway.
+  if (event.publishedAt !== null) await bus.publish(EVENT_ERASING, { eventId: event.id });
+  await withEventLocked(database, asker, 'event.delete', async (transaction, locked) => {
+    requireErasable(locked.event);
+    await transaction.deleteFrom('events').where('id', '=', event.id).execute();
   });
+  await scrub();
 }

@@ -1,12 +1,12 @@
-import type { EventView, Role } from '~/protocol/event';
-import { eventStatus, type EventStatus } from '~/protocol/event-rules';
+import type { EventView } from '~/protocol/event';
+import { eventStatus } from '~/protocol/event-rules';
 import { joinPath } from '~/protocol/join-code';
 import type { Page, PageQuery } from '~/protocol/paging';
-import { shownName } from '~/server/account/accounts';
-import { sliceByOffset } from '~/server/storage/paging';
+import type { Role } from '~/protocol/permissions';
+import { type Asker, eventNotFound } from '~/server/core/access';
+import { shownName } from '~/server/core/users';
 import type { Database, EventRow } from '~/server/storage/tables';
-
-const LIST_ORDER: EventStatus[] = ['live', 'published', 'draft', 'ended'];
+import { listEventIds } from './list';
 
 const iso = (time: number): string => new Date(time).toISOString();
 
@@ -18,38 +18,16 @@ export class EventViews {
   ) {}
 
   /** For an event that the user was found to be a member of. */
-  async one(eventId: string, userId: string): Promise<EventView> {
+  async one({ eventId, userId }: Asker): Promise<EventView> {
     const [view] = await this.load([eventId], userId, Date.now());
-    if (!view) throw new Error(`Event ${eventId} vanished while it was read`);
+    if (!view) throw eventNotFound();
     return view;
   }
 
   /** Live events, then upcoming ones and drafts, soonest first, then past ones, latest first. */
-  async page(userId: string, { cursor, limit }: PageQuery): Promise<Page<EventView>> {
+  async page(userId: string, query: PageQuery): Promise<Page<EventView>> {
     const now = Date.now();
-    const schedules = await this.database
-      .selectFrom('memberships')
-      .innerJoin('events', 'events.id', 'memberships.eventId')
-      .select(['id', 'startsAt', 'endsAt', 'publishedAt', 'endedAt'])
-      .where('userId', '=', userId)
-      .where('state', 'in', ['invited', 'joined'])
-      .orderBy('id')
-      .execute();
-    // Ordered here and not in SQL, so that the status rule is written once.
-    const ordered = schedules
-      .map((event) => {
-        const status = eventStatus(event, now);
-        return {
-          id: event.id,
-          group: LIST_ORDER.indexOf(status),
-          time: status === 'ended' ? -event.startsAt : event.startsAt,
-        };
-      })
-      .sort((a, b) => a.group - b.group || a.time - b.time);
-    const { items: ids, nextCursor } = sliceByOffset(
-      ordered.map(({ id }) => id),
-      { cursor, limit },
-    );
+    const { items: ids, nextCursor } = await listEventIds(this.database, userId, query, now);
     return { items: await this.load(ids, userId, now), nextCursor };
   }
 
@@ -61,12 +39,11 @@ export class EventViews {
       .leftJoin('users', 'users.id', 'events.ownerId')
       .selectAll('events')
       .select(['role', 'displayName'])
-      .where('events.id', 'in', ids)
+      .where('eventId', 'in', ids)
       .where('userId', '=', userId)
       .execute();
-    return rows
-      .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-      .map((row) => this.toView(row, now));
+    const byId = new Map(rows.map((row) => [row.id, row]));
+    return ids.flatMap((id) => byId.get(id) ?? []).map((row) => this.toView(row, now));
   }
 
   private toView(
@@ -82,6 +59,7 @@ export class EventViews {
       publishedAt: row.publishedAt === null ? null : iso(row.publishedAt),
       endedAt: row.endedAt === null ? null : iso(row.endedAt),
       visibility: 'code',
+      doorsClosed: row.doorsClosed === 1,
       status: eventStatus(row, now),
       joinUrl: row.joinCode === null ? null : this.publicUrl + joinPath(row.joinCode),
     };

@@ -1,22 +1,29 @@
 import swagger from '@fastify/swagger';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import {
+  jsonSchemaTransform,
+  jsonSchemaTransformObject,
+  serializerCompiler,
+} from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 import { errorBodySchema } from '~/protocol/errors';
-import { accountRoutes } from '~/server/account/routes';
-import { authRoutes } from '~/server/auth/routes';
-import { authenticate } from '~/server/auth/sign-ins';
-import { chatRoutes } from '~/server/chat/routes';
-import { eventRoutes } from '~/server/events/routes';
-import { Limiter, RATES } from '~/server/limiter';
-import { peopleRoutes } from '~/server/people/routes';
-import { parseInput } from '~/server/refusal';
+import { MINUTE } from '~/protocol/limits';
+import type { Identity } from '~/server/core/identity';
+import { Limiter, networkOf } from '~/server/core/limiter';
+import { parseInput } from '~/server/core/refusal';
+import { creationHeaders, type Routes } from '~/server/core/routes';
 import { VERSION } from '~/server/version';
-import { infoRoutes } from './info-routes';
-import type { Routes, Services } from './routes';
+import { Turns } from './turns';
 
 /** Everything under /api. A route needs a token unless its schema says PUBLIC. */
-export const api: Routes = async (app, { settings, database, codes, mailer, liveEvents }) => {
-  const requests = new Limiter(RATES.requestsPerUser);
+export async function api(
+  app: FastifyInstance,
+  { identity, routes }: { identity: Identity; routes: Routes[] },
+): Promise<void> {
+  const requests = new Limiter({ count: 6000, ms: MINUTE, what: 'refusals.rates.requests' });
+  const turns = new Turns();
+  const takeTurn = (request: FastifyRequest): Promise<void> =>
+    turns.take(request.headers.authorization ?? networkOf(request.ip));
 
   app.setSerializerCompiler(serializerCompiler);
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
@@ -39,13 +46,24 @@ export const api: Routes = async (app, { settings, database, codes, mailer, live
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
+    await takeTurn(request);
     if (request.routeOptions.schema?.security?.length === 0) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.caller = await authenticate(database, token ?? '');
+    request.caller = await identity.authenticate(token ?? '');
     await requests.spend(request.caller.userId);
   });
 
+  // A body arrives in its own time, and so would let the work on it slip past the first turn.
+  app.addHook('preValidation', async (request) => {
+    if (request.body !== undefined) await takeTurn(request);
+  });
+  app.addHook('onRoute', ({ url, schema }) => {
+    if (201 in Object(schema?.response) && schema?.headers !== creationHeaders)
+      throw new Error(`${url} creates something, so it must take creationHeaders`);
+  });
+
   await app.register(swagger, {
+    transformObject: jsonSchemaTransformObject,
     transform: ({ schema, ...route }) =>
       jsonSchemaTransform({
         ...route,
@@ -62,15 +80,5 @@ export const api: Routes = async (app, { settings, database, codes, mailer, live
     },
   });
 
-  const services: Services = { settings, database, codes, mailer, liveEvents };
-  for (const routes of [
-    infoRoutes,
-    authRoutes,
-    accountRoutes,
-    eventRoutes,
-    peopleRoutes,
-    chatRoutes,
-  ]) {
-    await app.register(routes, services);
-  }
-};
+  for (const addRoutes of routes) addRoutes(app.withTypeProvider());
+}

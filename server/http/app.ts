@@ -7,44 +7,38 @@ import fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
-import { ERROR_STATUS, type ErrorBody } from '~/protocol/errors';
+import { ERROR_STATUS } from '~/protocol/errors';
 import { LIMITS, SECOND } from '~/protocol/limits';
-import { explain, Refusal } from '~/server/refusal';
+import type { Services } from '~/server/core/feature';
+import type { Identity } from '~/server/core/identity';
+import { explain, Refusal, refusal } from '~/server/core/refusal';
+import type { Routes } from '~/server/core/routes';
 import { api } from './api';
-import type { Services } from './routes';
 
-function describe(error: FastifyError, request: FastifyRequest): ErrorBody {
-  // Fastify's own refusals, of a body or an address that it cannot read.
-  if (!(error instanceof Refusal) && error.statusCode && error.statusCode < 500) {
-    if (error.statusCode === 413)
-      return {
-        code: 'too_large',
-        message: `A request can have at most ${LIMITS.requestBytes} bytes`,
-      };
-    if (error.statusCode === 415)
-      return {
-        code: 'unsupported_media_type',
-        message: 'Send JSON, with Content-Type: application/json',
-      };
-    return { code: 'invalid_input', message: error.message };
-  }
-  return explain(error, request.log);
+/** Puts Fastify's own refusals, of a body or an address that it cannot read, in our words. */
+function inOurWords(error: FastifyError): Error {
+  if (error instanceof Refusal || !error.statusCode || error.statusCode >= 500) return error;
+  if (error.statusCode === 413)
+    return refusal('too_large', 'refusals.tooLarge', { count: LIMITS.requestBytes });
+  if (error.statusCode === 415) return refusal('unsupported_media_type', 'refusals.notJson');
+  return refusal('invalid_input', 'refusals.unreadable', { cause: error.message });
 }
 
 function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const body = describe(error, request);
+  const body = explain(inOurWords(error), request.log);
   void reply.code(ERROR_STATUS[body.code]).send(body);
 }
 
 /** The API, the web app and the 3D page. */
 export async function createHttpApp(
-  services: Services,
-  webRoot: string,
-  log: FastifyBaseLogger,
+  { settings, installation, log }: Services,
+  identity: Identity,
+  routes: Routes[],
 ): Promise<FastifyInstance> {
-  const { TRUST_PROXY, PUBLIC_URL } = services.settings;
+  const { TRUST_PROXY, PUBLIC_URL } = settings;
+  const logger: FastifyBaseLogger = log;
   const app = fastify({
-    loggerInstance: log,
+    loggerInstance: logger,
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: 30 * SECOND,
     trustProxy: TRUST_PROXY ?? false,
@@ -68,9 +62,9 @@ export async function createHttpApp(
       },
     },
   });
-  await app.register(api, { ...services, prefix: '/api' });
+  await app.register(api, { identity, routes, prefix: '/api' });
   await app.register(staticFiles, {
-    root: webRoot,
+    root: installation.webRoot,
     wildcard: false,
     preCompressed: true,
     cacheControl: false,
@@ -89,7 +83,7 @@ export async function createHttpApp(
       ['GET', 'HEAD'].includes(request.method) &&
       !/^\/(api|assets|world)(\/|\?|$)/.test(request.url);
     if (isScreen) return reply.sendFile('index.html');
-    throw new Refusal('not_found', 'There is no such route');
+    throw refusal('not_found', 'refusals.noRoute');
   });
   return app;
 }

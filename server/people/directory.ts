@@ -1,52 +1,73 @@
-import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { isMutedByHost } from '~/protocol/audibility';
+import { HOUR } from '~/protocol/limits';
 import type { Page } from '~/protocol/paging';
 import type { PeopleQuery, Person } from '~/protocol/people';
-import { foldForSearch } from '~/protocol/text';
-import { shownAvatar, shownName } from '~/server/account/accounts';
-import type { Access } from '~/server/events/access';
-import type { LiveEvents } from '~/server/realtime/live-events';
-import { Refusal } from '~/server/refusal';
-import { sliceByOffset } from '~/server/storage/paging';
-import type { Database, MembershipRow } from '~/server/storage/tables';
+import { can } from '~/protocol/permissions';
+import type { Access } from '~/server/core/access';
+import { MEMBER_CHANGED, USER_CHANGED } from '~/server/core/changes';
+import type { Services } from '~/server/core/feature';
+import { type Refusal, refusal } from '~/server/core/refusal';
+import { shownAvatar, shownName } from '~/server/core/users';
+import { foldedWords } from './fold';
+import { type Entry, NameIndex } from './name-index';
 
-export const personNotFound = (): Refusal =>
-  new Refusal('not_found', 'That person is not in this event');
+export const personNotFound = (): Refusal => refusal('not_found', 'refusals.personNotFound');
 
-const statesShownTo = ({ role }: MembershipRow): MembershipRow['state'][] =>
-  role === 'organizer' ? ['invited', 'joined', 'removed'] : ['invited', 'joined'];
+/** The first `count` who match: those present, then the others. */
+function firstMatches(
+  entries: Entry[],
+  present: ReadonlyMap<string, unknown>,
+  matches: (entry: Entry) => boolean,
+  count: number,
+): string[] {
+  const here: string[] = [];
+  const away: string[] = [];
+  let unseen = present.size;
+  for (const entry of entries) {
+    if (unseen > 0 && present.has(entry.userId)) {
+      unseen--;
+      if (matches(entry)) here.push(entry.userId);
+    } else if (away.length < count && matches(entry)) away.push(entry.userId);
+    if (here.length >= count || (unseen === 0 && away.length >= count)) break;
+  }
+  return here.concat(away).slice(0, count);
+}
 
 /** An event's members, as another member sees them. */
 export class Directory {
-  constructor(
-    private readonly database: Database,
-    private readonly liveEvents: LiveEvents,
-  ) {}
+  private readonly indexes: LRUCache<string, NameIndex>;
 
-  async page(access: Access, query: PeopleQuery): Promise<Page<Person>> {
-    const { event, member } = access;
-    let matching = this.database
-      .selectFrom('memberships')
-      .innerJoin('users', 'users.id', 'memberships.userId')
-      .select('userId')
-      .where('eventId', '=', event.id)
-      .where('state', 'in', statesShownTo(member))
-      .orderBy('searchText')
-      .orderBy('userId');
-    for (const word of new Set(foldForSearch(query.search).split(' '))) {
-      const pattern = `%${word.replace(/[%_!]/g, '!$&')}%`;
-      if (word)
-        matching = matching.where(
-          sql<boolean>`${sql.ref('searchText')} like ${pattern} escape '!'`,
-        );
-    }
-    const present: string[] = [];
-    const absent: string[] = [];
-    for (const { userId } of await matching.execute()) {
-      (this.liveEvents.attendee(userId, event.id) ? present : absent).push(userId);
-    }
-    const { items: ids, nextCursor } = sliceByOffset(present.concat(absent), query);
-    return { items: await this.load(access, ids), nextCursor };
+  constructor(private readonly services: Services) {
+    const { database, bus } = services;
+    this.indexes = new LRUCache({
+      max: 200,
+      ttl: HOUR,
+      ttlAutopurge: true,
+      memoMethod: (eventId) => new NameIndex(database, eventId),
+    });
+    bus.subscribe(MEMBER_CHANGED, ({ eventId, userId }) =>
+      this.indexes.peek(eventId)?.memberChanged(userId),
+    );
+    bus.subscribe(USER_CHANGED, ({ userId }) =>
+      this.indexes.forEach((index) => index.userChanged(userId)),
+    );
+  }
+
+  async page(access: Access, { search, cursor, limit }: PeopleQuery): Promise<Page<Person>> {
+    const words = [...new Set(foldedWords(search))];
+    const seesRemoved = can(access.member, 'people.moderate');
+    const start = Number(cursor ?? 0);
+    const end = start + limit;
+    const ids = firstMatches(
+      await this.indexes.memo(access.event.id).read(),
+      await this.services.presence.in(access.event.id),
+      ({ text, removed }) =>
+        (seesRemoved || !removed) && words.every((word) => text.includes(word)),
+      end + 1,
+    );
+    const items = await this.load(access, ids.slice(start, end));
+    return { items, nextCursor: ids.length > end ? String(end) : null };
   }
 
   async one(access: Access, userId: string): Promise<Person> {
@@ -57,40 +78,32 @@ export class Directory {
 
   private async load({ event, member }: Access, ids: string[]): Promise<Person[]> {
     if (ids.length === 0) return [];
-    const rows = await this.database
+    const moderates = can(member, 'people.moderate');
+    const rows = await this.services.database
       .selectFrom('memberships')
-      .innerJoin('users', 'users.id', 'memberships.userId')
-      .select([
-        'id',
-        'displayName',
-        'title',
-        'company',
-        'avatar',
-        'role',
-        'state',
-        'presenter',
-        'speech',
-      ])
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['id', 'displayName', 'title', 'company', 'avatar'])
+      .select(['role', 'state', 'presenter', 'speech', 'silenced'])
       .where('eventId', '=', event.id)
       .where('userId', 'in', ids)
-      .where('state', 'in', statesShownTo(member))
+      .where('state', 'in', moderates ? ['joined', 'removed'] : ['joined'])
       .execute();
-    return rows
-      .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-      .map((row) => {
-        const attendee = this.liveEvents.attendee(row.id, event.id);
-        return {
-          id: row.id,
-          displayName: shownName(row),
-          title: row.title,
-          company: row.company,
-          avatar: shownAvatar(row),
-          role: row.role,
-          removed: row.state === 'removed',
-          presenter: row.presenter === 1,
-          muted: isMutedByHost(row, event.roomMuted === 1, attendee?.holdsStage ?? false),
-          zoneId: attendee?.room.zone.id ?? null,
-        };
-      });
+    const present = await this.services.presence.in(event.id);
+    const byId = new Map(rows.map((row) => [row.id, row]));
+    return ids
+      .flatMap((id) => byId.get(id) ?? [])
+      .map((row) => ({
+        id: row.id,
+        displayName: shownName(row),
+        title: row.title,
+        company: row.company,
+        avatar: shownAvatar(row),
+        role: row.role,
+        removed: row.state === 'removed',
+        presenter: can(row, 'stage.present'),
+        muted: isMutedByHost(row, event.roomMuted === 1, present.get(row.id)?.holdsStage ?? false),
+        ...(moderates && { speech: row.speech, silenced: row.silenced === 1 }),
+        zoneId: present.get(row.id)?.zoneId ?? null,
+      }));
   }
 }

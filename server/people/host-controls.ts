@@ -1,33 +1,36 @@
 import type { Speech } from '~/protocol/audibility';
 import type { PersonPatch } from '~/protocol/people';
-import { asOrganizer, findMembership } from '~/server/events/access';
-import { saveEvent } from '~/server/events/lifecycle';
-import { setMemberState } from '~/server/events/seats';
-import { Refusal } from '~/server/refusal';
-import { flag, type Database, type EventRow, type MembershipRow } from '~/server/storage/tables';
+import { can } from '~/protocol/permissions';
+import { type Access, type Asker, beforeTheEnd } from '~/server/core/access';
+import { saveEvent } from '~/server/core/events';
+import { findMembership, saveMember, seatMember } from '~/server/core/members';
+import { refusal } from '~/server/core/refusal';
+import { membersAt, saveSanction } from '~/server/core/sanctions';
+import { type Database, flag, type MembershipRow } from '~/server/storage/tables';
 import { personNotFound } from './directory';
 
-export interface HostAction {
-  eventId: string;
-  hostId: string;
+/** Each control returns the members that it changed. */
+export type Changed = Promise<MembershipRow[]>;
+
+export interface HostAction extends Asker {
   personId: string;
 }
 
-function changeMember(
+function control(
   database: Database,
-  { eventId, hostId, personId }: HostAction,
-  change: (transaction: Database, member: MembershipRow, event: EventRow) => Promise<MembershipRow>,
-): Promise<MembershipRow> {
-  return asOrganizer(database, eventId, hostId, async (transaction, event) => {
-    const member = await findMembership(transaction, eventId, personId);
+  action: HostAction,
+  change: (transaction: Database, access: Access) => Changed,
+): Changed {
+  return beforeTheEnd(database, action, 'people.moderate', async (transaction, host) => {
+    const member = await findMembership(transaction, action.eventId, action.personId);
     if (!member) throw personNotFound();
-    if (member.role === 'organizer')
-      throw new Refusal('conflict', 'Host controls do not apply to the organizer');
-    return change(transaction, member, event);
+    if (!can(host.member, 'people.moderate', member))
+      throw refusal('conflict', 'refusals.outranked');
+    return change(transaction, { event: host.event, member });
   });
 }
 
-function speechAfter(patch: PersonPatch, member: MembershipRow, event: EventRow): Speech {
+function speechAfter(patch: PersonPatch, { event, member }: Access): Speech {
   if (patch.muted) return 'muted';
   if (patch.muted === false) return event.roomMuted ? 'allowed' : 'default';
   // A host who calls someone to the stage means them to be heard there.
@@ -35,53 +38,54 @@ function speechAfter(patch: PersonPatch, member: MembershipRow, event: EventRow)
   return promoted && member.speech === 'muted' ? 'default' : member.speech;
 }
 
-export function updateMember(
-  database: Database,
-  action: HostAction,
-  patch: PersonPatch,
-): Promise<MembershipRow> {
-  return changeMember(database, action, (transaction, member, event) => {
+export const updateMember = (database: Database, action: HostAction, patch: PersonPatch): Changed =>
+  control(database, action, async (transaction, access) => {
+    const { event, member } = access;
     if (member.state === 'left') throw personNotFound();
+    const saved = await saveMember(transaction, event, member, {
+      speech: speechAfter(patch, access),
+      presenter: flag(patch.presenter ?? member.presenter === 1),
+      silenced: flag(patch.silenced ?? member.silenced === 1),
+    });
+    if (saved.speech !== member.speech)
+      await saveSanction(transaction, member, { muted: flag(saved.speech === 'muted') });
+    if (saved.silenced !== member.silenced)
+      await saveSanction(transaction, member, { silenced: saved.silenced });
+    return [saved];
+  });
+
+/**
+ * It also works on someone who has just left, and takes the other guest accounts of their mailbox
+ * along, or either would be a way around it.
+ */
+export const removeMember = (database: Database, action: HostAction): Changed =>
+  control(database, action, async (transaction, { event, member }) => {
+    await saveSanction(transaction, member, { removed: 1 });
+    const removed: MembershipRow[] = [];
+    for (const account of await membersAt(transaction, member)) {
+      const isGuest = account.state === 'joined' && !can(account, 'event.staff');
+      if (isGuest || account.userId === member.userId)
+        removed.push(await saveMember(transaction, event, account, { state: 'removed' }));
+    }
+    return removed;
+  });
+
+export const readmitMember = (database: Database, action: HostAction): Changed =>
+  control(database, action, async (transaction, { event, member }) => {
+    if (member.state === 'left') throw personNotFound();
+    await saveSanction(transaction, member, { removed: 0 });
+    return [await seatMember(transaction, event, member)];
+  });
+
+/** Either way it ends the exceptions made to the last room mute. */
+export const muteRoom = (database: Database, host: Asker, muted: boolean): Changed =>
+  beforeTheEnd(database, host, 'people.moderate', async (transaction, { event }) => {
+    await saveEvent(transaction, event, { roomMuted: flag(muted) });
     return transaction
       .updateTable('memberships')
-      .set({
-        speech: speechAfter(patch, member, event),
-        presenter: patch.presenter === undefined ? member.presenter : flag(patch.presenter),
-      })
-      .where('eventId', '=', member.eventId)
-      .where('userId', '=', member.userId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-  });
-}
-
-/** It also works on someone who has just left, or leaving would be a way around it. */
-export const removeMember = (database: Database, action: HostAction): Promise<MembershipRow> =>
-  changeMember(database, action, (transaction, member) =>
-    setMemberState(transaction, member, 'removed'),
-  );
-
-export const readmitMember = (database: Database, action: HostAction): Promise<MembershipRow> =>
-  changeMember(database, action, (transaction, member) => {
-    if (member.state === 'left') throw personNotFound();
-    return setMemberState(transaction, member, 'joined');
-  });
-
-/** Either way it ends the exceptions made to the last room mute, and returns those members. */
-export function muteRoom(
-  database: Database,
-  eventId: string,
-  hostId: string,
-  muted: boolean,
-): Promise<{ event: EventRow; members: MembershipRow[] }> {
-  return asOrganizer(database, eventId, hostId, async (transaction) => ({
-    event: await saveEvent(transaction, eventId, { roomMuted: flag(muted) }),
-    members: await transaction
-      .updateTable('memberships')
       .set({ speech: 'default' })
-      .where('eventId', '=', eventId)
+      .where('eventId', '=', event.id)
       .where('speech', '=', 'allowed')
       .returningAll()
-      .execute(),
-  }));
-}
+      .execute();
+  });

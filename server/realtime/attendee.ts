@@ -1,28 +1,37 @@
-import { predictWithin, type Pose } from '~/protocol/motion';
-import type { Peer, Standing } from '~/protocol/socket';
-import type { VoiceSignal } from '~/protocol/voice';
-import { shownAvatar, shownName } from '~/server/account/accounts';
+import type { Notice, Told } from '~/protocol/live';
+import { type Pose, predictWithin } from '~/protocol/motion';
+import { can } from '~/protocol/permissions';
+import { type Peer, REDIRECT, type Standing } from '~/protocol/socket';
+import { shownAvatar, shownName } from '~/server/core/users';
 import type { MembershipRow, UserRow } from '~/server/storage/tables';
-import type { VoiceParticipant, VoicePlacement } from '~/server/voice/types';
-import type { Line } from './audience';
+import { type Line, told, write } from './line';
+import type { LiveEvent } from './live-event';
 import type { Occupant, Room, RoomSnapshot } from './room';
 
 export interface Visit {
   line: Line;
   user: UserRow;
   member: MembershipRow;
-  sessionId: string;
+  signInId: string;
   visitId: string;
 }
 
-/** One person's connection to one event. Its Venue moves it about. */
-export class Attendee implements Occupant, VoiceParticipant {
+export const detailsOf = (user: UserRow, member: MembershipRow): Omit<Peer, 'index'> => ({
+  id: user.id,
+  name: shownName(user),
+  avatar: shownAvatar(user),
+  presenter: can(member, 'stage.present'),
+});
+
+/** One person's connection to one event. Its LiveEvent moves it about. */
+export class Attendee implements Occupant {
   readonly line: Line;
   readonly eventId: string;
   readonly userId: string;
-  readonly sessionId: string;
+  readonly signInId: string;
   readonly visitId: string;
   member: MembershipRow;
+  details: Omit<Peer, 'index'>;
   /** Rises with each placement, so that positions from before it can be told apart. */
   epoch = 0;
   pose: Pose = { x: 0, z: 0, yaw: 0, speed: 0 };
@@ -30,58 +39,33 @@ export class Attendee implements Occupant, VoiceParticipant {
   holdsStage = false;
   /** What the client was last told. */
   standing: Standing | null = null;
-  private looks: Pick<Peer, 'name' | 'avatar'>;
 
   constructor(
     visit: Visit,
-    private readonly scenarioId: string,
+    readonly liveEvent: LiveEvent,
     public room: Room,
   ) {
     this.line = visit.line;
     this.eventId = visit.member.eventId;
     this.userId = visit.user.id;
-    this.sessionId = visit.sessionId;
+    this.signInId = visit.signInId;
     this.visitId = visit.visitId;
     this.member = visit.member;
-    this.looks = looksOf(visit.user);
+    this.details = detailsOf(visit.user, visit.member);
   }
 
-  get details(): Omit<Peer, 'index'> {
-    return { id: this.userId, ...this.looks, presenter: this.member.presenter === 1 };
-  }
-
-  restyle(user: UserRow): void {
-    this.looks = looksOf(user);
+  /** Tells this client alone, at once. */
+  tell<Data>(notice: Notice<Data>, data: NoInfer<Data>): void {
+    this.line.emit(notice.name, data);
   }
 
   poseAt(now: number): Pose {
     return predictWithin(this.room.zone, this.pose, now - this.poseTime);
   }
 
-  arrive(snapshot: RoomSnapshot): void {
-    this.line.emit('redirect', { ...snapshot, scenarioId: this.scenarioId, epoch: this.epoch });
+  arrive(snapshot: RoomSnapshot, notices: Told[]): void {
+    const redirect = { ...snapshot, scenarioId: this.liveEvent.venue.id, epoch: this.epoch };
+    write(this.line, [told(REDIRECT, redirect), ...notices]);
     this.line.join(this.room.group);
   }
-
-  voicePlacement(now: number): VoicePlacement {
-    const { x, z } = this.poseAt(now);
-    const { zone, instance } = this.room;
-    return {
-      x,
-      z,
-      zoneId: zone.id,
-      instance,
-      holdsStage: this.holdsStage,
-      mutedByHost: this.standing?.muted ?? true,
-    };
-  }
-
-  sendVoice(signal: VoiceSignal): void {
-    this.line.emit('voice', signal);
-  }
 }
-
-const looksOf = (user: UserRow): Pick<Peer, 'name' | 'avatar'> => ({
-  name: shownName(user),
-  avatar: shownAvatar(user),
-});

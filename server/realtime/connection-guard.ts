@@ -1,4 +1,3 @@
-import type { Socket as TcpSocket } from 'node:net';
 import type { Server, Socket } from 'socket.io';
 
 type Connection = Socket['conn'];
@@ -9,7 +8,7 @@ const BYTES_THAT_COUNT_AS_A_MESSAGE = 1024;
 const MAX_BLOCKED_SWEEPS = 5;
 
 interface Watch {
-  tcp: TcpSocket;
+  cutOff: () => void;
   load: number;
   blockedSweeps: number;
 }
@@ -23,16 +22,21 @@ export class ConnectionGuard {
 
   constructor(io: Server) {
     io.engine.on('connection', (connection: Connection) => {
-      const watch = { tcp: connection.request.socket, load: 0, blockedSweeps: 0 };
+      // A poller has no TCP connection of its own: behind a proxy, others' requests share it.
+      const tcp = connection.transport.name === 'websocket' ? connection.request.socket : null;
+      const cutOff = (): void => void (tcp ? tcp.destroy() : connection.close(true));
+      const watch = { cutOff, load: 0, blockedSweeps: 0 };
+      // Between two polls it cannot be written to, however well it keeps up.
+      if (!tcp) connection.on('flush', () => (watch.blockedSweeps = 0));
       this.watched.set(connection, watch);
       connection.on('packet', ({ data }: { data?: string | Buffer }) => {
         watch.load += 1 + (data?.length ?? 0) / BYTES_THAT_COUNT_AS_A_MESSAGE;
-        if (watch.load > MAX_MESSAGES_PER_SWEEP) watch.tcp.destroy();
+        if (watch.load > MAX_MESSAGES_PER_SWEEP) watch.cutOff();
       });
       connection.once('close', () => {
         this.watched.delete(connection);
         // Or it could go on sending, unwatched, while the server waits for its goodbye.
-        watch.tcp.destroySoon();
+        tcp?.destroySoon();
       });
     });
   }
@@ -42,7 +46,7 @@ export class ConnectionGuard {
     for (const [connection, watch] of this.watched) {
       watch.load = 0;
       watch.blockedSweeps = connection.transport.writable ? 0 : watch.blockedSweeps + 1;
-      if (watch.blockedSweeps > MAX_BLOCKED_SWEEPS) watch.tcp.destroy();
+      if (watch.blockedSweeps > MAX_BLOCKED_SWEEPS) watch.cutOff();
     }
   }
 }

@@ -1,27 +1,23 @@
 import type { Server as HttpServer } from 'node:http';
-import type { Logger } from 'pino';
-import { Server, type DefaultEventsMap } from 'socket.io';
+import { type DefaultEventsMap as Events, Server } from 'socket.io';
 import { LIMITS, SECOND } from '~/protocol/limits';
-import type { ServerEvents } from '~/protocol/socket';
-import { explain } from '~/server/refusal';
-import type { Database } from '~/server/storage/tables';
-import type { VoiceService } from '~/server/voice/types';
+import type { Services } from '~/server/core/feature';
+import type { Identity } from '~/server/core/identity';
+import { explain } from '~/server/core/refusal';
 import { Admission, type Ticket } from './admission';
 import { ConnectionGuard } from './connection-guard';
+import { Follower } from './follower';
 import { Handlers } from './handlers';
 import { LiveEvents } from './live-events';
+import type { LiveParts } from './parts';
 
-/** Joins Socket.IO to the venues. */
+/** Joins Socket.IO and the features to the live events. */
 export class Gateway {
-  readonly liveEvents: LiveEvents;
-  private sweeper: NodeJS.Timeout | undefined;
-  private readonly io = new Server<
-    DefaultEventsMap,
-    ServerEvents,
-    DefaultEventsMap,
-    { ticket?: Ticket }
-  >({
-    transports: ['websocket'],
+  private readonly sweeper: NodeJS.Timeout;
+  private readonly io = new Server<Events, Events, Events, { ticket?: Ticket }>({
+    // Polling is for those behind a proxy that refuses WebSockets, so there is nothing to upgrade to.
+    transports: ['websocket', 'polling'],
+    allowUpgrades: false,
     serveClient: false,
     maxHttpBufferSize: LIMITS.requestBytes,
     connectTimeout: 10 * SECOND,
@@ -30,10 +26,25 @@ export class Gateway {
     pingTimeout: 4 * SECOND,
   });
 
-  constructor(database: Database, voice: VoiceService, log: Logger) {
-    const liveEvents = (this.liveEvents = new LiveEvents((group) => this.io.to(group), voice));
-    const admission = new Admission(database, liveEvents);
-    const handlers = new Handlers(database, liveEvents, voice, log);
+  constructor(
+    httpServer: HttpServer,
+    { database, bus, presence, log }: Services,
+    identity: Identity,
+    features: readonly LiveParts[],
+  ) {
+    const hooks = features.flatMap((feature) => feature.hooks ?? []);
+    const liveEvents = new LiveEvents({ groups: (group) => this.io.to(group), presence, hooks });
+    const follower = new Follower(database, identity, liveEvents, bus);
+    const admission = new Admission(database, identity, liveEvents, hooks);
+    const requests = features.flatMap((feature) => feature.requests ?? []);
+    const handlers = new Handlers(requests, log);
+
+    for (const { topic, run } of features.flatMap((feature) => feature.reactions ?? [])) {
+      bus.subscribe(topic, (change) => {
+        const liveEvent = liveEvents.byEvent.get(change.eventId);
+        if (liveEvent) run(liveEvent, change as never);
+      });
+    }
 
     this.io.use((socket, next) => {
       admission.check(socket.handshake.auth).then(
@@ -49,24 +60,24 @@ export class Gateway {
     });
 
     this.io.on('connection', (socket) => {
-      const { event, handshake, ...visit } = socket.data.ticket as Ticket;
+      const { event, handshake, ...ticket } = socket.data.ticket as Ticket;
       socket.data = {};
-      const sender = liveEvents.enter(
-        event,
-        { ...visit, line: socket, visitId: handshake.visitId },
-        handshake,
-      );
-      handlers.listen(socket, sender);
-      socket.on('disconnect', () => liveEvents.leave(sender.attendee));
+      const visit = { ...ticket, line: socket, visitId: handshake.visitId };
+      const attendee = liveEvents.enter(event, visit, handshake);
+      handlers.listen(socket, attendee);
+      socket.on('disconnect', () => liveEvents.leave(attendee));
+      follower.afterEntry(attendee).catch((error: unknown) => {
+        log.error(error);
+        // As a drop, so that the client tries again.
+        socket.conn.close();
+      });
     });
-  }
 
-  attach(httpServer: HttpServer): void {
     this.io.attach(httpServer);
     const guard = new ConnectionGuard(this.io);
     this.sweeper = setInterval(() => {
       guard.sweep();
-      this.liveEvents.sweep();
+      liveEvents.sweep();
     }, SECOND);
   }
 

@@ -1,22 +1,19 @@
 import { LIMITS } from '~/protocol/limits';
 import type { Zone } from '~/protocol/venue/types';
-import { zoneGroup, type Groups } from './audience';
-import { Room, type Occupant } from './room';
+import type { Groups } from './line';
+import { type Occupant, Room } from './room';
 
 /** A zone's room and its mirrors, which share one stage. */
 export class Instances {
-  readonly group: string;
-  private readonly rooms = new Map<number, Room>();
+  readonly rooms = new Map<number, Room>();
   private readonly onStage = new Set<Occupant>();
 
   constructor(
     readonly zone: Zone,
     private readonly maxPerRoom: number,
-    eventId: string,
+    private readonly eventId: string,
     private readonly groups: Groups,
-  ) {
-    this.group = zoneGroup(eventId, zone.id);
-  }
+  ) {}
 
   get headcount(): number {
     return [...this.rooms.values()].reduce((sum, room) => sum + room.residents.size, 0);
@@ -49,14 +46,14 @@ export class Instances {
   }
 
   /** Passes a change to every room, each of which knows whether it shows the person. */
-  tell(change: 'move' | 'describe' | 'clap', occupant: Occupant): void {
+  note(change: 'move' | 'describe', occupant: Occupant): void {
     for (const room of this.rooms.values()) room[change](occupant);
   }
 
   private room(instance: number): Room {
     let room = this.rooms.get(instance);
     if (!room) {
-      const group = `${this.group}/${instance}`;
+      const group = `${this.eventId}/${this.zone.id}/${instance}`;
       room = new Room(this.zone, instance, group, this.groups(group));
       for (const presenter of this.onStage) room.show(presenter);
       this.rooms.set(instance, room);

@@ -1,43 +1,71 @@
 import { isDeepStrictEqual } from 'node:util';
 import { holdsStage, isMutedByHost } from '~/protocol/audibility';
 import { unpackPose } from '~/protocol/motion';
-import type { Headcount, Place, PositionReport, ServerEvents } from '~/protocol/socket';
-import { freeSpotNear, isInsideZone, yawTowards } from '~/protocol/venue/floor';
+import {
+  EVENT_SUMMARY,
+  type EventSummary,
+  HEADCOUNT,
+  type Headcount,
+  type Place,
+  type PositionReport,
+  STANDING,
+  type Standing,
+} from '~/protocol/socket';
 import { venueById } from '~/protocol/venue/catalog';
-import type { Venue, Spot } from '~/protocol/venue/types';
-import { fieldRefusal, Refusal } from '~/server/refusal';
+import { freeSpotNear, isInsideZone, yawTowards } from '~/protocol/venue/floor';
+import type { Spot, Venue } from '~/protocol/venue/types';
+import type { Presence } from '~/server/core/presence';
+import { fieldRefusal, refusal } from '~/server/core/refusal';
 import type { EventRow, MembershipRow, UserRow } from '~/server/storage/tables';
-import type { VoiceService } from '~/server/voice/types';
-import { Attendee, type Visit } from './attendee';
-import type { Groups } from './audience';
-import { ChatRelay } from './chat-relay';
+import { Attendee, detailsOf, type Visit } from './attendee';
+import { type Broadcast, latestOnly } from './broadcast';
 import { Instances } from './instances';
+import type { Groups } from './line';
+import type { Hooks } from './parts';
 import type { Room } from './room';
 
-const summaryOf = (event: EventRow): Parameters<ServerEvents['event']>[0] => ({
+export interface Surroundings {
+  groups: Groups;
+  presence: Presence;
+  hooks: readonly Hooks[];
+}
+
+const summaries = latestOnly(EVENT_SUMMARY);
+const headcounts = latestOnly(HEADCOUNT);
+
+const summaryOf = (event: EventRow): EventSummary => ({
   title: event.title,
   startsAt: new Date(event.startsAt).toISOString(),
   endsAt: new Date(event.endsAt).toISOString(),
+  doorsClosed: event.doorsClosed === 1,
 });
 
 /** One event while people are in it: who stands where, and what the host allows them. */
 export class LiveEvent {
-  readonly attendees = new Set<Attendee>();
-  readonly chat: ChatRelay;
-  private readonly venue: Venue;
+  /** By user id. */
+  readonly attendees = new Map<string, Attendee>();
+  readonly venue: Venue;
   private readonly zones = new Map<string, Instances>();
   private toldHeadcount: Headcount | null = null;
 
   constructor(
     public event: EventRow,
-    private readonly groups: Groups,
-    private readonly voice: Pick<VoiceService, 'refresh' | 'leave'>,
+    private readonly surroundings: Surroundings,
   ) {
     this.venue = venueById(event.scenarioId);
-    this.chat = new ChatRelay(event.id, groups);
-    for (const zone of this.venue.zones) {
-      this.zones.set(zone.id, new Instances(zone, this.venue.maxPerZone, event.id, groups));
-    }
+    const { maxPerZone, zones } = this.venue;
+    for (const zone of zones)
+      this.zones.set(zone.id, new Instances(zone, maxPerZone, event.id, surroundings.groups));
+  }
+
+  has(attendee: Attendee): boolean {
+    return this.attendees.get(attendee.userId) === attendee;
+  }
+
+  /** Tells one zone with its mirrors, or everyone, in each room's next write. */
+  tell<Item>(kind: Broadcast<Item>, item: NoInfer<Item>, zoneId: string | null = null): void {
+    const zones = zoneId === null ? this.zones.values() : [this.instancesOf(zoneId)];
+    for (const { rooms } of zones) for (const room of rooms.values()) room.tell(kind, item);
   }
 
   /** A reconnect gets its very spot back. A new visit goes near its last one, where there is space. */
@@ -51,35 +79,33 @@ export class LiveEvent {
         : undefined;
     const room = oldRoom ?? instances.firstWithSpace();
     const wanted = known?.spot && isInsideZone(zone, known.spot) ? known.spot : zone.spawn;
-    const attendee = new Attendee(visit, this.venue.id, room);
-    this.attendees.add(attendee);
-    visit.line.join(this.event.id);
-    visit.line.emit('event', summaryOf(this.event));
+    const attendee = new Attendee(visit, this, room);
+    this.attendees.set(attendee.userId, attendee);
+    attendee.tell(EVENT_SUMMARY, summaryOf(this.event));
+    this.notify('enter', attendee);
     this.place(attendee, room, wanted, { exactly: oldRoom !== undefined && wanted !== zone.spawn });
-    visit.line.emit('headcount', this.headcount());
+    attendee.tell(HEADCOUNT, this.headcount());
     return attendee;
   }
 
   leave(attendee: Attendee): void {
-    this.attendees.delete(attendee);
+    this.attendees.delete(attendee.userId);
     this.takeOut(attendee);
-    this.voice.leave(attendee);
+    this.surroundings.presence.note(this.event.id, attendee.userId, null);
+    this.notify('leave', attendee);
   }
 
   move(attendee: Attendee, [x, z, yaw, speed, epoch]: PositionReport): void {
-    if (epoch !== attendee.epoch || !this.attendees.has(attendee)) return;
+    if (epoch !== attendee.epoch || !this.has(attendee)) return;
     const pose = unpackPose([x, z, yaw, speed]);
     if (!isInsideZone(attendee.room.zone, pose))
-      throw new Refusal('invalid_input', 'That position is outside the zone');
+      throw refusal('invalid_input', 'refusals.outsideZone');
     attendee.pose = pose;
     attendee.poseTime = performance.now();
-    if (attendee.member.presenter) this.review(attendee);
-    if (attendee.holdsStage) this.instancesAround(attendee).tell('move', attendee);
+    if (attendee.details.presenter) this.review(attendee);
+    if (attendee.holdsStage) this.instancesAround(attendee).note('move', attendee);
     else attendee.room.move(attendee);
-  }
-
-  clap(attendee: Attendee): void {
-    this.instancesAround(attendee).tell('clap', attendee);
+    this.notify('move', attendee);
   }
 
   goToZone(attendee: Attendee, zoneId: string): void {
@@ -87,12 +113,14 @@ export class LiveEvent {
     this.place(attendee, instances.firstWithSpace(attendee), instances.zone.spawn);
   }
 
-  goToPerson(attendee: Attendee, other: Attendee): void {
+  goToPerson(attendee: Attendee, personId: string): void {
+    const other = this.attendees.get(personId);
+    if (!other) throw refusal('not_found', 'refusals.notInVenue');
     const room =
       other.room === attendee.room
         ? other.room
         : this.instancesAround(other).squeezeInto(other.room.instance);
-    if (!room) throw new Refusal('conflict', 'Their room is too full to join right now');
+    if (!room) throw refusal('conflict', 'refusals.roomTooFull');
     const theirs = other.poseAt(performance.now());
     this.place(attendee, room, theirs, { facing: other !== attendee });
   }
@@ -109,28 +137,26 @@ export class LiveEvent {
   }
 
   eventChanged(event: EventRow): void {
+    const summary = summaryOf(event);
+    if (!isDeepStrictEqual(summary, summaryOf(this.event))) this.tell(summaries, summary);
+    const muteChanged = event.roomMuted !== this.event.roomMuted;
     this.event = event;
-    this.groups(event.id).emit('event', summaryOf(event));
-    for (const attendee of this.attendees) this.review(attendee);
+    if (muteChanged) for (const attendee of this.attendees.values()) this.review(attendee);
   }
 
-  userChanged(attendee: Attendee, user: UserRow): void {
-    attendee.restyle(user);
-    this.instancesAround(attendee).tell('describe', attendee);
-  }
-
-  memberChanged(attendee: Attendee, member: MembershipRow): void {
-    const promoted = member.presenter > attendee.member.presenter;
+  personChanged(attendee: Attendee, user: UserRow, member: MembershipRow): void {
+    const before = attendee.details;
     attendee.member = member;
-    this.instancesAround(attendee).tell('describe', attendee);
-    if (promoted) this.goOnStage(attendee);
+    attendee.details = detailsOf(user, member);
+    if (!isDeepStrictEqual(before, attendee.details))
+      this.instancesAround(attendee).note('describe', attendee);
+    if (attendee.details.presenter && !before.presenter) this.goOnStage(attendee);
     else this.review(attendee);
   }
 
   tellHeadcountIfChanged(): void {
     const headcount = this.headcount();
-    if (!isDeepStrictEqual(headcount, this.toldHeadcount))
-      this.groups(this.event.id).emit('headcount', headcount);
+    if (!isDeepStrictEqual(headcount, this.toldHeadcount)) this.tell(headcounts, headcount);
     this.toldHeadcount = headcount;
   }
 
@@ -145,40 +171,52 @@ export class LiveEvent {
     attendee.pose = { ...spot, yaw: facing ? yawTowards(spot, wanted) : spot.yaw, speed: 0 };
     attendee.room = room;
     attendee.epoch++;
-    attendee.line.join(this.instancesAround(attendee).group);
     room.admit(attendee);
     // A newcomer was told a count of their own, which the next one must replace even if it is the old one.
     this.toldHeadcount = null;
     this.review(attendee);
-    this.voice.refresh(attendee);
+    this.notePresence(attendee);
+    this.notify('zone', attendee);
   }
 
   private takeOut(attendee: Attendee): void {
-    const instances = this.instancesAround(attendee);
     attendee.room.remove(attendee);
     attendee.holdsStage = false;
-    instances.setOnStage(attendee, false);
+    this.instancesAround(attendee).setOnStage(attendee, false);
     attendee.line.leave(attendee.room.group);
-    attendee.line.leave(instances.group);
   }
 
   /** Works out again whether someone holds the stage and may speak, and tells whom that concerns. */
   private review(attendee: Attendee): void {
-    const presenter = attendee.member.presenter === 1;
+    const { member } = attendee;
+    const { presenter } = attendee.details;
     const roomMuted = this.event.roomMuted === 1;
     const onStage = holdsStage(attendee.room.zone, attendee.pose, presenter);
-    const standing = {
+    const standing: Standing = {
+      role: member.role,
+      silenced: member.silenced === 1,
       presenter,
       roomMuted,
-      muted: isMutedByHost(attendee.member, roomMuted, onStage),
+      muted: isMutedByHost(member, roomMuted, onStage),
     };
     const stageChanged = onStage !== attendee.holdsStage;
     const standingChanged = !isDeepStrictEqual(standing, attendee.standing);
     attendee.holdsStage = onStage;
     attendee.standing = standing;
-    if (stageChanged) this.instancesAround(attendee).setOnStage(attendee, onStage);
-    if (standingChanged) attendee.line.emit('muted', standing);
-    if (stageChanged || standingChanged) this.voice.refresh(attendee);
+    if (stageChanged) {
+      this.instancesAround(attendee).setOnStage(attendee, onStage);
+      this.notePresence(attendee);
+    }
+    if (standingChanged) attendee.tell(STANDING, standing);
+    if (stageChanged || standingChanged) this.notify('standing', attendee);
+  }
+
+  private notePresence({ userId, room, holdsStage }: Attendee): void {
+    this.surroundings.presence.note(this.event.id, userId, { zoneId: room.zone.id, holdsStage });
+  }
+
+  private notify(hook: Exclude<keyof Hooks, 'admit' | 'close'>, attendee: Attendee): void {
+    for (const hooks of this.surroundings.hooks) hooks[hook]?.(attendee);
   }
 
   private headcount(): Headcount {
@@ -195,7 +233,7 @@ export class LiveEvent {
 
   private instancesOf(zoneId: string): Instances {
     const instances = this.zones.get(zoneId);
-    if (!instances) throw fieldRefusal('zoneId', 'The venue has no such zone');
+    if (!instances) throw fieldRefusal('zoneId', { key: 'fields.noSuchZone' });
     return instances;
   }
 }

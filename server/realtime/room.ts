@@ -1,9 +1,11 @@
+import type { Told } from '~/protocol/live';
 import { packPose, type Pose } from '~/protocol/motion';
-import { encodeFrame, type Baseline, type FrameEntry } from '~/protocol/position-codec';
-import type { Peer, Redirect } from '~/protocol/socket';
+import { type Baseline, encodeFrame, type FrameEntry } from '~/protocol/position-codec';
+import { type Peer, PEERS, type Redirect, ROSTER } from '~/protocol/socket';
 import type { Point, Zone } from '~/protocol/venue/types';
-import type { Audience } from './audience';
 import { Batcher } from './batcher';
+import { type Broadcast, type IndexOf, Outbox } from './broadcast';
+import { type Audience, told, write } from './line';
 
 /** The server's CPU follows the number of frames, and a position's delay is at most one tick. */
 export const TICK_MS = 130;
@@ -12,9 +14,10 @@ export type RoomSnapshot = Pick<Redirect, 'zoneId' | 'instance' | 'selfIndex' | 
 
 export interface Occupant {
   readonly details: Omit<Peer, 'index'>;
+  readonly line: Audience;
   poseAt(now: number): Pose;
-  /** Gets the whole room, and from then on is part of its audience. */
-  arrive(snapshot: RoomSnapshot): void;
+  /** Gets the whole room and what was said in it since they came, and from then on is part of its audience. */
+  arrive(snapshot: RoomSnapshot, notices: Told[]): void;
 }
 
 const inIndexOrder = (entries: FrameEntry[]): FrameEntry[] => entries.sort((a, b) => a[0] - b[0]);
@@ -26,11 +29,13 @@ export class Room {
 
   private readonly indexes = new Map<Occupant, number>();
   private readonly baseline: Baseline = new Map();
-  private readonly arriving = new Set<Occupant>();
+  /** Each with the outbox's length when they came: what is before that, their last room told them. */
+  private readonly arriving = new Map<Occupant, number>();
   private readonly described = new Set<Occupant>();
   private readonly moved = new Set<Occupant>();
   private left: number[] = [];
-  private claps = { indexes: [] as number[], total: 0 };
+  private readonly outbox = new Outbox();
+  private readonly findIndex: IndexOf = (person) => this.indexes.get(person as Occupant);
   private readonly batcher = new Batcher(TICK_MS, (now) => this.flush(now));
 
   constructor(
@@ -42,7 +47,7 @@ export class Room {
 
   admit(occupant: Occupant): void {
     this.residents.add(occupant);
-    this.arriving.add(occupant);
+    this.arriving.set(occupant, this.outbox.length);
     this.show(occupant);
   }
 
@@ -59,6 +64,9 @@ export class Room {
   remove(occupant: Occupant): void {
     const index = this.indexes.get(occupant);
     if (index === undefined) return;
+    // Someone who changes rooms between two ticks must miss nothing.
+    if (this.residents.has(occupant))
+      write(occupant.line, this.outbox.pack(this.findIndex, this.arriving.get(occupant)));
     for (const group of [this.indexes, this.residents, this.arriving, this.described, this.moved])
       group.delete(occupant);
     this.baseline.delete(index);
@@ -79,11 +87,9 @@ export class Room {
     this.batcher.request();
   }
 
-  /** Counts a clap from any instance of the zone. */
-  clap(occupant: Occupant): void {
-    const index = this.indexes.get(occupant);
-    if (index !== undefined) this.claps.indexes.push(index);
-    this.claps.total++;
+  tell<Item>(kind: Broadcast<Item>, item: Item): void {
+    if (this.residents.size === 0) return;
+    this.outbox.add(kind, item);
     this.batcher.request();
   }
 
@@ -92,10 +98,9 @@ export class Room {
   }
 
   private flush(now: number): void {
-    // An empty room may be one of a venue that has closed, whose successor has the same groups.
-    const audience = this.residents.size > 0 ? this.audience : undefined;
+    const notices: Told[] = [];
     if (this.left.length > 0 || this.described.size > 0) {
-      audience?.emit('roster', { left: this.left, joined: this.peersOf(this.described) });
+      notices.push(told(ROSTER, { left: this.left, joined: this.peersOf(this.described) }));
       this.left = [];
       this.described.clear();
     }
@@ -109,15 +114,14 @@ export class Room {
         this.indexOf(occupant),
         packPose(occupant.poseAt(now)),
       ]);
-      const frame = encodeFrame(inIndexOrder(entries), this.baseline);
-      audience?.emit('peers', frame);
+      notices.push(told(PEERS, encodeFrame(inIndexOrder(entries), this.baseline)));
       this.moved.clear();
     }
-    if (this.claps.total > 0) {
-      audience?.emit('claps', this.claps);
-      this.claps = { indexes: [], total: 0 };
-    }
+    if (this.outbox.length > 0) notices.push(...this.outbox.pack(this.findIndex));
+    // An empty room may be one of a live event that has closed, whose successor has the same groups.
+    if (this.residents.size > 0) write(this.audience, notices);
     if (this.arriving.size > 0) this.welcomeArrivals();
+    this.outbox.clear();
   }
 
   private welcomeArrivals(): void {
@@ -127,8 +131,10 @@ export class Room {
       peers: this.peersOf(this.indexes.keys()),
       frame: encodeFrame(inIndexOrder([...this.baseline]), new Map()),
     };
-    for (const occupant of this.arriving)
-      occupant.arrive({ ...room, selfIndex: this.indexOf(occupant) });
+    for (const [occupant, skipped] of this.arriving) {
+      const snapshot = { ...room, selfIndex: this.indexOf(occupant) };
+      occupant.arrive(snapshot, this.outbox.pack(this.findIndex, skipped));
+    }
     this.arriving.clear();
   }
 

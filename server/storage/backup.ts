@@ -1,6 +1,6 @@
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { databasePath } from './database';
+import { databasePath } from './sqlite';
 
 /** Copies one consistent moment of the database into a new file, while a server runs or not. */
 export function backUp(dataDir: string, target: string): void {

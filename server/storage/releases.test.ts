@@ -1,11 +1,16 @@
 import { copyFileSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { sql } from 'kysely';
+import { pino } from 'pino';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { Api } from '~/client/api';
 import { memoryTokenStore } from '~/client/http';
+import { SEND_CHAT } from '~/protocol/chat';
 import { skipTime, useServer } from '~/testing/in-process';
 import { scratchFolder } from '~/testing/server-process';
-import { databasePath, openStorage } from './database';
+import { openStorage } from './open';
+import { databasePath } from './sqlite';
+
+const openFolder = (DATA_DIR: string) => openStorage({ DATA_DIR }, pino());
 
 // Each release adds a database that it wrote, and what it answered from it. They never change.
 const FIXTURES = new URL('fixtures/', import.meta.url);
@@ -16,7 +21,7 @@ const releases = readdirSync(FIXTURES)
 describe.each(releases)('a database written by %s', (release) => {
   const recorded = JSON.parse(readFileSync(new URL(`${release}.json`, FIXTURES), 'utf8'));
   beforeAll(() => copyFileSync(new URL(`${release}.db`, FIXTURES), databasePath(server.dataDir)));
-  const server = useServer({ PUBLIC_URL: 'https://events.example.com' });
+  const server = useServer({ DATABASE_URL: '', PUBLIC_URL: 'https://events.example.com' });
 
   test('opens whole, keeps its users signed in, and takes new writes', async () => {
     skipTime(Date.parse(recorded.madeAt) + 60_000 - Date.now());
@@ -28,7 +33,11 @@ describe.each(releases)('a database written by %s', (release) => {
     const visitor = await server.enter({ api, id: '', email: '', name: '' }, recorded.liveEventId);
     expect(visitor.standing).toMatchObject({ roomMuted: true });
     expect(
-      await visitor.live.sendChat({ id: 'after-upgrade', channel: 'event', body: 'Still here' }),
+      await visitor.live.request(SEND_CHAT, {
+        id: 'after-upgrade',
+        channel: 'event',
+        body: 'Still here',
+      }),
     ).toMatchObject({ seq: 6 });
   });
 });
@@ -36,7 +45,7 @@ describe.each(releases)('a database written by %s', (release) => {
 test('a new database is readable by its owner alone', async ({ onTestFinished }) => {
   const folder = scratchFolder();
   onTestFinished(() => rmSync(folder, { recursive: true }));
-  const storage = await openStorage(folder);
+  const storage = await openFolder(folder);
   expect(
     ['', '-wal'].map((suffix) => statSync(databasePath(folder) + suffix).mode & 0o077),
   ).toEqual([0, 0]);
@@ -46,10 +55,10 @@ test('a new database is readable by its owner alone', async ({ onTestFinished })
 test('a database from a later release is refused', async ({ onTestFinished }) => {
   const folder = scratchFolder();
   onTestFinished(() => rmSync(folder, { recursive: true }));
-  const storage = await openStorage(folder);
+  const storage = await openFolder(folder);
   await sql`insert into kysely_migration values ('999-future', '2999-01-01')`.execute(
     storage.database,
   );
   await storage.close();
-  await expect(openStorage(folder)).rejects.toThrow('written by a later version of Foyer');
+  await expect(openFolder(folder)).rejects.toThrow('written by a later version of Foyer');
 });

@@ -6,7 +6,7 @@ import type { Command, Report } from './ipc';
 import { reachableAddresses, type VoiceNetwork } from './network';
 import { Peer } from './peer';
 import { Router } from './router';
-import { FIRST_SSRC, readOffer, writeAnswer, type Endpoint } from './sdp';
+import { type Endpoint, FIRST_SSRC, readOffer, writeAnswer } from './sdp';
 import type { SideDoor } from './side-door';
 import type { VoicePlacement } from './types';
 import { Uplink } from './uplink';

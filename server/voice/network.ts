@@ -1,5 +1,5 @@
-import ipaddr from 'ipaddr.js';
 import type { NetworkInterfaceInfo } from 'node:os';
+import ipaddr from 'ipaddr.js';
 
 export interface VoiceNetwork {
   /** Undefined stands for every interface. */

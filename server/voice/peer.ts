@@ -1,11 +1,11 @@
-import { Audio, PeerConnection, type RtcConfig, type Track } from 'node-datachannel';
 import { randomBytes } from 'node:crypto';
-import { readCredentials, writeSdp, type Credentials, type Endpoint, type Offer } from './sdp';
+import { Audio, PeerConnection, type RtcConfig, type Track } from 'node-datachannel';
+import { type Credentials, type Endpoint, type Offer, readCredentials, writeSdp } from './sdp';
 
 export interface PeerEvents {
-  onOpen(): void;
-  onPacket(bytes: Buffer): void;
-  onLost(): void;
+  onOpen: () => void;
+  onPacket: (bytes: Buffer) => void;
+  onLost: () => void;
 }
 
 /**

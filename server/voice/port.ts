@@ -1,8 +1,8 @@
-import { IceUdpMuxListener } from 'node-datachannel';
 import { createSocket, type Socket } from 'node:dgram';
 import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { IceUdpMuxListener } from 'node-datachannel';
 
 /** The voice process of a server that was just killed takes a moment to follow it. */
 const BUSY_RETRIES = 15;

@@ -25,7 +25,7 @@ export interface VoiceService {
   handle(participant: VoiceParticipant, request: VoiceRequest): void;
   /** The placement jumped (a new room, a host's mute), and must apply before the next poll. */
   refresh(participant: VoiceParticipant): void;
-  /** `refresh` and `leave` are also called for participants who never asked for voice. */
+  /** `refresh` and `leave` are also called for participants whose call is over. */
   leave(participant: VoiceParticipant): void;
   close(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { SECOND } from '~/protocol/limits';
-import { forwardedPacket, readPacket, TICKS_PER_MS, type AudioPacket } from './rtp';
+import { type AudioPacket, forwardedPacket, readPacket, TICKS_PER_MS } from './rtp';
 import type { Offer } from './sdp';
 
 /** Speech reads 10 to 40, and a quiet room over 70. */

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Action } from '~/src/types/forms';
 import { failureText } from '~/client/format/failure-text';
+import type { Action } from '~/src/types/forms';
 
 /** `onDone` is skipped when the screen has gone by then. */
 export function useAction<Input = void, Result = unknown>(

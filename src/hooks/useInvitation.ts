@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { isLoopback } from '~/client/account/server-address';
 import type { EventView } from '~/protocol/event';
 import { SECOND } from '~/protocol/limits';
 import type { Invitation } from '~/src/types/events';
 import { copyText, shareText } from './device/sharing';
-import { isLoopback } from '~/client/account/server-address';
 import { useAction } from './useAction';
 import { useFlash } from './useFlash';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useMeQuery } from '~/src/hooks/queries/me';
 import { useAccount } from '~/src/hooks/account/AccountProvider';
 import { MeContext } from '~/src/hooks/account/useMe';
+import { useMeQuery } from '~/src/hooks/queries/me';
 import { AvatarBuilder } from '~/src/screens/AvatarScreen';
 import { PendingScreen } from '~/src/screens/PendingScreen';
 import { SignInScreen } from '~/src/screens/SignInScreen';

@@ -1,11 +1,11 @@
 import {
   DarkTheme,
   NavigationContainer,
-  useNavigationContainerRef,
   type Theme,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '~/src/hooks/account/AccountProvider';
 import { AvatarScreen } from '~/src/screens/AvatarScreen';

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { suggestName } from '~/client/account/suggest-name';
 import { randomAvatar } from '~/protocol/avatar';
 import { profileInputSchema } from '~/protocol/profile';
 import { AvatarOptions } from '~/src/components/avatar/AvatarOptions';
@@ -12,13 +13,12 @@ import { Button, IconButton } from '~/src/components/ui/Button';
 import { ErrorNotice } from '~/src/components/ui/Notice';
 import { Frame, TopBar } from '~/src/components/ui/Screen';
 import { WorldView } from '~/src/components/world/WorldView';
-import { suggestName } from '~/client/account/suggest-name';
-import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
-import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
-import { useSaveMe } from '~/src/hooks/queries/me';
 import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useMe } from '~/src/hooks/account/useMe';
 import { useWorld } from '~/src/hooks/bridge/useWorld';
+import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
+import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
+import { useSaveMe } from '~/src/hooks/queries/me';
 import { shared } from '~/src/styles/shared';
 import type { ScreenProps } from '~/src/types/navigation';
 

@@ -1,6 +1,14 @@
 import { DateTime } from 'luxon';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  changedFields,
+  type EventFormOutput,
+  eventFormSchema,
+  eventValues,
+  newEventValues,
+  posterPreview,
+} from '~/client/events/event-form';
 import type { EventView } from '~/protocol/event';
 import { MINUTE } from '~/protocol/limits';
 import { DEFAULT_VENUE, venueById } from '~/protocol/venue/catalog';
@@ -11,19 +19,11 @@ import { DiscardDialog } from '~/src/components/forms/DiscardDialog';
 import { Button } from '~/src/components/ui/Button';
 import { ErrorNotice } from '~/src/components/ui/Notice';
 import { Screen } from '~/src/components/ui/Screen';
-import {
-  changedFields,
-  eventFormSchema,
-  eventValues,
-  newEventValues,
-  posterPreview,
-  type EventFormOutput,
-} from '~/client/events/event-form';
+import { useMe } from '~/src/hooks/account/useMe';
 import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
 import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useEvent, useEventCalls, useTimeZones } from '~/src/hooks/queries/events';
-import { useMe } from '~/src/hooks/account/useMe';
 import { useIsWide } from '~/src/hooks/useIsWide';
 import type { ScreenProps } from '~/src/types/navigation';
 import { PendingScreen } from './PendingScreen';

@@ -2,9 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { scheduleOf, type EventView } from '~/protocol/event';
+import { failureText } from '~/client/format/failure-text';
+import { type EventView, scheduleOf } from '~/protocol/event';
 import { eventStatus } from '~/protocol/event-rules';
 import { SECOND } from '~/protocol/limits';
+import { can } from '~/protocol/permissions';
 import { venueById } from '~/protocol/venue/catalog';
 import { InviteCard } from '~/src/components/events/InviteCard';
 import { Poster } from '~/src/components/events/Poster';
@@ -17,7 +19,6 @@ import { Screen } from '~/src/components/ui/Screen';
 import { useIsOnline } from '~/src/hooks/device/useIsOnline';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useEvent, useEventCalls } from '~/src/hooks/queries/events';
-import { failureText } from '~/client/format/failure-text';
 import { useAction } from '~/src/hooks/useAction';
 import { useInvitation } from '~/src/hooks/useInvitation';
 import { shared } from '~/src/styles/shared';
@@ -41,7 +42,7 @@ interface Props extends Pick<ScreenProps<'Event'>, 'navigation'> {
 
 function EventDetails({ navigation, event, trouble }: Props): ReactNode {
   const { t } = useTranslation();
-  const { id, role, seatsTaken, capacity } = event;
+  const { id, seatsTaken, capacity } = event;
   const status = eventStatus(scheduleOf(event), useNow(5 * SECOND));
   const invitation = useInvitation(event);
   const calls = useEventCalls();
@@ -53,7 +54,7 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
     leave: useAction(() => calls.leave(id), goHome),
   };
 
-  const hosting = role === 'organizer';
+  const hosting = can(event, 'event.run');
   const open = status === 'published' || status === 'live';
   const exit = !hosting ? 'leave' : status === 'draft' ? 'deleteDraft' : open ? 'end' : null;
   const inviting = hosting && status === 'published';
@@ -73,7 +74,7 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
     <ConfirmButton
       key={exit}
       label={t(`event.${exit}`)}
-      question={t(`questions.${exit}`, { returnObjects: true })}
+      question={t(`event.questions.${exit}`, { returnObjects: true })}
       action={exits[exit]}
       disabled={disabled}
     />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { failureCode } from '~/client/failure';
+import { failureText } from '~/client/format/failure-text';
 import { SECOND } from '~/protocol/limits';
 import { EventList } from '~/src/components/events/EventList';
 import { HomeLayout } from '~/src/components/events/HomeLayout';
@@ -11,15 +12,14 @@ import { Button } from '~/src/components/ui/Button';
 import { Notice } from '~/src/components/ui/Notice';
 import { EmptyState, Loading } from '~/src/components/ui/States';
 import { Heading } from '~/src/components/ui/Text';
+import { useMe } from '~/src/hooks/account/useMe';
 import { useIsOnline } from '~/src/hooks/device/useIsOnline';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useEventCalls, useEvents } from '~/src/hooks/queries/events';
 import { loadMore } from '~/src/hooks/queries/pages';
-import { useMe } from '~/src/hooks/account/useMe';
-import { failureText } from '~/client/format/failure-text';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
 import { space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/hooks/useIsWide';
 import type { ScreenProps } from '~/src/types/navigation';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingTop: space.sm,
-    paddingLeft: space.xs,
+    paddingStart: space.xs,
   },
 });

@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { readOrigin } from '~/client/account/server-address';
 import { Button } from '~/src/components/ui/Button';
 import { LoadingScreen, MessageScreen } from '~/src/components/ui/States';
-import { useEventCalls } from '~/src/hooks/queries/events';
-import { fixedServer } from '~/src/hooks/account/fixedServer';
-import { readOrigin } from '~/client/account/server-address';
 import { useApi } from '~/src/hooks/account/AccountProvider';
+import { fixedServer } from '~/src/hooks/account/fixedServer';
+import { useEventCalls } from '~/src/hooks/queries/events';
 import { useAction } from '~/src/hooks/useAction';
 import type { ScreenProps } from '~/src/types/navigation';
 

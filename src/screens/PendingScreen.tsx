@@ -2,10 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureCode } from '~/client/failure';
+import { failureText } from '~/client/format/failure-text';
 import { Button } from '~/src/components/ui/Button';
 import { LoadingScreen, MessageScreen } from '~/src/components/ui/States';
 import { useApi } from '~/src/hooks/account/AccountProvider';
-import { failureText } from '~/client/format/failure-text';
 import { useAction } from '~/src/hooks/useAction';
 
 interface Props {

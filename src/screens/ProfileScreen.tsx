@@ -1,8 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SECOND } from '~/protocol/limits';
-import { profileInputSchema, type Me, type ProfileInput } from '~/protocol/profile';
+import { type Me, type ProfileInput, profileInputSchema } from '~/protocol/profile';
 import { Portrait } from '~/src/components/avatar/Portrait';
 import { DiscardDialog } from '~/src/components/forms/DiscardDialog';
 import { FormText } from '~/src/components/forms/FormText';
@@ -12,16 +12,16 @@ import { ErrorNotice, Notice } from '~/src/components/ui/Notice';
 import { Screen } from '~/src/components/ui/Screen';
 import { Spotlight } from '~/src/components/ui/Spotlight';
 import { Text } from '~/src/components/ui/Text';
+import { useApi } from '~/src/hooks/account/AccountProvider';
+import { useMe } from '~/src/hooks/account/useMe';
 import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
 import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useSaveMe } from '~/src/hooks/queries/me';
-import { useApi } from '~/src/hooks/account/AccountProvider';
-import { useMe } from '~/src/hooks/account/useMe';
 import { useAction } from '~/src/hooks/useAction';
 import { useFlash } from '~/src/hooks/useFlash';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
 import { colors, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/hooks/useIsWide';
 import type { ScreenProps } from '~/src/types/navigation';
 
 const valuesOf = ({ displayName, title, company }: Me): ProfileInput => ({
@@ -83,7 +83,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
         <Button label={t('profile.signOut')} busy={signOut.busy} onPress={signOut.run} />
         <ConfirmButton
           label={t('profile.delete')}
-          question={t('questions.deleteAccount', { returnObjects: true })}
+          question={t('profile.questions.deleteAccount', { returnObjects: true })}
           action={deleteAccount}
         />
       </View>

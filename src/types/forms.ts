@@ -16,16 +16,6 @@ export interface SelectProps extends InputProps {
   options: readonly Option[];
 }
 
-/** The event form as typed. Its times are a wall clock's in `timeZone`, as in 2027-03-28T10:00. */
-export interface EventFormValues {
-  title: string;
-  type: string;
-  startsAt: string;
-  endsAt: string;
-  timeZone: string;
-  capacity: string;
-}
-
 /** Something that a button starts and the server may refuse. */
 export interface Action<Input = void> {
   run: (input: Input) => void;

@@ -28,9 +28,3 @@ export interface Microphone {
   /** Null in a browser, whose settings a page cannot open. */
   openSettings: (() => void) | null;
 }
-
-/** A value that changes too often to pass down as a prop. */
-export interface Watchable<Value> {
-  get: () => Value;
-  subscribe: (listener: () => void) => () => void;
-}

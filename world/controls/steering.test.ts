@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { WALK_SPEED, type Pose } from '~/protocol/motion';
+import { type Pose, WALK_SPEED } from '~/protocol/motion';
 import { distance, isWalkable, turnBetween } from '~/protocol/venue/floor';
 import { PLAYHOUSE } from '~/protocol/venue/playhouse';
-import { NO_PUSH, Steering, type Push } from './steering';
+import { NO_PUSH, type Push, Steering } from './steering';
 
 const [hall] = PLAYHOUSE.zones;
 const FORWARD = { right: 0, forward: 1 };

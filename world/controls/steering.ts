@@ -1,4 +1,4 @@
-import { walk, WALK_SPEED, type Pose } from '~/protocol/motion';
+import { type Pose, walk, WALK_SPEED } from '~/protocol/motion';
 import type { Zone } from '~/protocol/venue/types';
 
 /** A push of the joystick or the keys: `right` and `forward` each run from -1 to 1. */

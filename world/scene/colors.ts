@@ -29,4 +29,6 @@ export const THEME = {
 } as const;
 
 export const glslColor = (hex: string): string =>
-  `vec3(${rgb(hex).map((channel) => channel.toFixed(3))})`;
+  `vec3(${rgb(hex)
+    .map((channel) => channel.toFixed(3))
+    .join()})`;

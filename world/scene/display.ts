@@ -1,4 +1,4 @@
-import { WebGLRenderer, type Camera, type Scene } from 'three';
+import { type Camera, type Scene, WebGLRenderer } from 'three';
 
 const RESTORE_WAIT_MS = 1500;
 

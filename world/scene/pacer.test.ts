@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { Pacer, type Activity } from './pacer';
+import { type Activity, Pacer } from './pacer';
 
 /** A 60 Hz screen with a pixel ratio of 3, on which a drawn frame takes `costMs`. */
 function newDevice() {

@@ -1,4 +1,4 @@
-import type { Claps } from '~/protocol/socket';
+import type { Claps } from '~/protocol/claps';
 import type { WorldState } from '~/world/world-state';
 import { Applause } from './applause';
 import { bearingOf } from './bearing';
@@ -15,9 +15,9 @@ const SPEECH_HOLD_MS = 400;
 const SILENT = { gain: 0, pan: 0 };
 
 export interface SoundscapeEvents {
-  onBlocked(blocked: boolean): void;
+  onBlocked: (blocked: boolean) => void;
   /** In the lobby only. */
-  onMicrophoneLevel(level: number): void;
+  onMicrophoneLevel: (level: number) => void;
 }
 
 /** All that the user hears, kept in step with where everyone stands. */

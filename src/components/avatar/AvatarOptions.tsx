@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  type Avatar,
   BODIES,
   HAIR_COLORS,
   HAIR_STYLES,
@@ -9,12 +10,11 @@ import {
   PRIMARY_COLORS,
   SECONDARY_COLORS,
   SKIN_TONES,
-  type Avatar,
 } from '~/protocol/avatar';
-import { shared } from '~/src/styles/shared';
-import { useIsWide } from '~/src/hooks/useIsWide';
 import { Choices } from '~/src/components/forms/Choices';
 import { Tabs } from '~/src/components/ui/Tabs';
+import { useIsWide } from '~/src/hooks/useIsWide';
+import { shared } from '~/src/styles/shared';
 
 const PARTS = ['body', 'hair', 'outfit'] as const;
 type Part = (typeof PARTS)[number];

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Footer } from '~/src/components/ui/Screen';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/hooks/useIsWide';
-import { Footer } from '~/src/components/ui/Screen';
 
 interface Props {
   preview: ReactNode;
@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
   },
   narrowPreview: { height: '36%', marginHorizontal: space.edge, marginBottom: space.xs },
   widePreview: { flex: 1 },
-  action: { position: 'absolute', right: space.md, bottom: space.md },
+  action: { position: 'absolute', end: space.md, bottom: space.md },
   options: { paddingHorizontal: space.edge, paddingVertical: space.md, gap: space.lg },
 });

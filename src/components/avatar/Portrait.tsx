@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { DEFAULT_AVATAR, HAIR_COLORS, SKIN_TONES, type Avatar } from '~/protocol/avatar';
+import { type Avatar, DEFAULT_AVATAR, HAIR_COLORS, SKIN_TONES } from '~/protocol/avatar';
 import { colors } from '~/src/styles/theme';
 
 const CAP = 'M14.5 21a9.5 10.5 0 0 1 19 0q-2-5-4.5-5.5H19Q16.5 16 14.5 21z';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '~/protocol/limits';
 import { countCharacters } from '~/protocol/text';
-import { colors, space } from '~/src/styles/theme';
 import { TextField } from '~/src/components/forms/TextField';
 import { IconButton } from '~/src/components/ui/Button';
+import { colors, space } from '~/src/styles/theme';
 import { enterToSend } from './enterToSend';
 
 const COUNT_FROM = 100;

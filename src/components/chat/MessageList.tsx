@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Channel, Outgoing } from '~/client/chat/chat-log';
 import type { ChatMessage } from '~/protocol/chat';
-import { space } from '~/src/styles/theme';
 import { Button } from '~/src/components/ui/Button';
 import { Notice } from '~/src/components/ui/Notice';
 import { EmptyState, Loading } from '~/src/components/ui/States';
+import { space } from '~/src/styles/theme';
 import { MessageRow, OutgoingRow } from './MessageRows';
 
 interface Props {

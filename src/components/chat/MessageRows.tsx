@@ -2,13 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Outgoing } from '~/client/chat/chat-log';
-import type { ChatMessage } from '~/protocol/chat';
 import { clockTime } from '~/client/format/times';
-import { shared } from '~/src/styles/shared';
-import { colors, radius, space } from '~/src/styles/theme';
+import type { ChatMessage } from '~/protocol/chat';
 import { Button, IconButton } from '~/src/components/ui/Button';
 import { Icon } from '~/src/components/ui/Icon';
 import { Text } from '~/src/components/ui/Text';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, space } from '~/src/styles/theme';
 
 const Bubble = ({ body, own }: { body: string; own: boolean }): ReactNode => (
   <View style={[styles.bubble, own && styles.ownBubble]}>
@@ -105,12 +105,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: space.sm,
     borderRadius: radius.medium,
-    borderTopLeftRadius: space.xs,
+    borderTopStartRadius: space.xs,
     backgroundColor: colors.seat,
   },
   ownBubble: {
-    borderTopLeftRadius: radius.medium,
-    borderTopRightRadius: space.xs,
+    borderTopStartRadius: radius.medium,
+    borderTopEndRadius: space.xs,
     backgroundColor: colors.raised,
   },
   body: { textAlign: 'auto' },

@@ -1,22 +1,27 @@
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_TYPES } from '~/protocol/event';
-import { movedEnd, type EventFormOutput } from '~/client/events/event-form';
+import { type EventFormOutput, type EventFormValues, movedEnd } from '~/client/events/event-form';
+import { issueText } from '~/client/format/failure-text';
 import { zoneLabel } from '~/client/format/times';
-import { shared } from '~/src/styles/shared';
-import { space } from '~/src/styles/theme';
-import type { EventFormValues, InputProps } from '~/src/types/forms';
+import { EVENT_TYPES } from '~/protocol/event';
 import { DateTimeField } from '~/src/components/forms/DateTimeField';
 import { FormText } from '~/src/components/forms/FormText';
 import { Select } from '~/src/components/forms/Select';
+import { shared } from '~/src/styles/shared';
+import { space } from '~/src/styles/theme';
+import type { InputProps } from '~/src/types/forms';
 
 type Form = UseFormReturn<EventFormValues, unknown, EventFormOutput>;
 
 function useInput({ control }: Form, name: keyof EventFormValues): Omit<InputProps, 'label'> {
   const { field, fieldState } = useController({ control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    error: issueText(fieldState.error?.message ?? '') || undefined,
+  };
 }
 
 interface Props {

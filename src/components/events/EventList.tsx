@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
-import { scheduleOf, type EventView } from '~/protocol/event';
+import { type EventView, scheduleOf } from '~/protocol/event';
 import { eventStatus } from '~/protocol/event-rules';
-import { sizes, space } from '~/src/styles/theme';
 import { Heading } from '~/src/components/ui/Text';
+import { sizes, space } from '~/src/styles/theme';
 import { EventRow } from './EventRow';
 
 const SECTIONS = ['live', 'published', 'draft', 'ended'] as const;

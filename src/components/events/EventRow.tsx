@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { ticketDate, timeSpan } from '~/client/format/times';
 import type { EventView } from '~/protocol/event';
 import type { EventStatus } from '~/protocol/event-rules';
-import { ticketDate, timeSpan } from '~/client/format/times';
-import { shared } from '~/src/styles/shared';
-import { colors, radius, space } from '~/src/styles/theme';
 import { Icon } from '~/src/components/ui/Icon';
 import { Text } from '~/src/components/ui/Text';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, space } from '~/src/styles/theme';
 
 const STUB_WIDTH = 68;
 const NOTCH = 12;
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginBottom: space.sm,
-    paddingRight: space.md,
+    paddingEnd: space.md,
     overflow: 'hidden',
     borderRadius: radius.medium,
     backgroundColor: colors.seat,
@@ -75,11 +75,11 @@ const styles = StyleSheet.create({
   liveStub: { backgroundColor: colors.spotlight },
   notch: {
     position: 'absolute',
-    left: STUB_WIDTH - NOTCH / 2,
+    start: STUB_WIDTH - NOTCH / 2,
     width: NOTCH,
     height: NOTCH,
     borderRadius: NOTCH / 2,
     backgroundColor: colors.house,
   },
-  words: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm, gap: 2 },
+  words: { paddingVertical: space.md, paddingStart: space.lg, paddingEnd: space.sm, gap: 2 },
 });

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Avatar } from '~/protocol/avatar';
-import { shared } from '~/src/styles/shared';
-import { radius, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/hooks/useIsWide';
 import { Portrait } from '~/src/components/avatar/Portrait';
 import { Logo } from '~/src/components/ui/Logo';
 import { Frame } from '~/src/components/ui/Screen';
 import { Heading } from '~/src/components/ui/Text';
+import { useIsWide } from '~/src/hooks/useIsWide';
+import { shared } from '~/src/styles/shared';
+import { radius, space } from '~/src/styles/theme';
 
 interface Props {
   avatar: Avatar | null;

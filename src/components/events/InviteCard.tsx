@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shared } from '~/src/styles/shared';
-import { space } from '~/src/styles/theme';
-import type { Invitation } from '~/src/types/events';
 import { Button } from '~/src/components/ui/Button';
 import { IconLine } from '~/src/components/ui/IconLine';
 import { ErrorNotice } from '~/src/components/ui/Notice';
 import { Text } from '~/src/components/ui/Text';
+import { shared } from '~/src/styles/shared';
+import { space } from '~/src/styles/theme';
+import type { Invitation } from '~/src/types/events';
 
 interface Props extends Invitation {
   /** Inviting is the screen's main action. */

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinRequestSchema } from '~/protocol/join-code';
-import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
-import { shared } from '~/src/styles/shared';
-import { colors, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/hooks/useIsWide';
 import { FormText } from '~/src/components/forms/FormText';
 import { Button } from '~/src/components/ui/Button';
 import { Logo } from '~/src/components/ui/Logo';
 import { ErrorNotice } from '~/src/components/ui/Notice';
 import { Spotlight } from '~/src/components/ui/Spotlight';
 import { Heading, Text } from '~/src/components/ui/Text';
+import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
+import { useIsWide } from '~/src/hooks/useIsWide';
+import { shared } from '~/src/styles/shared';
+import { colors, space } from '~/src/styles/theme';
 
 interface Props {
   disabled: boolean;

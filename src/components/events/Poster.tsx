@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { dayOf, startInEventZone, timeSpan } from '~/client/format/times';
 import type { EventView } from '~/protocol/event';
 import type { EventStatus } from '~/protocol/event-rules';
-import { dayOf, startInEventZone, timeSpan } from '~/client/format/times';
-import { colors, radius, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/hooks/useIsWide';
 import { Tag } from '~/src/components/ui/Badge';
 import { Spotlight } from '~/src/components/ui/Spotlight';
 import { Heading, Text } from '~/src/components/ui/Text';
+import { useIsWide } from '~/src/hooks/useIsWide';
+import { colors, radius, space } from '~/src/styles/theme';
 
 export type Billing = Pick<
   EventView,

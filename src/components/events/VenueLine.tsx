@@ -5,6 +5,9 @@ import { IconLine } from '~/src/components/ui/IconLine';
 
 export function VenueLine({ venue: { name, zones } }: { venue: Venue }): ReactNode {
   const { t } = useTranslation();
-  const text = t('event.venue', { name, zones: zones.map((zone) => zone.name).join(', ') });
+  const text = t('event.venue', {
+    name: t(name),
+    zones: zones.map((zone) => t(zone.name)).join(', '),
+  });
   return <IconLine icon="pin" text={text} />;
 }

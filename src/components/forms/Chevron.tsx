@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '~/src/components/ui/Icon';
 import { shared } from '~/src/styles/shared';
 import { space } from '~/src/styles/theme';
-import { Icon } from '~/src/components/ui/Icon';
 
 /** Marks the field under it as one that opens a picker. */
 export const Chevron = (): ReactNode => (
@@ -12,5 +12,5 @@ export const Chevron = (): ReactNode => (
 );
 
 const styles = StyleSheet.create({
-  chevron: { position: 'absolute', top: 0, bottom: 0, right: space.lg, justifyContent: 'center' },
+  chevron: { position: 'absolute', top: 0, bottom: 0, end: space.lg, justifyContent: 'center' },
 });

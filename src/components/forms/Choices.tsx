@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from '~/src/components/ui/Text';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes, space } from '~/src/styles/theme';
-import { Text } from '~/src/components/ui/Text';
 import { Field } from './Field';
 
 interface Props<Value> {

@@ -1,11 +1,11 @@
 import { DateTime } from 'luxon';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { fromWallTime, toWallTime } from '~/client/format/wall-time';
+import { Text } from '~/src/components/ui/Text';
 import { shared } from '~/src/styles/shared';
 import type { InputProps } from '~/src/types/forms';
-import { Text } from '~/src/components/ui/Text';
 import { Chevron } from './Chevron';
 import { Field } from './Field';
 

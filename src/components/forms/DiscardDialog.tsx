@@ -11,6 +11,6 @@ interface Props {
 export function DiscardDialog({ asking, discard, stay }: Props): ReactNode {
   const { t } = useTranslation();
   if (!asking) return null;
-  const question = t('questions.discard', { returnObjects: true });
+  const question = t('common.discard', { returnObjects: true });
   return <ConfirmDialog {...question} onConfirm={discard} onCancel={stay} />;
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from '~/src/components/ui/Text';
 import { space } from '~/src/styles/theme';
 import type { InputProps } from '~/src/types/forms';
-import { Text } from '~/src/components/ui/Text';
 
 interface Props extends Pick<InputProps, 'label' | 'error' | 'hint'> {
   /** The input names itself to screen readers either way. */

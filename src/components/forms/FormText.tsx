@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { issueText } from '~/client/format/failure-text';
 import { TextField } from './TextField';
 
 type Props<Values extends FieldValues, Output> = Omit<
@@ -20,7 +21,7 @@ export function FormText<Values extends FieldValues, Output>({
       inputRef={field.ref}
       value={field.value}
       onChange={field.onChange}
-      error={fieldState.error?.message}
+      error={issueText(fieldState.error?.message ?? '') || undefined}
     />
   );
 }

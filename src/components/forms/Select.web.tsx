@@ -14,7 +14,7 @@ export function Select({ label, value, options, onChange, error, hint }: SelectP
           aria-invalid={!!error}
           value={value}
           onChange={(event) => onChange(event.target.value)}
-          style={{ ...browserField(!!error), paddingRight: 40, textOverflow: 'ellipsis' }}
+          style={{ ...browserField(!!error), paddingInlineEnd: 40, textOverflow: 'ellipsis' }}
         >
           {options.map((option) => (
             <option key={option.value} value={option.value}>

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
-import { codeRequestSchema, verifyRequestSchema } from '~/protocol/auth';
-import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { serverAddressSchema } from '~/client/account/server-address';
-import { shared } from '~/src/styles/shared';
+import { codeRequestSchema, verifyRequestSchema } from '~/protocol/auth';
 import { Button } from '~/src/components/ui/Button';
 import { ErrorNotice } from '~/src/components/ui/Notice';
+import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
+import { shared } from '~/src/styles/shared';
 import { FormText } from './FormText';
 
 const emailFormSchema = z.object({ ...codeRequestSchema.shape, server: serverAddressSchema });

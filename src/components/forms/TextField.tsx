@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 import { shared } from '~/src/styles/shared';
 import { colors } from '~/src/styles/theme';
 import type { InputProps } from '~/src/types/forms';

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from '~/src/hooks/store';
+import { type StoreApi, useStore } from 'zustand';
 import { colors } from '~/src/styles/theme';
-import type { Watchable } from '~/src/types/world';
 
 const BARS = 24;
 
-export function LevelMeter({ level }: { level: Watchable<number> }): ReactNode {
+export function LevelMeter({ level }: { level: StoreApi<number> }): ReactNode {
   const { t } = useTranslation();
   const lit = Math.round(Math.min(1, Math.max(0, useStore(level))) * BARS);
   return (

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shared } from '~/src/styles/shared';
-import { colors, radius, sizes, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/hooks/useIsWide';
 import { IconButton } from '~/src/components/ui/Button';
 import { Spotlight } from '~/src/components/ui/Spotlight';
+import { useIsWide } from '~/src/hooks/useIsWide';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, sizes, space } from '~/src/styles/theme';
 
 export const LOBBY_COLUMN = 440;
 
@@ -57,11 +57,11 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.column,
     alignSelf: 'center',
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
   },
   column: { flex: 1, width: LOBBY_COLUMN, alignSelf: 'flex-end' },
-  beam: { position: 'absolute', top: 0, left: 0, right: 0, height: '48%' },
+  beam: { position: 'absolute', top: 0, start: 0, end: 0, height: '48%' },
   content: { paddingHorizontal: space.edge, paddingTop: space.xl, gap: space.lg },
   wideContent: {
     flexGrow: 1,

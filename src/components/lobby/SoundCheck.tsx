@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shared } from '~/src/styles/shared';
-import { space } from '~/src/styles/theme';
-import type { Microphone, Watchable } from '~/src/types/world';
+import type { StoreApi } from 'zustand';
 import { Button } from '~/src/components/ui/Button';
 import { IconLine } from '~/src/components/ui/IconLine';
 import { Text } from '~/src/components/ui/Text';
+import { shared } from '~/src/styles/shared';
+import { space } from '~/src/styles/theme';
+import type { Microphone } from '~/src/types/world';
 import { LevelMeter } from './LevelMeter';
 
 interface Props {
   microphone: Microphone;
-  level: Watchable<number>;
+  level: StoreApi<number>;
   tone: 'left' | 'right' | 'done';
   onTestTone: () => void;
 }

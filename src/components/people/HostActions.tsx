@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Person } from '~/protocol/people';
-import { shared } from '~/src/styles/shared';
-import type { Moderation } from '~/src/types/events';
-import type { Action } from '~/src/types/forms';
 import { Button } from '~/src/components/ui/Button';
 import { ConfirmButton } from '~/src/components/ui/Confirm';
 import { ErrorNotice } from '~/src/components/ui/Notice';
+import { shared } from '~/src/styles/shared';
+import type { Moderation } from '~/src/types/events';
+import type { Action } from '~/src/types/forms';
 
 interface Props {
   person: Person;
@@ -39,8 +39,8 @@ export function HostActions({ person, moderate }: Props): ReactNode {
           <ConfirmButton
             label={t('host.remove')}
             question={{
-              ...t('questions.remove', { returnObjects: true }),
-              title: t('questions.remove.title', { name }),
+              ...t('people.questions.remove', { returnObjects: true }),
+              title: t('people.questions.remove.title', { name }),
             }}
             action={{ run: run('remove'), busy: false, error: null }}
           />

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '~/protocol/people';
-import { shared } from '~/src/styles/shared';
-import { space } from '~/src/styles/theme';
 import { Portrait } from '~/src/components/avatar/Portrait';
 import { Tag } from '~/src/components/ui/Badge';
 import { Spotlight } from '~/src/components/ui/Spotlight';
 import { Heading, Text } from '~/src/components/ui/Text';
+import { shared } from '~/src/styles/shared';
+import { space } from '~/src/styles/theme';
 import { jobOf, PersonTags } from './PersonTags';
 
 interface Props {

@@ -2,11 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Person } from '~/protocol/people';
-import { shared } from '~/src/styles/shared';
-import { radius, space } from '~/src/styles/theme';
 import { Portrait } from '~/src/components/avatar/Portrait';
 import { Button } from '~/src/components/ui/Button';
 import { Text } from '~/src/components/ui/Text';
+import { shared } from '~/src/styles/shared';
+import { radius, space } from '~/src/styles/theme';
 import { jobOf, PersonTags } from './PersonTags';
 
 interface Props {

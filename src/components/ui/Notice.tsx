@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, space } from '~/src/styles/theme';
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     borderColor: colors.raised,
     backgroundColor: colors.seat,
   },
-  withButtons: { paddingVertical: space.sm, paddingRight: space.sm },
+  withButtons: { paddingVertical: space.sm, paddingEnd: space.sm },
   floating: { backgroundColor: colors.veil, borderWidth: 0, borderRadius: radius.sheet },
 });

@@ -8,10 +8,10 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeEdges } from '~/src/hooks/device/useSafeEdges';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/hooks/useIsWide';
 import { IconButton } from './Button';
 import { TopBar } from './Screen';
 
@@ -37,9 +37,9 @@ export function Panel(props: Props): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const wide = useIsWide();
-  const { top, right, bottom } = useSafeAreaInsets();
+  const { top, end, bottom } = useSafeEdges();
   const shape = wide
-    ? [styles.column, { marginRight: right + space.md, marginBottom: bottom + space.md }]
+    ? [styles.column, { marginEnd: end + space.md, marginBottom: bottom + space.md }]
     : [
         styles.sheet,
         tall && { height: Math.max(SHORTEST_LIST, height * 0.8) },
@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
     maxWidth: sizes.column,
     alignSelf: 'center',
     paddingTop: space.xs,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
   },
   column: { flex: 1, width: sizes.sidePanel, alignSelf: 'flex-end', borderRadius: radius.sheet },
   notice: { paddingHorizontal: space.edge, paddingBottom: space.sm, gap: space.sm },

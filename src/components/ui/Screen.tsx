@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeEdges } from '~/src/hooks/device/useSafeEdges';
+import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
 import { colors, sizes, space } from '~/src/styles/theme';
-import { useIsWide } from '~/src/hooks/useIsWide';
 import { IconButton } from './Button';
 import { Heading } from './Text';
 
 /** The ground of a screen: clear of the system's bars and of the keyboard. */
 export function Frame({ children }: { children: ReactNode }): ReactNode {
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const safe = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  const { top, end, bottom, start } = useSafeEdges();
+  const safe = { paddingTop: top, paddingEnd: end, paddingBottom: bottom, paddingStart: start };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <View role="main" style={[shared.fill, safe]}>
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingHorizontal: space.sm,
   },
-  barWithoutBack: { paddingLeft: space.edge },
+  barWithoutBack: { paddingStart: space.edge },
   scroll: { paddingHorizontal: space.edge, paddingTop: space.xs, paddingBottom: space.xl },
   single: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', gap: space.lg },
   columns: { flexDirection: 'row', justifyContent: 'center', gap: 48, paddingTop: space.xl },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as PlainText, type TextProps } from 'react-native';
 import { colors, type Tone } from '~/src/styles/theme';
-import { typography, type TextVariant } from '~/src/styles/typography';
+import { type TextVariant, typography } from '~/src/styles/typography';
 
 interface Props extends TextProps {
   variant?: TextVariant;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { shared } from '~/src/styles/shared';
-import { colors, radius, sizes, space, type Tone } from '~/src/styles/theme';
 import { CountBadge } from '~/src/components/ui/Badge';
 import { Icon, type IconName } from '~/src/components/ui/Icon';
 import { Text } from '~/src/components/ui/Text';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, sizes, space, type Tone } from '~/src/styles/theme';
 
 export interface DockControl {
   icon: IconName;
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  badge: { position: 'absolute', top: -4, left: '50%', marginLeft: 10 },
+  badge: { position: 'absolute', top: -4, start: '50%', marginStart: 10 },
 });

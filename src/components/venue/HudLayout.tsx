@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeEdges } from '~/src/hooks/device/useSafeEdges';
 import { shared } from '~/src/styles/shared';
 import { sizes, space } from '~/src/styles/theme';
 
@@ -17,8 +17,8 @@ interface Props {
 
 /** The controls over the venue. Touches anywhere else reach the 3D page. */
 export function HudLayout({ bar, notices, dock, onDockHeight }: Props): ReactNode {
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const sides = { paddingLeft: left + space.md, paddingRight: right + space.md };
+  const { top, end, bottom, start } = useSafeEdges();
+  const sides = { paddingStart: start + space.md, paddingEnd: end + space.md };
   return (
     <View
       style={[StyleSheet.absoluteFill, shared.passThrough, sides, { paddingTop: top + space.md }]}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { shared } from '~/src/styles/shared';
-import type { Microphone } from '~/src/types/world';
 import { Button } from '~/src/components/ui/Button';
 import { Notice } from '~/src/components/ui/Notice';
 import { Text } from '~/src/components/ui/Text';
+import { shared } from '~/src/styles/shared';
+import type { Microphone } from '~/src/types/world';
 
 interface Props {
   microphone: Microphone;

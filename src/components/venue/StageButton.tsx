@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '~/src/types/forms';
 import { Button } from '~/src/components/ui/Button';
 import { ErrorNotice } from '~/src/components/ui/Notice';
+import type { Action } from '~/src/types/forms';
 
 export function StageButton({ action }: { action: Action }): ReactNode {
   const { t } = useTranslation();

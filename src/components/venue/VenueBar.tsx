@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shared } from '~/src/styles/shared';
-import { colors, radius, sizes, space } from '~/src/styles/theme';
 import { IconButton } from '~/src/components/ui/Button';
 import { Heading, Text } from '~/src/components/ui/Text';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, sizes, space } from '~/src/styles/theme';
 
 interface Props {
   title: string;

@@ -1,12 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LiveStatus } from '~/client/live-connection';
 import type { VoiceState } from '~/protocol/bridge';
 import type { Standing } from '~/protocol/socket';
-import type { Action } from '~/src/types/forms';
 import { Button, IconButton } from '~/src/components/ui/Button';
 import type { IconName } from '~/src/components/ui/Icon';
 import { Notice } from '~/src/components/ui/Notice';
+import type { Action } from '~/src/types/forms';
 
 interface ConnectionProps {
   state: LiveStatus['state'];

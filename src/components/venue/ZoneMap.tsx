@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import type { Headcount, Place } from '~/protocol/socket';
 import type { Venue } from '~/protocol/venue/types';
-import { shared } from '~/src/styles/shared';
-import { colors, radius, space } from '~/src/styles/theme';
-import type { Action } from '~/src/types/forms';
 import { Icon } from '~/src/components/ui/Icon';
 import { ErrorNotice } from '~/src/components/ui/Notice';
 import { Text } from '~/src/components/ui/Text';
+import { shared } from '~/src/styles/shared';
+import { colors, radius, space } from '~/src/styles/theme';
+import type { Action } from '~/src/types/forms';
 import { FloorPlan } from './FloorPlan';
 import { StageButton } from './StageButton';
 
@@ -38,7 +38,7 @@ export function ZoneMap({ venue, place, headcount, goTo, takeStage }: Props): Re
           >
             <FloorPlan zone={zone} you={here ? place.spot : undefined} />
             <View style={shared.grow}>
-              <Text variant="heading">{zone.name}</Text>
+              <Text variant="heading">{t(zone.name)}</Text>
               <Text variant="caption" tone="quiet">
                 {t('map.people', { count: headcount.zones[zone.id] ?? 0 })}
               </Text>

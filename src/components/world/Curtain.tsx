@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Spotlight } from '~/src/components/ui/Spotlight';
 import { shared } from '~/src/styles/shared';
 import { colors } from '~/src/styles/theme';
-import { Spotlight } from '~/src/components/ui/Spotlight';
 
 /** Covers the 3D page while it has nothing to show. */
 export function Curtain({ loading }: { loading: boolean }): ReactNode {

@@ -1,4 +1,4 @@
-import { useCallback, type CSSProperties, type ReactNode } from 'react';
+import { type CSSProperties, type ReactNode, useCallback } from 'react';
 import { WORLD_PATH } from '~/protocol/bridge';
 import type { WorldViewProps } from '~/src/types/world';
 

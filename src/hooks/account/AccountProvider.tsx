@@ -1,14 +1,13 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import type { Api } from '~/client/api';
-import { DAY, PROTOCOL_VERSION } from '~/protocol/limits';
-import { storage } from '~/src/hooks/device/storage';
-import { userKey } from '~/client/user-storage';
-import { watchDevice } from '~/src/hooks/device/watchDevice';
-import { useStore } from '~/src/hooks/store';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { Account } from '~/client/account/account';
+import type { Api } from '~/client/api';
+import { storage } from '~/src/hooks/device/storage';
+import { watchDevice } from '~/src/hooks/device/watchDevice';
+import { createQueryCache, persistOptions } from '~/src/hooks/queries/cache';
+import { fixedServer } from './fixedServer';
+import { openTokenVault } from './tokenVault';
 
 interface AccountValue {
   account: Account;
@@ -18,20 +17,11 @@ interface AccountValue {
 
 const AccountContext = createContext<AccountValue | null>(null);
 
-const persistOptions = {
-  persister: createAsyncStoragePersister({ storage, key: userKey('cache'), throttleTime: 250 }),
-  maxAge: 14 * DAY,
-  buster: String(PROTOCOL_VERSION),
-  dehydrateOptions: {
-    // A query whose last fetch failed is kept too: its older data is what Home shows offline.
-    shouldDehydrateQuery: (query: Query) =>
-      query.meta?.keepOffline === true && query.state.data !== undefined,
-    shouldDehydrateMutation: () => false,
-  },
-};
-
 export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
-  const [account] = useState(() => new Account());
+  const [queries] = useState(createQueryCache);
+  const [account] = useState(
+    () => new Account({ storage, fixedServer, openTokenVault, forgetCache: () => queries.clear() }),
+  );
   const state = useStore(account.state);
   useEffect(() => {
     watchDevice();
@@ -39,7 +29,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   }, [account]);
 
   return (
-    <PersistQueryClientProvider client={account.queries} persistOptions={persistOptions}>
+    <PersistQueryClientProvider client={queries} persistOptions={persistOptions}>
       {state && <AccountContext value={{ account, ...state }}>{children}</AccountContext>}
     </PersistQueryClientProvider>
   );

@@ -1,6 +1,6 @@
 import * as Keychain from 'react-native-keychain';
 import { memoryTokenStore, type TokenStore } from '~/client/http';
-import { tokensSchema, type Tokens } from '~/protocol/auth';
+import { type Tokens, tokensSchema } from '~/protocol/auth';
 
 const OPTIONS = {
   service: 'foyer.tokens',

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import * as z from 'zod';
 import { codeReplySchema } from '~/protocol/auth';
 import { LIMITS } from '~/protocol/limits';
-import { readStored, writeStored } from '~/client/user-storage';
 import { useAccount } from './AccountProvider';
 
 const STORED_AS = 'sentCode';
@@ -22,15 +21,15 @@ export function useSignIn(): SignIn {
   const [sent, setSent] = useState<SentCode | null>(null);
   const remember = (code: SentCode | null): void => {
     setSent(code);
-    writeStored(STORED_AS, code);
+    account.storage.write(STORED_AS, code);
   };
 
   // A phone may close the app while its user is away reading the mail.
   useEffect(() => {
-    void readStored(STORED_AS, sentCodeSchema).then((code) => {
+    void account.storage.read(STORED_AS, sentCodeSchema).then((code) => {
       if (code && Date.now() - code.sentAt < LIMITS.signInCodeLifetimeMs) setSent(code);
     });
-  }, []);
+  }, [account]);
 
   return {
     sent,

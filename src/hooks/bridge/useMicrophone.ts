@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { Microphone, MicrophoneProblem } from '~/src/types/world';
+import { useStore } from 'zustand';
+import type { WorldLink } from '~/client/world-link';
 import {
   askForMicrophone,
   openMicrophoneSettings,
   watchMicrophonePermission,
 } from '~/src/hooks/device/microphonePermission';
-import { useStore } from '~/src/hooks/store';
-import type { WorldLink } from '~/client/world-link';
+import type { Microphone, MicrophoneProblem } from '~/src/types/world';
 
 export function useMicrophone(world: WorldLink): Microphone {
   const { microphone } = useStore(world.status).voice;

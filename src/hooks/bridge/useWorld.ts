@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useStore } from '~/src/hooks/store';
+import { useStore } from 'zustand';
 import { WorldLink, type WorldStatus } from '~/client/world-link';
 
 export function useWorld(): [WorldLink, WorldStatus] {

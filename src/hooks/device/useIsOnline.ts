@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+const subscribe = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange);
+
 export const useIsOnline = (): boolean =>
-  useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  useSyncExternalStore(subscribe, () => onlineManager.isOnline());

@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  useForm,
   type DefaultValues,
   type FieldValues,
   type Path,
+  useForm,
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { Failure } from '~/client/failure';
-import { failureText } from '~/client/format/failure-text';
+import { failureText, fieldTexts } from '~/client/format/failure-text';
 
 export interface SchemaForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -34,8 +33,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     try {
       await save(output);
     } catch (error) {
-      const fields = Object.entries(error instanceof Failure ? error.fields : {});
-      const ours = fields.filter(([name]) => name in defaultValues);
+      const ours = fieldTexts(error).filter(([name]) => name in defaultValues);
       for (const [name, message] of ours) form.setError(name as Path<Values>, { message });
       if (ours.length === 0) form.setError('root', { message: failureText(error) });
     }

@@ -1,14 +1,12 @@
 import {
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
   type InfiniteData,
   type QueryClient,
+  useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { t } from 'i18next';
-import { Failure, failureCode } from '~/client/failure';
 import type { EventInput, EventPatch, EventView } from '~/protocol/event';
 import { SECOND } from '~/protocol/limits';
 import type { Page } from '~/protocol/paging';
@@ -69,11 +67,6 @@ interface EventCalls {
   leave: (id: string) => Promise<void>;
 }
 
-function nameUnknownCode(error: unknown): never {
-  if (failureCode(error) !== 'not_found') throw error;
-  throw new Failure({ code: 'not_found', message: t('errors.codeNotFound') }, { cause: error });
-}
-
 /** The calls that change events. Each leaves the cache up to date. */
 export function useEventCalls(): EventCalls {
   const api = useApi();
@@ -89,8 +82,8 @@ export function useEventCalls(): EventCalls {
     update: (id, patch) => api.updateEvent(id, patch).then(keep),
     publish: (id) => api.publishEvent(id).then(keep),
     end: (id) => api.endEvent(id).then(keep),
-    join: (code) => api.join(code).then(keep, nameUnknownCode),
-    deleteDraft: (id) => api.deleteDraft(id).then(refreshList),
+    join: (code) => api.join(code).then(keep),
+    deleteDraft: (id) => api.deleteEvent(id).then(refreshList),
     leave: (id) => api.leaveEvent(id).then(refreshList),
   };
 }

@@ -1,20 +1,20 @@
 import {
   keepPreviousData,
+  type RefetchOptions,
   useInfiniteQuery,
+  type UseInfiniteQueryResult,
   useQuery,
   useQueryClient,
-  type RefetchOptions,
-  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { SECOND } from '~/protocol/limits';
 import type { Person } from '~/protocol/people';
 import type { Headcount } from '~/protocol/socket';
-import type { Action } from '~/src/types/forms';
-import type { Moderation } from '~/src/types/events';
 import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useAction } from '~/src/hooks/useAction';
+import type { Moderation } from '~/src/types/events';
+import type { Action } from '~/src/types/forms';
 import { paging, uniqueItems } from './pages';
 
 const REFRESH_GAP_MS = 2 * SECOND;

@@ -1,15 +1,12 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { EMPTY_CHANNEL, type Channel, type Outgoing } from '~/client/chat/chat-log';
-import { chatDraftSchema, EVENT_CHANNEL } from '~/protocol/chat';
-import { useStore } from '~/src/hooks/store';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { type Channel, EMPTY_CHANNEL, type Outgoing } from '~/client/chat/chat-log';
+import { issueText } from '~/client/format/failure-text';
 import type { Visit } from '~/client/visit';
+import { chatDraftSchema, EVENT_CHANNEL } from '~/protocol/chat';
 
 export function useUnread(visit: Visit, channel: string | null): number {
-  const { chat } = visit;
-  return useSyncExternalStore(
-    chat.subscribe,
-    () => chat.state.channels[channel ?? '']?.unread ?? 0,
-  );
+  return useStore(visit.chat.store, ({ channels }) => channels[channel ?? '']?.unread ?? 0);
 }
 
 interface Chat {
@@ -23,9 +20,9 @@ interface Chat {
 /** The open channel. Its messages count as read for as long as this is mounted. */
 export function useChat(visit: Visit): Chat {
   const { chat, draft } = visit;
-  const { channels, outbox } = useSyncExternalStore(chat.subscribe, () => chat.state);
-  const inZone = useSyncExternalStore(draft.subscribe, () => draft.get().inZone);
-  const name = useSyncExternalStore(visit.state.subscribe, () => visit.channel);
+  const { channels, outbox } = useStore(chat.store);
+  const inZone = useStore(draft, (state) => state.inZone);
+  const name = useStore(visit.state, () => visit.channel);
 
   useEffect(() => {
     chat.view(name);
@@ -34,7 +31,7 @@ export function useChat(visit: Visit): Chat {
 
   return {
     inZone,
-    setInZone: (next) => draft.patch({ inZone: next }),
+    setInZone: (next) => draft.setState({ inZone: next }),
     channel: channels[name] ?? EMPTY_CHANNEL,
     // What failed in a zone stays in sight after the user has moved to another.
     outbox: outbox.filter(({ channel }) => (channel !== EVENT_CHANNEL) === inZone),
@@ -53,11 +50,11 @@ interface Draft {
 export function useDraft(visit: Visit): Draft {
   const { text } = useStore(visit.draft);
   const body = chatDraftSchema.shape.body.safeParse(text);
-  const setText = (next: string): void => visit.draft.patch({ text: next });
+  const setText = (next: string): void => visit.draft.setState({ text: next });
   return {
     text,
     setText,
-    problem: (text.trim() && body.error?.issues[0]?.message) || null,
+    problem: (text.trim() && issueText(body.error?.issues[0]?.message ?? '')) || null,
     send: body.success
       ? () => {
           visit.chat.send(visit.channel, body.data);

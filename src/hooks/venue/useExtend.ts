@@ -1,8 +1,8 @@
 import type { EventView } from '~/protocol/event';
 import { MINUTE } from '~/protocol/limits';
-import type { Action } from '~/src/types/forms';
 import { useEventCalls } from '~/src/hooks/queries/events';
 import { useAction } from '~/src/hooks/useAction';
+import type { Action } from '~/src/types/forms';
 
 export const EXTENSION_MINUTES = 15;
 

@@ -1,9 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_CHANNEL, type ChatMessage } from '~/protocol/chat';
+import { useStore } from 'zustand';
+import { zoneName } from '~/client/format/zone-name';
+import type { Visit } from '~/client/visit';
+import { type ChatMessage, EVENT_CHANNEL } from '~/protocol/chat';
 import type { EventView } from '~/protocol/event';
-import { findZone, venueById } from '~/protocol/venue/catalog';
 import { Composer } from '~/src/components/chat/Composer';
 import { MessageList } from '~/src/components/chat/MessageList';
 import { ConfirmDialog } from '~/src/components/ui/Confirm';
@@ -11,10 +13,8 @@ import { ErrorNotice } from '~/src/components/ui/Notice';
 import { Tabs } from '~/src/components/ui/Tabs';
 import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useMe } from '~/src/hooks/account/useMe';
-import { useStore } from '~/src/hooks/store';
 import { useAction } from '~/src/hooks/useAction';
 import { useChat, useDraft, useUnread } from '~/src/hooks/venue/useChat';
-import type { Visit } from '~/client/visit';
 import { shared } from '~/src/styles/shared';
 import { space } from '~/src/styles/theme';
 
@@ -26,8 +26,7 @@ export function ChatPanel({ event, visit }: { event: EventView; visit: Visit }):
   const { inZone, setInZone, channel, outbox, loadOlder } = useChat(visit);
   const [hiding, setHiding] = useState<ChatMessage | null>(null);
   const hide = useAction((id: string) => api.hideMessage(event.id, id));
-  const venue = venueById(event.scenarioId);
-  const zone = (findZone(venue, zoneId ?? '') ?? venue.zones[0]).name;
+  const zone = zoneName(event, zoneId) ?? '';
   const audience = inZone ? 'zone' : 'event';
 
   return (
@@ -58,7 +57,7 @@ export function ChatPanel({ event, visit }: { event: EventView; visit: Visit }):
       <DraftComposer visit={visit} placeholder={t(`chat.placeholder.${audience}`, { zone })} />
       {hiding && (
         <ConfirmDialog
-          {...t('questions.hide', { returnObjects: true })}
+          {...t('chat.questions.hide', { returnObjects: true })}
           onCancel={() => setHiding(null)}
           onConfirm={() => {
             hide.run(hiding.id);

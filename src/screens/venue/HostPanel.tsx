@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { clockTime } from '~/client/format/times';
 import type { EventView } from '~/protocol/event';
 import { InviteCard } from '~/src/components/events/InviteCard';
 import { Toggle } from '~/src/components/forms/Toggle';
@@ -12,7 +13,6 @@ import { StageButton } from '~/src/components/venue/StageButton';
 import { EndWarning } from '~/src/components/venue/VenueNotices';
 import { useEventCalls } from '~/src/hooks/queries/events';
 import { useMuteRoom } from '~/src/hooks/queries/people';
-import { clockTime } from '~/client/format/times';
 import { useAction } from '~/src/hooks/useAction';
 import { useInvitation } from '~/src/hooks/useInvitation';
 import { EXTENSION_MINUTES, useExtend } from '~/src/hooks/venue/useExtend';
@@ -57,7 +57,7 @@ export function HostPanel({ event, roomMuted, takeStage }: Props): ReactNode {
       {invitation && <InviteCard {...invitation} />}
       <ConfirmButton
         label={t('event.end')}
-        question={t('questions.end', { returnObjects: true })}
+        question={t('event.questions.end', { returnObjects: true })}
         action={end}
       />
     </ScrollView>

@@ -1,9 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { zoneName } from '~/client/format/zone-name';
+import type { Visit } from '~/client/visit';
 import { EVENT_CHANNEL } from '~/protocol/chat';
-import { LIMITS } from '~/protocol/limits';
-import { findZone, venueById } from '~/protocol/venue/catalog';
+import { CLAP } from '~/protocol/claps';
 import { Dock, DockButton } from '~/src/components/venue/Dock';
 import { HUD_TOP, HudLayout } from '~/src/components/venue/HudLayout';
 import { ListenOnlyNotice } from '~/src/components/venue/ListenOnlyNotice';
@@ -15,19 +17,17 @@ import {
   StandingNotice,
   VoiceNotice,
 } from '~/src/components/venue/VenueNotices';
-import { useKeepAwake } from '~/src/hooks/device/useKeepAwake';
-import { useStore } from '~/src/hooks/store';
-import { useFlash } from '~/src/hooks/useFlash';
-import { useUnread } from '~/src/hooks/venue/useChat';
-import type { Visit } from '~/client/visit';
 import { useWorldInsets } from '~/src/hooks/bridge/useWorld';
+import { useKeepAwake } from '~/src/hooks/device/useKeepAwake';
+import { useFlash } from '~/src/hooks/useFlash';
 import { useIsWide } from '~/src/hooks/useIsWide';
+import { useUnread } from '~/src/hooks/venue/useChat';
 import { HostEndWarning } from './HostPanel';
-import { Panels, type OpenPanel } from './Panels';
+import { type OpenPanel, Panels } from './Panels';
 import type { VenueParts } from './parts';
 
 // A little longer than the server's interval, so that jitter gets no clap refused.
-const CLAP_COOLDOWN_MS = LIMITS.clapIntervalMs * 1.1;
+const CLAP_COOLDOWN_MS = CLAP.rate.ms * 1.1;
 
 export function Hud(props: VenueParts & { visit: Visit }): ReactNode {
   const { event, world, microphone, visit, onLeave } = props;
@@ -57,15 +57,15 @@ export function Hud(props: VenueParts & { visit: Visit }): ReactNode {
     if (standing.muted) closeMicrophone();
   }, [standing.muted, closeMicrophone]);
 
-  const zone = zoneId && findZone(venueById(event.scenarioId), zoneId);
-  const room = zone && (instance > 0 ? `${zone.name} ${instance + 1}` : zone.name);
+  const zone = zoneName(event, zoneId);
+  const room = zone && (instance > 0 ? `${zone} ${instance + 1}` : zone);
   const hosting = event.role === 'organizer';
   const muteButton = microphoneControl(microphone, standing.muted);
   const open = (kind: Exclude<OpenPanel['kind'], 'person'>) => () => setPanel({ kind });
   const clap = (): void => {
     if (justClapped) return;
     flashClap();
-    visit.live.clap();
+    void visit.live.request(CLAP);
   };
 
   const bar = (

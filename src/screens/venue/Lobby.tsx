@@ -1,6 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { countdown } from '~/client/format/times';
 import { scheduleOf } from '~/protocol/event';
 import { doorsOpenAt, doorsState } from '~/protocol/event-rules';
 import { SECOND } from '~/protocol/limits';
@@ -12,12 +14,10 @@ import { Button } from '~/src/components/ui/Button';
 import { Panel } from '~/src/components/ui/Panel';
 import { Text } from '~/src/components/ui/Text';
 import { ListenOnlyNotice, MicrophoneHelp } from '~/src/components/venue/ListenOnlyNotice';
-import { useNow } from '~/src/hooks/queries/clock';
-import { useStore } from '~/src/hooks/store';
-import { countdown } from '~/client/format/times';
 import { useWorldInsets } from '~/src/hooks/bridge/useWorld';
-import { shared } from '~/src/styles/shared';
+import { useNow } from '~/src/hooks/queries/clock';
 import { useIsWide } from '~/src/hooks/useIsWide';
+import { shared } from '~/src/styles/shared';
 import type { VenueParts } from './parts';
 
 export function Lobby(props: VenueParts & { onEnter: () => void }): ReactNode {

@@ -1,8 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { Visit } from '~/client/visit';
 import type { EventView } from '~/protocol/event';
 import type { Person } from '~/protocol/people';
-import type { Destination } from '~/protocol/socket';
+import { type Destination, GO_TO } from '~/protocol/socket';
 import { venueById } from '~/protocol/venue/catalog';
 import { IconButton } from '~/src/components/ui/Button';
 import { Panel } from '~/src/components/ui/Panel';
@@ -10,9 +12,7 @@ import { MicrophoneHelp } from '~/src/components/venue/ListenOnlyNotice';
 import type { microphoneControl } from '~/src/components/venue/microphoneControl';
 import { ConnectionNotice } from '~/src/components/venue/VenueNotices';
 import { ZoneMap } from '~/src/components/venue/ZoneMap';
-import { useStore } from '~/src/hooks/store';
 import { useAction } from '~/src/hooks/useAction';
-import type { Visit } from '~/client/visit';
 import { ChatPanel } from './ChatPanel';
 import { HostEndWarning, HostPanel } from './HostPanel';
 import { PeoplePanel, PersonPanel } from './PeoplePanel';
@@ -36,9 +36,12 @@ export function Panels({ panel, show, event, visit, muteButton }: Props): ReactN
   const { status, headcount, standing } = useStore(visit.state);
   const [search, setSearch] = useState('');
   const close = (): void => show(null);
-  const goTo = useAction((destination: Destination) => visit.live.goTo(destination), close);
+  const goTo = useAction(
+    (destination: Destination) => visit.live.request(GO_TO, destination),
+    close,
+  );
   const venue = venueById(event.scenarioId);
-  const takeStage = useAction(() => visit.live.goTo({ stage: true }), close);
+  const takeStage = useAction(() => visit.live.request(GO_TO, { stage: true }), close);
   const people = { event, headcount, goTo };
   const { kind } = panel;
   const warnOfEnd = event.role === 'organizer' && kind !== 'host' && status.state === 'live';

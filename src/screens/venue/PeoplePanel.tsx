@@ -2,10 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { failureText } from '~/client/format/failure-text';
+import { zoneName } from '~/client/format/zone-name';
 import type { EventView } from '~/protocol/event';
 import type { Person } from '~/protocol/people';
 import type { Headcount } from '~/protocol/socket';
-import { findZone, venueById } from '~/protocol/venue/catalog';
 import { TextField } from '~/src/components/forms/TextField';
 import { HostActions } from '~/src/components/people/HostActions';
 import { PersonCard } from '~/src/components/people/PersonCard';
@@ -13,10 +14,9 @@ import { PersonRow } from '~/src/components/people/PersonRow';
 import { Button } from '~/src/components/ui/Button';
 import { ErrorNotice, Notice } from '~/src/components/ui/Notice';
 import { EmptyState, Loading } from '~/src/components/ui/States';
+import { useMe } from '~/src/hooks/account/useMe';
 import { loadMore } from '~/src/hooks/queries/pages';
 import { useModerate, usePeople, usePerson } from '~/src/hooks/queries/people';
-import { useMe } from '~/src/hooks/account/useMe';
-import { failureText } from '~/client/format/failure-text';
 import { useDebounced } from '~/src/hooks/useDebounced';
 import { shared } from '~/src/styles/shared';
 import { space } from '~/src/styles/theme';
@@ -27,9 +27,6 @@ interface CommonProps {
   headcount: Headcount;
   goTo: Action<{ personId: string }>;
 }
-
-const zoneNameOf = (event: EventView, { zoneId }: Person): string | undefined =>
-  findZone(venueById(event.scenarioId), zoneId ?? '')?.name;
 
 function LoadFailure({ query }: { query: Pick<UseQueryResult, 'error' | 'refetch'> }): ReactNode {
   const { t } = useTranslation();
@@ -76,7 +73,7 @@ export function PeoplePanel(props: PeopleProps): ReactNode {
           <PersonRow
             person={item}
             isSelf={item.id === selfId}
-            zoneName={zoneNameOf(event, item)}
+            zoneName={zoneName(event, item.zoneId)}
             onOpen={onOpen}
             onGoTo={goTo.run}
           />
@@ -106,7 +103,7 @@ export function PersonPanel(props: CommonProps & { id: string; listed?: Person }
     <ScrollView contentContainerStyle={[shared.panelBody, shared.tightStack]}>
       <LoadFailure query={query} />
       {query.isLoading && <Loading />}
-      {person && <PersonCard person={person} zoneName={zoneNameOf(event, person)} />}
+      {person && <PersonCard person={person} zoneName={zoneName(event, person.zoneId)} />}
       <ErrorNotice text={goTo.error} />
       {person?.zoneId && !isSelf && (
         <Button

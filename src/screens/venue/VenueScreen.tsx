@@ -1,27 +1,30 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { CloseReason } from '~/client/live-connection';
+import { failureText } from '~/client/format/failure-text';
+import type { Closed } from '~/client/live-connection';
 import type { EventView } from '~/protocol/event';
 import { Button } from '~/src/components/ui/Button';
 import { MessageScreen } from '~/src/components/ui/States';
 import { Curtain } from '~/src/components/world/Curtain';
 import { WorldView } from '~/src/components/world/WorldView';
-import { useEvent } from '~/src/hooks/queries/events';
 import { useApi } from '~/src/hooks/account/AccountProvider';
-import { useVisit } from '~/src/hooks/venue/useVisit';
 import { useMicrophone } from '~/src/hooks/bridge/useMicrophone';
 import { useWorld } from '~/src/hooks/bridge/useWorld';
+import { useEvent } from '~/src/hooks/queries/events';
+import { useVisit } from '~/src/hooks/venue/useVisit';
+import { PendingScreen } from '~/src/screens/PendingScreen';
 import { colors } from '~/src/styles/theme';
 import type { ScreenProps } from '~/src/types/navigation';
-import { PendingScreen } from '~/src/screens/PendingScreen';
 import { Hud } from './Hud';
 import { Lobby } from './Lobby';
+
+const MAY_RETURN: Closed['reason'][] = ['replaced', 'not_open', 'refused'];
 
 export function VenueScreen({ navigation, route }: ScreenProps<'Venue'>): ReactNode {
   const { t } = useTranslation();
   const query = useEvent(route.params.id, true);
-  const [exit, setExit] = useState<CloseReason | null>(null);
+  const [exit, setExit] = useState<Closed | null>(null);
   const event = query.data;
   const goHome = (): void => navigation.popToTop();
   useEffect(() => navigation.setOptions({ title: event?.title }), [navigation, event?.title]);
@@ -34,9 +37,11 @@ export function VenueScreen({ navigation, route }: ScreenProps<'Venue'>): ReactN
     setExit(null);
     void query.refetch();
   };
+  const { reason } = exit;
+  const text = reason === 'refused' ? failureText(exit.failure) : t(`exit.${reason}.text`);
   return (
-    <MessageScreen {...t(`exit.${exit}`, { returnObjects: true })}>
-      {(exit === 'replaced' || exit === 'not_open') && (
+    <MessageScreen title={t(`exit.${reason}.title`)} text={text}>
+      {MAY_RETURN.includes(reason) && (
         <Button label={t('exit.backToLobby')} onPress={backToLobby} />
       )}
       <Button kind="main" label={t('common.home')} onPress={goHome} />
@@ -46,7 +51,7 @@ export function VenueScreen({ navigation, route }: ScreenProps<'Venue'>): ReactN
 
 interface VenueProps {
   event: EventView;
-  onExit: (reason: CloseReason) => void;
+  onExit: (exit: Closed) => void;
   onLeave: () => void;
 }
 
@@ -64,7 +69,7 @@ function Venue({ event, onExit, onLeave }: VenueProps): ReactNode {
     [world, title, scenarioId],
   );
   useEffect(() => {
-    if (outdated) onExit('outdated_app');
+    if (outdated) onExit({ state: 'closed', reason: 'outdated_app' });
   }, [outdated, onExit]);
 
   const parts = { event, world, microphone, onLeave };

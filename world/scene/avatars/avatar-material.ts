@@ -9,7 +9,11 @@ import { drawWardrobe, PATTERN } from './wardrobe';
 /** What each avatar hands the shader, four numbers apiece. */
 export const INSTANCE_ATTRIBUTES = ['place', 'motion', 'skin', 'hair', 'primary', 'secondary'];
 
-const define = (prefix: string, values: Record<string, number>, decimals: number): string[][] =>
+const define = (
+  prefix: string,
+  values: Record<string, number>,
+  decimals: number,
+): [string, string][] =>
   Object.entries(values).map(([name, value]) => [`${prefix}_${name}`, value.toFixed(decimals)]);
 
 export function newAvatarMaterial(time: { value: number }): ShaderMaterial {

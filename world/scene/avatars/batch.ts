@@ -1,11 +1,11 @@
 import {
+  type BufferGeometry,
   DynamicDrawUsage,
   InstancedBufferGeometry,
   InstancedInterleavedBuffer,
   InterleavedBufferAttribute,
-  Mesh,
-  type BufferGeometry,
   type Material,
+  Mesh,
 } from 'three';
 
 /** More than a room can hold: a full instance, its overflow and its stage guests. */

@@ -1,6 +1,6 @@
 import type { BufferGeometry } from 'three';
 import type { Avatar } from '~/protocol/avatar';
-import { BONE, PAINT, Sculpt, type Detail, type Ring } from './sculpt';
+import { BONE, type Detail, PAINT, type Ring, Sculpt } from './sculpt';
 
 type Outfit = Avatar['outfit'];
 

@@ -1,5 +1,5 @@
-import { Frustum, Group, Matrix4, Sphere, type Camera } from 'three';
-import { HAIR_STYLES, OUTFITS, type Avatar } from '~/protocol/avatar';
+import { type Camera, Frustum, Group, Matrix4, Sphere } from 'three';
+import { type Avatar, HAIR_STYLES, OUTFITS } from '~/protocol/avatar';
 import { distance } from '~/protocol/venue/floor';
 import { INSTANCE_ATTRIBUTES, newAvatarMaterial } from './avatar-material';
 import { Batch, MAX_INSTANCES } from './batch';

@@ -1,5 +1,5 @@
-import { BODIES, HAIR_COLORS, OUTFITS, SKIN_TONES, type Avatar } from '~/protocol/avatar';
-import { WALK_SPEED, type Pose } from '~/protocol/motion';
+import { type Avatar, BODIES, HAIR_COLORS, OUTFITS, SKIN_TONES } from '~/protocol/avatar';
+import { type Pose, WALK_SPEED } from '~/protocol/motion';
 import { distance, floorHeight, turnBetween } from '~/protocol/venue/floor';
 import type { Zone } from '~/protocol/venue/types';
 import { rgb } from '~/world/scene/colors';

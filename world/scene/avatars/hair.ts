@@ -1,7 +1,7 @@
-import { MathUtils, type BufferGeometry } from 'three';
+import { type BufferGeometry, MathUtils } from 'three';
 import type { Avatar } from '~/protocol/avatar';
 import { HEAD } from './body';
-import { BONE, PAINT, Sculpt, type Detail, type Vec, type Vertex } from './sculpt';
+import { BONE, type Detail, PAINT, Sculpt, type Vec, type Vertex } from './sculpt';
 
 export type HairStyle = Exclude<Avatar['hair'], 'bald'>;
 

@@ -1,5 +1,5 @@
 import { CanvasTexture } from 'three';
-import { OUTFITS, type Avatar } from '~/protocol/avatar';
+import { type Avatar, OUTFITS } from '~/protocol/avatar';
 import { newDrawing } from '~/world/scene/canvas';
 
 /** The part of the trunk that a pattern covers, in metres: it is projected on from the front or the back. */

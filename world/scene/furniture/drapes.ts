@@ -1,7 +1,7 @@
-import { shade, type Rgb } from '~/world/scene/colors';
+import { type Rgb, shade } from '~/world/scene/colors';
 import type { Kit, Vec } from '~/world/scene/kit/kit';
 import { COLOR, spread } from '~/world/scene/kit/palette';
-import { arc, shape, type Flat } from '~/world/scene/kit/shapes';
+import { arc, type Flat, shape } from '~/world/scene/kit/shapes';
 import type { Model } from './model';
 
 /** One level of a drape: its height, and where its left and right edges are. */

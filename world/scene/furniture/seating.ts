@@ -1,4 +1,4 @@
-import { blend, shade, type Rgb } from '~/world/scene/colors';
+import { blend, type Rgb, shade } from '~/world/scene/colors';
 import type { Kit } from '~/world/scene/kit/kit';
 import { COLOR, oneOf, SIDES, spread } from '~/world/scene/kit/palette';
 import { box, cushion, lathe, rod } from '~/world/scene/kit/shapes';

@@ -4,12 +4,12 @@ import {
   arc,
   box,
   cushion,
+  type Flat,
   lathe,
   lying,
   rectangle,
   rod,
   shape,
-  type Flat,
 } from '~/world/scene/kit/shapes';
 import { flowers } from './greenery';
 import { tableLamp } from './lights';

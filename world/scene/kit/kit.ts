@@ -1,5 +1,5 @@
-import { Euler, Matrix4, Vector3, type BufferGeometry } from 'three';
-import { shade, type Rgb } from '~/world/scene/colors';
+import { type BufferGeometry, Euler, Matrix4, Vector3 } from 'three';
+import { type Rgb, shade } from '~/world/scene/colors';
 import { Layer } from './layer';
 import { bake, type Lamp } from './lighting';
 

@@ -1,4 +1,4 @@
-import { Box3, Triangle, Vector3, type BufferGeometry } from 'three';
+import { Box3, type BufferGeometry, Triangle, Vector3 } from 'three';
 import { describe, expect, test } from 'vitest';
 import { HAIR_STYLES, OUTFITS } from '~/protocol/avatar';
 import { PLAYHOUSE } from '~/protocol/venue/playhouse';

@@ -1,8 +1,8 @@
 import type { Zone } from '~/protocol/venue/types';
-import { blend, shade, type Rgb } from '~/world/scene/colors';
+import { blend, type Rgb, shade } from '~/world/scene/colors';
 import type { Kit, Vec } from '~/world/scene/kit/kit';
 import { COLOR, noise, spread } from '~/world/scene/kit/palette';
-import { band, lying, panel, shape, type Flat } from '~/world/scene/kit/shapes';
+import { band, type Flat, lying, panel, shape } from '~/world/scene/kit/shapes';
 
 /** Chevron parquet, board by board, so that it is sharp at any distance and takes the lamplight. */
 export function parquet(kit: Kit, { width, depth }: Zone, wood: Rgb, board: number): void {

@@ -1,5 +1,5 @@
 import type { Zone } from '~/protocol/venue/types';
-import { blend, shade, type Rgb } from '~/world/scene/colors';
+import { blend, type Rgb, shade } from '~/world/scene/colors';
 import { bulb, chandelier, sconce } from '~/world/scene/furniture/lights';
 import type { Kit } from '~/world/scene/kit/kit';
 import { COLOR, noise, SIDES, spread } from '~/world/scene/kit/palette';

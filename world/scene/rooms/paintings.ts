@@ -1,7 +1,7 @@
 import type { Rgb } from '~/world/scene/colors';
 import type { Kit, Vec } from '~/world/scene/kit/kit';
 import { COLOR, noise, spread } from '~/world/scene/kit/palette';
-import { arc, arch, box, rectangle, shape, type Flat } from '~/world/scene/kit/shapes';
+import { arc, arch, box, type Flat, rectangle, shape } from '~/world/scene/kit/shapes';
 
 /** Paints one shape over what is there, with the origin at the middle of the picture's lower edge. */
 type Brush = (color: Rgb, x: number, y: number, outline: readonly Flat[]) => void;

@@ -1,6 +1,6 @@
 import type { Zone } from '~/protocol/venue/types';
-import { blend, shade, type Rgb } from '~/world/scene/colors';
-import { drape, valance, type Gather } from '~/world/scene/furniture/drapes';
+import { blend, type Rgb, shade } from '~/world/scene/colors';
+import { drape, type Gather, valance } from '~/world/scene/furniture/drapes';
 import type { Kit } from '~/world/scene/kit/kit';
 import { COLOR, SIDES, spread } from '~/world/scene/kit/palette';
 import { arc, arch, band, box, panel, rectangle, shape } from '~/world/scene/kit/shapes';

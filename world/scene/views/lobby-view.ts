@@ -1,9 +1,9 @@
 import { PerspectiveCamera, Scene } from 'three';
 import { venueById } from '~/protocol/venue/catalog';
-import type { WorldState } from '~/world/world-state';
 import type { Activity } from '~/world/scene/pacer';
 import type { Rooms } from '~/world/scene/rooms/rooms';
-import { freeArea, setLens, type Frame, type View } from './view';
+import type { WorldState } from '~/world/world-state';
+import { type Frame, freeArea, setLens, type View } from './view';
 
 const DISTANCE = 19;
 const FRAMED = { width: 13, height: 8 };

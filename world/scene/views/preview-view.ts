@@ -1,10 +1,10 @@
 import { PerspectiveCamera, Scene } from 'three';
-import type { WorldState } from '~/world/world-state';
 import { Crowd } from '~/world/scene/avatars/crowd';
 import { Figure } from '~/world/scene/avatars/figure';
 import type { Activity } from '~/world/scene/pacer';
 import { buildPlinth, PLINTH_BACKGROUND } from '~/world/scene/rooms/plinth';
-import { freeArea, setLens, type Frame, type View } from './view';
+import type { WorldState } from '~/world/world-state';
+import { type Frame, freeArea, setLens, type View } from './view';
 
 const DISTANCE = 5;
 const FRAMED = { width: 1.3, height: 2.25 };

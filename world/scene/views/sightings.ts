@@ -1,4 +1,4 @@
-import { Vector3, type Camera } from 'three';
+import { type Camera, Vector3 } from 'three';
 import { holdsStage } from '~/protocol/audibility';
 import type { Peer } from '~/protocol/socket';
 import { distance } from '~/protocol/venue/floor';

@@ -3,16 +3,16 @@ import type { RoomView, SeenPeer } from '~/protocol/room-view';
 import { distance, turnBetween } from '~/protocol/venue/floor';
 import type { Bridge } from '~/world/bridge';
 import type { Walker } from '~/world/controls/walker';
-import type { WorldState } from '~/world/world-state';
 import { Crowd } from '~/world/scene/avatars/crowd';
 import { Figure } from '~/world/scene/avatars/figure';
 import { closing, ease } from '~/world/scene/easing';
 import type { Activity } from '~/world/scene/pacer';
 import type { Rooms } from '~/world/scene/rooms/rooms';
+import type { WorldState } from '~/world/world-state';
 import { blocksView, followShot } from './follow-camera';
 import { NameTags } from './name-tags';
 import { personAt, sight, type Sighting } from './sightings';
-import { setLens, type Frame, type View } from './view';
+import { type Frame, setLens, type View } from './view';
 
 const GHOST_OPACITY = 0.25;
 

@@ -1,6 +1,6 @@
 import type { PerspectiveCamera, Scene } from 'three';
-import type { WorldState } from '~/world/world-state';
 import type { Activity } from '~/world/scene/pacer';
+import type { WorldState } from '~/world/world-state';
 
 export interface Frame {
   now: number;
