@@ -1,7 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
+import { SEND_CHAT } from '~/protocol/chat';
 import { HOUR, MINUTE } from '~/protocol/limits';
 import { ROSTER } from '~/protocol/socket';
 import { FlakyLink } from '~/testing/flaky-link';
+import { startFussyProxy } from '~/testing/fussy-proxy';
 import { skipTime, useServer } from '~/testing/in-process';
 import { tokenOf } from '~/testing/raw';
 import { until } from '~/testing/visitor';
@@ -55,3 +58,29 @@ test('a token that expired during a restart is refreshed on the way back in', as
   expect([visitor.live.status.state, visitor.room.zone.id]).toEqual(['live', 'meeting']);
   expect(tokenOf(host)).not.toBe(oldToken);
 });
+
+test.for(['refused', 'left hanging'] as const)(
+  'where WebSockets are %s, a visit goes on by polling until the host ends it',
+  { timeout: 60_000 },
+  async (webSockets, { onTestFinished }) => {
+    const { host, event, guests } = await server.party(1);
+    const proxy = await startFussyProxy(server.url, webSockets);
+    onTestFinished(() => proxy.close());
+    const guest = { ...guests[0]!, api: new Api(proxy.url, guests[0]!.api.tokens) };
+    const [hostIn, guestIn] = await Promise.all([
+      server.enter(host, event.id),
+      server.enter(guest, event.id),
+    ]);
+    // For longer than the server puts up with a client that is not reading.
+    for (let step = 1; step <= 70; step++) {
+      hostIn.moveTo(step / 10, 0);
+      await sleep(100);
+    }
+    await until(() => guestIn.sees(host)[0]?.pose.x === 7);
+    await guestIn.live.request(SEND_CHAT, { id: 'by-polling', channel: 'event', body: 'Hello' });
+    expect(guestIn.room.epoch).toBe(1);
+    await host.api.removePerson(event.id, guest.id);
+    await until(() => guestIn.live.status.state === 'closed');
+    expect(guestIn.live.status).toMatchObject({ reason: 'removed' });
+  },
+);

@@ -3,7 +3,9 @@ import { rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { Api } from '~/client/api';
-import { liveTimes, signUp } from '~/testing/people';
+import { randomAvatar } from '~/protocol/avatar';
+import { LIMITS } from '~/protocol/limits';
+import { publishEvent, signUp } from '~/testing/people';
 import { readAll } from '~/testing/read-all';
 import { CLI_PATH, scratchFolder, ServerProcess } from '~/testing/server-process';
 import { expect, test } from './fixtures';
@@ -17,15 +19,17 @@ test('a backup taken during writes restores with everything acknowledged before 
   const backUp = (DATA_DIR: string) =>
     promisify(execFile)(process.execPath, [CLI_PATH, 'backup', file], { env: { DATA_DIR } });
   const created: string[] = [];
-  const create = async () =>
-    created.push((await host.api.createEvent({ title: 'Weekly', ...liveTimes() })).id);
+  const create = async () => created.push((await publishEvent(host)).id);
   for (let count = 0; count < 50; count++) await create();
 
   await expect(backUp(folder)).rejects.toThrow('There is no database');
   const before = [...created];
   let done = false;
   const backup = backUp(server.dataDir).finally(() => (done = true));
-  while (!done && created.length < 3000) await create();
+  while (!done) {
+    if (created.length < LIMITS.creationsPerUserAndDay) await create();
+    else await host.api.saveAvatar(randomAvatar());
+  }
   await backup;
   expect(statSync(file).mode & 0o077).toBe(0);
   await expect(backUp(server.dataDir)).rejects.toThrow('exists already');

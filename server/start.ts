@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { pino } from 'pino';
+import { SECOND } from '~/protocol/limits';
 import { embeddedIdentity } from './auth/sign-ins';
 import { MemoryBus } from './core/bus';
 import type { Feature, FeatureParts, Installation, Services } from './core/feature';
@@ -47,8 +48,10 @@ export async function startServer(
     for (const closeOne of closers.splice(0).reverse()) await closeOne();
   };
   try {
-    const { database, scrub, close: closeStorage } = await openStorage(settings, log);
-    closers.push(closeStorage);
+    const storage = await openStorage(settings, log);
+    const { database, scrub } = storage;
+    closers.push(storage.close);
+    await storage.finishScrubbing(true);
     await requireFreePort(settings);
 
     const identity = embeddedIdentity(database);
@@ -64,7 +67,9 @@ export async function startServer(
     const routes = parts.flatMap((part) => part.routes ?? []);
     const app = await createHttpApp(services, identity, routes);
     const gateway = new Gateway(app.server, services, identity, parts);
+    const scrubbing = setInterval(() => void storage.finishScrubbing(gateway.isEmpty), 5 * SECOND);
     closers.push(
+      () => clearInterval(scrubbing),
       () => app.close(),
       () => gateway.close(),
     );

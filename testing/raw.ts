@@ -49,7 +49,7 @@ export function rawSocket(server: { url: string }, auth: object): Promise<Socket
     // Listeners then need not care which notices came in one write.
     socket.on(BATCH, (notices: Told[]) => {
       for (const [name, data] of notices)
-        for (const listener of socket.listeners(name)) listener(data);
+        for (const listener of [...socket.listeners(name)]) listener.call(socket, data);
     });
     socket.once('redirect', () => resolve(socket));
     socket.once('disconnect', () => reject({ code: 'disconnected' }));

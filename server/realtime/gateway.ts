@@ -81,6 +81,10 @@ export class Gateway {
     }, SECOND);
   }
 
+  get isEmpty(): boolean {
+    return this.io.engine.clientsCount === 0;
+  }
+
   /** Drops the connections without dismissing anyone, so that clients come back by themselves. */
   close(): void {
     clearInterval(this.sweeper);

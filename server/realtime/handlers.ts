@@ -12,6 +12,8 @@ import { handle, type Handler } from './parts';
 
 const compiledPosition = z.compile(positionSchema);
 
+type InOrder = (work: () => unknown) => Promise<unknown>;
+
 const MOVING: Handler[] = [
   handle(RESYNC, (attendee) => attendee.liveEvent.resync(attendee)),
   handle(GO_TO, (attendee, destination) => {
@@ -49,8 +51,11 @@ export class Handlers {
         attendee.tell(REFUSED, explain(error, this.log));
       }
     });
+    let last: Promise<unknown> = Promise.resolve();
+    // One sender's requests run in the order sent, which a pool of database connections would not keep.
+    const inOrder: InOrder = (work) => (last = last.then(work, work));
     for (const [name, handler] of this.byName) {
-      socket.on(name, (...args: unknown[]) => void this.answer(handler, attendee, args));
+      socket.on(name, (...args: unknown[]) => void this.answer(handler, attendee, args, inOrder));
     }
   }
 
@@ -58,14 +63,17 @@ export class Handlers {
     { request, run, limiter }: Handler & { limiter: Limiter },
     attendee: Attendee,
     args: unknown[],
+    inOrder: InOrder,
   ): Promise<void> {
     const acknowledge =
       typeof args.at(-1) === 'function' ? (args.pop() as (reply: Reply<unknown>) => void) : null;
     try {
       await limiter.spend(attendee.userId);
-      if (!attendee.liveEvent.has(attendee)) throw refusal('forbidden', 'refusals.leftVenue');
-      requirePermission(attendee.member, request.permission);
-      const value = await run(attendee, parseInput(request.input, args[0]) as never);
+      const value = await inOrder(() => {
+        if (!attendee.liveEvent.has(attendee)) throw refusal('forbidden', 'refusals.leftVenue');
+        requirePermission(attendee.member, request.permission);
+        return run(attendee, parseInput(request.input, args[0]) as never);
+      });
       acknowledge?.({ ok: true, value });
     } catch (cause) {
       const error = explain(cause, this.log);

@@ -5,16 +5,15 @@ import { MIGRATIONS } from './migrations';
 import { openSqlite } from './sqlite';
 import type { Storage } from './tables';
 
-async function migrate({ database, compact, scrub }: Storage): Promise<void> {
+async function migrate({ database, scrub }: Storage): Promise<void> {
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   const { error, results } = await new Migrator({ db: database, provider }).migrateToLatest();
   if (error instanceof Error && error.message.includes('previously executed migration')) {
     throw new Error('it was written by a later version of Foyer', { cause: error });
   }
   if (error) throw error as Error;
-  if (results?.length) await compact();
-  // A crash may have come between a deletion and its scrub.
-  await scrub();
+  // For what an earlier release deleted, and what the migration did.
+  if (results?.length) await scrub();
 }
 
 /** PostgreSQL if DATABASE_URL is set, and otherwise SQLite in DATA_DIR. */

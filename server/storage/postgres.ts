@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '~/protocol/limits';
@@ -34,9 +34,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     database,
     // PostgreSQL clears its files in its own time, by autovacuum and by reusing its log.
     scrub: () => Promise.resolve(),
-    async compact() {
-      await sql`analyze`.execute(database);
-    },
+    finishScrubbing: () => Promise.resolve(),
     async close() {
       await database.destroy();
       await lock.end();

@@ -1,12 +1,10 @@
 import { appendFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import type { Logger } from 'pino';
-import { SECOND } from '~/protocol/limits';
+import { Scrubber } from './scrubber';
 import type { Storage, Tables } from './tables';
-
-const BUSY_TIMEOUT_MS = 5 * SECOND;
 
 export const databasePath = (dataDir: string): string => join(dataDir, 'foyer.db');
 
@@ -40,22 +38,12 @@ function lockFolder(dataDir: string): Sqlite.Database {
 function openFile(dataDir: string): Sqlite.Database {
   // Private also in a folder that others can read. SQLite gives its log the same mode.
   appendFileSync(databasePath(dataDir), '', { mode: 0o600 });
-  const sqlite = new Sqlite(databasePath(dataDir), { timeout: BUSY_TIMEOUT_MS });
+  const sqlite = new Sqlite(databasePath(dataDir));
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
   return sqlite;
-}
-
-/** False if a reader, such as a backup, is still using the log. It does not wait for them. */
-function emptyLog(sqlite: Sqlite.Database): boolean {
-  sqlite.pragma('busy_timeout = 0');
-  try {
-    return sqlite.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
-  } finally {
-    sqlite.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
-  }
 }
 
 export function openSqlite(dataDir: string, log: Logger): Storage {
@@ -69,26 +57,19 @@ export function openSqlite(dataDir: string, log: Logger): Storage {
     throw error;
   }
   const database = new Kysely<Tables>({ dialect: new Dialect({ database: sqlite }) });
-  let retry: NodeJS.Timeout | undefined;
-
-  async function scrub(): Promise<void> {
-    const done = await database
-      // Through Kysely's one connection, so that no transaction is open.
+  const scrubber = new Scrubber(sqlite);
+  // Through Kysely's one connection, so that no transaction is open. What fails is tried again later.
+  const alone = (work: () => void): Promise<void> =>
+    database
       .connection()
-      .execute(() => Promise.resolve(emptyLog(sqlite)))
+      .execute(async () => work())
       .catch((error: unknown) => log.error(error));
-    clearTimeout(retry);
-    if (!done) retry = setTimeout(() => void scrub(), BUSY_TIMEOUT_MS);
-  }
 
   return {
     database,
-    scrub,
-    async compact() {
-      await sql`vacuum`.execute(database);
-    },
+    scrub: () => alone(() => scrubber.afterDeletion()),
+    finishScrubbing: (venuesAreEmpty) => alone(() => scrubber.catchUp(venuesAreEmpty)),
     async close() {
-      clearTimeout(retry);
       await database.destroy();
       lock.close();
     },

@@ -89,7 +89,7 @@ export interface Storage {
   database: Database;
   /** Call it after a deletion is committed, to take what was deleted out of the files too. */
   scrub: () => Promise<void>;
-  /** Tidies up after a migration. */
-  compact: () => Promise<void>;
+  /** Call it every few seconds, for the part of that which had to wait. */
+  finishScrubbing: (venuesAreEmpty: boolean) => Promise<void>;
   close: () => Promise<void>;
 }
