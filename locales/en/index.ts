@@ -1,12 +1,12 @@
-import account from './account.json';
-import chat from './chat.json';
-import common from './common.json';
-import events from './events.json';
-import fields from './fields.json';
-import people from './people.json';
-import refusals from './refusals.json';
-import venues from './venues.json';
-import visit from './visit.json';
+import account from './account.json' with { type: 'json' };
+import chat from './chat.json' with { type: 'json' };
+import common from './common.json' with { type: 'json' };
+import events from './events.json' with { type: 'json' };
+import fields from './fields.json' with { type: 'json' };
+import people from './people.json' with { type: 'json' };
+import refusals from './refusals.json' with { type: 'json' };
+import venues from './venues.json' with { type: 'json' };
+import visit from './visit.json' with { type: 'json' };
 
 export const en = {
   ...account,
