@@ -14,6 +14,8 @@ export default defineConfig(({ mode }) => ({
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   build: {
+    // Named, since Vite's default moves on with its releases and the phone app's iOS target does not.
+    target: ['chrome111', 'edge111', 'firefox114', 'safari16.4', 'ios16.4'],
     outDir: 'dist/web',
     chunkSizeWarningLimit: 1200,
     rolldownOptions: { input: { app: 'index.html', world: 'world/index.html' } },

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { check, openSettings, PERMISSIONS, request } from 'react-native-permissions';
 import type { MicrophonePermission } from '~/src/types/world';
+import { askForEarphones } from './earphonesPermission';
 
 const MICROPHONE =
   Platform.OS === 'ios' ? PERMISSIONS.IOS.MICROPHONE : PERMISSIONS.ANDROID.RECORD_AUDIO;
@@ -22,7 +23,10 @@ export function watchMicrophonePermission(
 }
 
 /** Whether the 3D page may go on to open the microphone. */
-export const askForMicrophone = async (): Promise<boolean> =>
-  (await request(MICROPHONE)) === 'granted';
+export async function askForMicrophone(): Promise<boolean> {
+  if ((await request(MICROPHONE)) !== 'granted') return false;
+  await askForEarphones();
+  return true;
+}
 
 export const openMicrophoneSettings: (() => void) | null = () => void openSettings('application');
