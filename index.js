@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, and i18next would silently count as English does.
+import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import app from './app.json';
 import { App } from './src/App';
