@@ -1,5 +1,6 @@
 import i18next, { type ParseKeys } from 'i18next';
 import { en } from './en';
+import { PSEUDO_LOCALE, pseudoWords } from './pseudo';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,6 +18,7 @@ export interface Phrase<Key extends string = WordKey> {
 
 void i18next.init({
   lng: 'en',
+  fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
   // React draws text as text and mail is plain, so escaping would show "&amp;" to people.
@@ -24,6 +26,13 @@ void i18next.init({
 });
 
 export const i18n = i18next;
+
+/** For the app, which speaks English to a device whose language it lacks. The server never calls it. */
+export function followLocale(locale: string): void {
+  if (locale !== PSEUDO_LOCALE) return;
+  i18n.addResourceBundle(PSEUDO_LOCALE, 'translation', pseudoWords(en));
+  void i18n.changeLanguage(PSEUDO_LOCALE);
+}
 
 /** The phrase in the present language. The server's is English. */
 export function say({ key, values = {} }: Phrase): string {
