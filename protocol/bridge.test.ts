@@ -39,7 +39,8 @@ test.each([
           expect(error instanceof ZodError || error instanceof SyntaxError).toBe(true);
           return;
         }
-        expect(schema.parse(read)).toEqual(read);
+        // What is let through must be what the schema makes of the text, with nothing skipped.
+        expect(schema.safeParse(JSON.parse(input as string)).data).toEqual(read);
       }),
       { numRuns: 500 },
     );
@@ -49,3 +50,29 @@ test.each([
     ).toThrow(/too_big/);
   },
 );
+
+test.each([
+  [
+    'a name that is a number',
+    { type: 'roster', data: { left: [], joined: [{ ...peer, name: 7 }] } },
+    ['data', 'joined', 0, 'name'],
+  ],
+  [
+    'an unknown outfit',
+    { type: 'preview', data: { ...DEFAULT_AVATAR, outfit: 'cape' } },
+    ['data', 'outfit'],
+  ],
+  ['a missing inset', { type: 'insets', data: { top: 1, right: 2, bottom: 3 } }, ['data', 'left']],
+  ["the other direction's message", { type: 'tap', data: 'id' }, ['type']],
+])('%s is refused, and the cause says where', (_, message, path) => {
+  expect(() => readBridgeMessage(toWorldSchema, JSON.stringify(message))).toThrow(
+    expect.objectContaining({ issues: [expect.objectContaining({ path })] }),
+  );
+});
+
+test('only text crosses, and a field that the schema does not know is left behind', () => {
+  const message = { type: 'controls', data: true };
+  expect(() => readBridgeMessage(toWorldSchema, message)).toThrow(ZodError);
+  const padded = JSON.stringify({ ...message, extra: 1 });
+  expect(readBridgeMessage(toWorldSchema, padded)).toEqual(message);
+});
