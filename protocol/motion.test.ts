@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { ALL_ZONES } from '~/testing/venues';
 import { type Pose, predict, SendPolicy, unpackPose, walk, WALK_SPEED } from './motion';
 import { DEFAULT_VENUE } from './venue/catalog';
 import { distance, isWalkable } from './venue/floor';
@@ -12,7 +13,7 @@ test('no walk ends in a wall or in furniture, however slow the frames', () => {
     minLength: 20,
   });
   fc.assert(
-    fc.property(fc.constantFrom(...DEFAULT_VENUE.zones), steps, (zone, course) => {
+    fc.property(fc.constantFrom(...ALL_ZONES), steps, (zone, course) => {
       let pose: Pose = { ...zone.spawn, speed: 0 };
       for (const [yaw, speed, seconds] of course) {
         pose = walk(zone, pose, yaw, speed, seconds);

@@ -2,7 +2,7 @@ import { type Pose, predictWithin, unpackPose } from './motion';
 import { type Baseline, decodeFrame } from './position-codec';
 import type { Peer, Redirect, Roster } from './socket';
 import { findZone, venueById } from './venue/catalog';
-import type { Zone } from './venue/types';
+import type { Venue, Zone } from './venue/types';
 
 export interface SeenPeer extends Peer {
   /** The last pose that the server sent, and when it arrived. */
@@ -12,6 +12,7 @@ export interface SeenPeer extends Peer {
 
 /** A room as one client sees it, built from a redirect and the rosters and frames that follow. */
 export class RoomView {
+  readonly venue: Venue;
   readonly zone: Zone;
   readonly epoch: number;
   readonly instance: number;
@@ -21,7 +22,8 @@ export class RoomView {
   private readonly baseline: Baseline = new Map();
 
   constructor(redirect: Redirect, now: number) {
-    const zone = findZone(venueById(redirect.scenarioId), redirect.zoneId);
+    this.venue = venueById(redirect.scenarioId);
+    const zone = findZone(this.venue, redirect.zoneId);
     if (!zone) throw new RangeError(`The venue has no zone "${redirect.zoneId}"`);
     this.zone = zone;
     this.epoch = redirect.epoch;

@@ -43,10 +43,10 @@ body {
   box-sizing: border-box;
   max-width: 200px;
   padding: 0 9px;
-  border: 1.5px solid #fbf4ee40;
+  border: 1.5px solid color-mix(in srgb, var(--text) 25%, transparent);
   border-radius: 12px;
-  background: #1b1023e6;
-  color: #fbf4ee;
+  background: color-mix(in srgb, var(--house) 90%, transparent);
+  color: var(--text);
   font-size: 13px;
   font-weight: 600;
   line-height: 21px;
@@ -73,17 +73,17 @@ body {
 }
 
 .name-tag.speaking:not(.faded)::after {
-  background: #6fe0b8;
+  background: var(--mint);
 }
 
 .name-tag.presenter {
-  background: #f2c572;
-  color: #1b1023;
+  background: var(--brass);
+  color: var(--house);
 }
 
 .name-tag.speaking {
-  border-color: #6fe0b8;
-  outline: 1.5px solid #6fe0b8;
+  border-color: var(--mint);
+  outline: 1.5px solid var(--mint);
 }
 
 .joystick {
@@ -91,9 +91,9 @@ body {
   box-sizing: border-box;
   width: 108px;
   height: 108px;
-  border: 2px solid #fbf4ee99;
+  border: 2px solid color-mix(in srgb, var(--text) 60%, transparent);
   border-radius: 50%;
-  background: #1b102380;
+  background: color-mix(in srgb, var(--house) 50%, transparent);
   cursor: pointer;
   touch-action: none;
 }
@@ -107,13 +107,13 @@ body {
   position: absolute;
   inset: 28px;
   border-radius: 50%;
-  background: #fbf4eeeb;
+  background: color-mix(in srgb, var(--text) 92%, transparent);
   pointer-events: none;
   transition: transform 120ms ease-out;
 }
 
 .joystick.held .joystick-knob {
-  background: #fbf4ee;
+  background: var(--text);
   transition: none;
 }
 

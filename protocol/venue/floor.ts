@@ -1,5 +1,10 @@
 import type { Area, Point, Spot, Zone } from './types';
 
+export const SOUTH = 0;
+export const EAST = Math.PI / 2;
+export const NORTH = Math.PI;
+export const WEST = -Math.PI / 2;
+
 export const AVATAR_RADIUS = 0.3;
 /** The grid on which positions travel. */
 export const POSITION_STEP = 0.02;

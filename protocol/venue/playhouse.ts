@@ -1,12 +1,8 @@
-import type { Furniture, FurnitureKind, Venue, Zone } from './types';
+import { EAST, NORTH, SOUTH, WEST } from './floor';
+import { type Footprint, placerOf } from './furniture';
+import type { Furniture, Stage, Venue, Zone } from './types';
 
-const SOUTH = 0;
-const EAST = Math.PI / 2;
-const NORTH = Math.PI;
-const WEST = -Math.PI / 2;
-
-/** Across its front, then from front to back. The 3D view draws each piece to fill this. */
-const SIZES: Record<FurnitureKind, [across: number, deep: number]> = {
+const FOOTPRINTS = {
   armchair: [0.95, 0.9],
   bar: [7, 1.5],
   bookcase: [2.4, 0.4],
@@ -24,23 +20,13 @@ const SIZES: Record<FurnitureKind, [across: number, deep: number]> = {
   sideboard: [3, 0.55],
   sofa: [2.4, 0.9],
   tree: [0.8, 0.8],
-};
+} satisfies Record<string, Footprint>;
+type Kind = keyof typeof FOOTPRINTS;
 
-function piece(kind: FurnitureKind, x: number, z: number, yaw = SOUTH): Furniture {
-  const [across, deep] = SIZES[kind];
-  const sideways = yaw === EAST || yaw === WEST;
-  return { kind, x, z, yaw, width: sideways ? deep : across, depth: sideways ? across : deep };
-}
-
-/** The pieces, and their mirror images across the room's north-south axis. */
-const onBothSides = (...pieces: Furniture[]): Furniture[] =>
-  pieces.flatMap((one) => [
-    one,
-    piece(one.kind, -one.x, one.z, one.yaw === NORTH ? NORTH : 0 - one.yaw),
-  ]);
+const { piece, onBothSides } = placerOf(FOOTPRINTS);
 
 /** A sofa that faces south, over a table between two armchairs. */
-const sittingGroup = (x: number, z: number): Furniture[] => [
+const sittingGroup = (x: number, z: number): Furniture<Kind>[] => [
   piece('sofa', x, z - 1.4),
   piece('coffeeTable', x, z),
   piece('armchair', x - 1.5, z, EAST),
@@ -50,7 +36,7 @@ const sittingGroup = (x: number, z: number): Furniture[] => [
 ];
 
 // The aisle, 3 m to each side of the middle, stays clear from the doors to the screen.
-const hall: Zone = {
+const hall: Zone<'hall', Kind> & { stage: Stage } = {
   id: 'hall',
   name: 'venues.playhouse.hall',
   width: 22,
@@ -58,6 +44,18 @@ const hall: Zone = {
   height: 7,
   spawn: { x: 0, z: 0, yaw: NORTH },
   stage: { x: 0, z: -13.5, width: 12, depth: 5, height: 0.4, spot: { x: 0, z: -13, yaw: SOUTH } },
+  screens: [
+    {
+      id: 'hall-screen',
+      x: 0,
+      y: 4.05,
+      z: -15.83,
+      yaw: SOUTH,
+      width: 7,
+      height: 3.5,
+      trigger: { x: 0, z: -6, width: 22, depth: 20 },
+    },
+  ],
   furniture: [
     piece('lectern', -3.9, -12.2),
     ...onBothSides(
@@ -83,13 +81,25 @@ const hall: Zone = {
   ],
 };
 
-const lounge: Zone = {
+const lounge: Zone<'lounge', Kind> = {
   id: 'lounge',
   name: 'venues.playhouse.lounge',
   width: 20,
   depth: 20,
   height: 5,
   spawn: { x: 0, z: 2, yaw: NORTH },
+  screens: [
+    {
+      id: 'lounge-screen',
+      x: 0,
+      y: 2.8,
+      z: 9.87,
+      yaw: NORTH,
+      width: 3.8,
+      height: 1.9,
+      trigger: { x: 0, z: 7, width: 7, depth: 6 },
+    },
+  ],
   furniture: [
     ...sittingGroup(0, -5.4),
     ...sittingGroup(-6, -7),
@@ -117,13 +127,25 @@ const lounge: Zone = {
 };
 
 // The middle stays empty: forty people stand there within earshot of each other.
-const meetingRoom: Zone = {
+const meetingRoom: Zone<'meeting', Kind> = {
   id: 'meeting',
   name: 'venues.playhouse.meeting',
   width: 12,
   depth: 12,
   height: 4.5,
   spawn: { x: 0, z: 0, yaw: NORTH },
+  screens: [
+    {
+      id: 'meeting-screen',
+      x: 0,
+      y: 2.75,
+      z: -5.87,
+      yaw: SOUTH,
+      width: 4.2,
+      height: 2.1,
+      trigger: { x: 0, z: 0, width: 12, depth: 12 },
+    },
+  ],
   furniture: [
     piece('conferenceTable', 0, -4.9),
     piece('sideboard', -5.7, 0, EAST),
@@ -139,7 +161,7 @@ const meetingRoom: Zone = {
   ],
 };
 
-export const PLAYHOUSE: Venue = {
+export const PLAYHOUSE: Venue<'hall' | 'lounge' | 'meeting', Kind> = {
   id: 'playhouse',
   name: 'venues.playhouse.name',
   zones: [hall, lounge, meetingRoom],

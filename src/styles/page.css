@@ -1,11 +1,11 @@
-/* What only a browser needs. The colours are `house`, `text` and `brass` of theme.ts. */
+/* What only a browser needs. The colours come from protocol/colors.ts. */
 html,
 body,
 #root {
   height: 100%;
   margin: 0;
-  background: #1b1023;
-  color: #fbf4ee;
+  background: var(--house);
+  color: var(--text);
 }
 
 body {
@@ -19,7 +19,7 @@ body {
 }
 
 :focus-visible {
-  outline: 2px solid #f2c572;
+  outline: 2px solid var(--brass);
   outline-offset: 2px;
 }
 

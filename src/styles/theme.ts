@@ -1,18 +1,10 @@
 import { Platform } from 'react-native';
+import { THEME } from '~/protocol/colors';
 
 export const colors = {
-  house: '#1B1023',
-  seat: '#2A1936',
-  raised: '#3B254B',
-  line: '#8A72A0',
-  text: '#FBF4EE',
-  quiet: '#C7B4D3',
-  spotlight: '#FF7A66',
-  brass: '#F2C572',
-  mint: '#6FE0B8',
-  rose: '#FF9FB4',
+  ...THEME,
   /** `house`, for controls that float over the venue. */
-  veil: 'rgba(27, 16, 35, 0.92)',
+  veil: `${THEME.house}EB`,
   scrim: 'rgba(12, 6, 17, 0.55)',
 } as const;
 export type Tone = keyof typeof colors;

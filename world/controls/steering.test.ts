@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { type Pose, WALK_SPEED } from '~/protocol/motion';
 import { distance, isWalkable, turnBetween } from '~/protocol/venue/floor';
 import { PLAYHOUSE } from '~/protocol/venue/playhouse';
+import { ALL_ZONES } from '~/testing/venues';
 import { NO_PUSH, type Push, Steering } from './steering';
 
 const [hall] = PLAYHOUSE.zones;
@@ -61,17 +62,13 @@ test('no steering goes through furniture or over the speed limit', () => {
     fc.integer({ min: 0, max: 1000 }),
   );
   fc.assert(
-    fc.property(
-      fc.constantFrom(...PLAYHOUSE.zones),
-      fc.array(move, { minLength: 30 }),
-      (zone, moves) => {
-        const { hold } = newWalker(zone);
-        for (const [stick, ms] of moves) {
-          const pose = hold(stick, NO_PUSH, ms / 1000);
-          expect(isWalkable(zone, pose)).toBe(true);
-          expect(pose.speed).toBeLessThan(WALK_SPEED + 1e-6);
-        }
-      },
-    ),
+    fc.property(fc.constantFrom(...ALL_ZONES), fc.array(move, { minLength: 30 }), (zone, moves) => {
+      const { hold } = newWalker(zone);
+      for (const [stick, ms] of moves) {
+        const pose = hold(stick, NO_PUSH, ms / 1000);
+        expect(isWalkable(zone, pose)).toBe(true);
+        expect(pose.speed).toBeLessThan(WALK_SPEED + 1e-6);
+      }
+    }),
   );
 });

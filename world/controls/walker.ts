@@ -20,6 +20,7 @@ export class Walker {
   );
   private lastPose: Pose | null = null;
   private lastStepAt = performance.now();
+  private stopped = false;
 
   constructor(private readonly state: WorldState) {
     // A hidden page gets no frames, yet must still tell the server that it has stopped.
@@ -32,7 +33,14 @@ export class Walker {
 
   private get isEnabled(): boolean {
     const { room, controlsEnabled, frozenAt } = this.state;
-    return room !== null && controlsEnabled && frozenAt === null && !document.hidden;
+    return (
+      !this.stopped && room !== null && controlsEnabled && frozenAt === null && !document.hidden
+    );
+  }
+
+  /** For good: with nothing drawn, the user would walk blind. */
+  stop(): void {
+    this.stopped = true;
   }
 
   drag(points: number): void {
@@ -44,7 +52,7 @@ export class Walker {
     const now = performance.now();
     const seconds = Math.min(MAX_ELAPSED_SECONDS, (now - this.lastStepAt) / 1000);
     this.lastStepAt = now;
-    joystick.show(state.room !== null, isEnabled, state.insets);
+    joystick.show(!this.stopped && state.room !== null, isEnabled, state.insets);
     if (!isEnabled) {
       joystick.release();
       keys.release();

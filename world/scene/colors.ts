@@ -18,16 +18,6 @@ export const blend = (from: Rgb, to: Rgb, share: number): Rgb => [
   from[2] + (to[2] - from[2]) * share,
 ];
 
-/** The app's theme tokens that also appear in the 3D view. */
-export const THEME = {
-  house: '#1B1023',
-  seat: '#2A1936',
-  text: '#FBF4EE',
-  spotlight: '#FF7A66',
-  brass: '#F2C572',
-  mint: '#6FE0B8',
-} as const;
-
 export const glslColor = (hex: string): string =>
   `vec3(${rgb(hex)
     .map((channel) => channel.toFixed(3))

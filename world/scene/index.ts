@@ -4,7 +4,7 @@ import { Walker } from '~/world/controls/walker';
 import type { WorldState } from '~/world/world-state';
 import { Display } from './display';
 import { Pacer } from './pacer';
-import { Rooms } from './rooms/rooms';
+import { Scenery } from './rooms/scenery';
 import { LobbyView } from './views/lobby-view';
 import { PreviewView } from './views/preview-view';
 import { VenueView } from './views/venue-view';
@@ -33,7 +33,6 @@ export function startScene(state: WorldState, bridge: Bridge): void {
   const walker = new Walker(state);
   const pacer = new Pacer();
   const reducedMotion = matchMedia('(prefers-reduced-motion: reduce)');
-  let rooms: Rooms | undefined;
   let preview: View | undefined;
   let lobby: View | undefined;
   let venue: View | undefined;
@@ -42,15 +41,24 @@ export function startScene(state: WorldState, bridge: Bridge): void {
   let resized = false;
   window.addEventListener('resize', () => (resized = true));
 
+  const scenery = new Scenery((error) => {
+    console.warn('The venue could not be loaded:', error);
+    cancelAnimationFrame(nextFrame);
+    walker.stop();
+    bridge.send({ type: 'view', data: 'unavailable' });
+  });
+
   const wantedView = (): View | undefined => {
-    if (state.room)
-      return (venue ??= new VenueView(state, bridge, (rooms ??= new Rooms()), walker));
-    if (state.preview) return (preview ??= new PreviewView(state));
-    return state.event ? (lobby ??= new LobbyView(state, (rooms ??= new Rooms()))) : undefined;
+    if (state.preview && !state.room) return (preview ??= new PreviewView(state));
+    const venueId = state.room?.venue.id ?? state.event?.scenarioId;
+    if (venueId !== undefined) scenery.choose(venueId);
+    if (!scenery.rooms) return undefined;
+    if (state.room) return (venue ??= new VenueView(state, bridge, scenery, walker));
+    return (lobby ??= new LobbyView(state, scenery));
   };
 
   const onFrame = (): void => {
-    requestAnimationFrame(onFrame);
+    nextFrame = requestAnimationFrame(onFrame);
     walker.step();
     const view = wantedView();
     const [now, calm] = [performance.now(), reducedMotion.matches];
@@ -64,7 +72,7 @@ export function startScene(state: WorldState, bridge: Bridge): void {
     if (!shown) bridge.send({ type: 'view', data: 'ready' });
     shown = view;
   };
-  requestAnimationFrame(onFrame);
+  let nextFrame = requestAnimationFrame(onFrame);
 
   watchGestures(display.surface, {
     drag: (points) => shown?.drag?.(points),

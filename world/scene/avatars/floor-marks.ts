@@ -1,5 +1,6 @@
 import { PlaneGeometry, ShaderMaterial } from 'three';
-import { glslColor, THEME } from '~/world/scene/colors';
+import { THEME } from '~/protocol/colors';
+import { glslColor } from '~/world/scene/colors';
 import { Batch } from './batch';
 
 const vertexShader = /* glsl */ `

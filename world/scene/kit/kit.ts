@@ -1,12 +1,12 @@
 import { type BufferGeometry, Euler, Matrix4, Vector3 } from 'three';
 import { type Rgb, shade } from '~/world/scene/colors';
 import { Layer } from './layer';
-import { bake, type Lamp } from './lighting';
+import type { Lamp, Lighting } from './lighting';
 
 export type Vec = readonly [x: number, y: number, z: number];
 
-/** Everything in a room, as one geometry per material. */
-export type RoomGeometry = Record<'solid' | 'windows' | 'screens' | 'soft', BufferGeometry>;
+/** A room without its screens, as one geometry per material. */
+export type RoomGeometry = Record<'solid' | 'windows' | 'soft', BufferGeometry>;
 
 interface Face {
   color: Rgb;
@@ -27,11 +27,12 @@ export class Kit {
   private readonly faces: Face[] = [];
   private readonly lamps: Lamp[] = [];
   private readonly windows = new Layer({ position: 3 });
-  private readonly screens = new Layer({ position: 3, uv: 2 });
   /** Blurred patches of light and shade. `blur` is the place within the patch, then the size of its core. */
   private readonly soft = new Layer({ position: 3, tint: 4, blur: 4, billboard: 2 });
   private transform = new Matrix4();
   private glows = false;
+
+  constructor(private readonly lighting: Lighting) {}
 
   /** Builds at a place. It turns by `yaw`, then tips forwards by `tilt`. */
   at(place: Vec, yaw: number, build: () => void, tilt = 0): void {
@@ -53,20 +54,9 @@ export class Kit {
     this.faces.push({ color, corners: corners.map((one) => this.placed(one)), glows: this.glows });
   }
 
-  /** A pane with the city behind it. */
+  /** A pane with the venue's panorama behind it. */
   window(corners: readonly Vec[]): void {
     this.windows.add(corners.map((corner) => this.placed(corner).toArray()));
-  }
-
-  /** Shows the event's title, twice as wide as high, facing +z. */
-  screen([x, y, z]: Vec, width: number): void {
-    this.screens.add(
-      SQUARE.map(([u, v]) => [
-        ...this.placed([x + (u * width) / 2, y + (v * width) / 4, z]),
-        (u + 1) / 2,
-        (v + 1) / 2,
-      ]),
-    );
   }
 
   /** Lights what is around it; it has no shape of its own. */
@@ -141,14 +131,13 @@ export class Kit {
           at.x,
           at.y,
           at.z,
-          ...(glows ? color : bake(color, at, normal, this.lamps)),
+          ...(glows ? color : this.lighting(color, at, normal, this.lamps)),
         ]),
       );
     }
     return {
       solid: solid.finish(),
       windows: this.windows.finish(),
-      screens: this.screens.finish(),
       soft: this.soft.finish(),
     };
   }

@@ -8,7 +8,9 @@ export interface Lamp {
 }
 
 /** The colour of a surface in the room's light: worked out once, and kept in its vertices. */
-export function bake(color: Rgb, at: Vector3, normal: Vector3, lamps: readonly Lamp[]): Rgb {
+export type Lighting = (color: Rgb, at: Vector3, normal: Vector3, lamps: readonly Lamp[]) => Rgb;
+
+export const eveningLight: Lighting = (color, at, normal, lamps) => {
   let lit = 0;
   for (const lamp of lamps) {
     const squared = lamp.at.distanceToSquared(at);
@@ -28,4 +30,4 @@ export function bake(color: Rgb, at: Vector3, normal: Vector3, lamps: readonly L
     color[1] * (fill * 0.93 + warm * 0.95),
     color[2] * (fill * 0.95 + warm * 0.78),
   ];
-}
+};

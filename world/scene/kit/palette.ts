@@ -1,4 +1,5 @@
-import { rgb, THEME } from '~/world/scene/colors';
+import { THEME } from '~/protocol/colors';
+import { rgb } from '~/world/scene/colors';
 
 /** What the venue is made of. */
 export const COLOR = {

@@ -1,14 +1,15 @@
-import { Box3, type BufferGeometry, Triangle, Vector3 } from 'three';
+import { Box3, type BufferGeometry, Ray, Triangle, Vector3 } from 'three';
 import { describe, expect, test } from 'vitest';
 import { HAIR_STYLES, OUTFITS } from '~/protocol/avatar';
-import { PLAYHOUSE } from '~/protocol/venue/playhouse';
+import { VENUES } from '~/protocol/venue/catalog';
 import { buildBody } from '~/world/scene/avatars/body';
 import { CROWD_TRIANGLES } from '~/world/scene/avatars/crowd';
 import { buildHair } from '~/world/scene/avatars/hair';
-import { furnish } from '~/world/scene/furniture/furnish';
 import { Kit } from '~/world/scene/kit/kit';
 import { CAMERA_SPACE } from '~/world/scene/views/follow-camera';
+import { loadArt } from '~/world/venues/load-art';
 import { buildRoom } from './build-room';
+import { furnish } from './furnish';
 
 function trianglesOf(geometry: BufferGeometry) {
   const index = geometry.index!;
@@ -22,13 +23,24 @@ function trianglesOf(geometry: BufferGeometry) {
   );
 }
 
-describe.each(PLAYHOUSE.zones)('$name', (zone) => {
-  const room = buildRoom(zone);
+const rooms = await Promise.all(
+  VENUES.map(async ({ id, zones }) => {
+    const art = await loadArt(id);
+    return zones.map((zone) => ({ art, zone }));
+  }),
+);
+
+test('a venue with no art is an error that names it', async () => {
+  await expect(loadArt('ballroom')).rejects.toThrow('no art for the venue "ballroom"');
+});
+
+describe.each(rooms.flat())('$zone.name', ({ art, zone }) => {
+  const room = buildRoom(art, zone);
 
   test('leaves the crowd its share of 100,000 triangles', () => {
-    expect(Object.values(room).flatMap(trianglesOf).length).toBeLessThanOrEqual(
-      100_000 - CROWD_TRIANGLES,
-    );
+    expect(
+      Object.values(room).flatMap(trianglesOf).length + zone.screens.length * 2,
+    ).toBeLessThanOrEqual(100_000 - CROWD_TRIANGLES);
   });
 
   test('has a finite place and colour for every vertex', () => {
@@ -46,10 +58,23 @@ describe.each(PLAYHOUSE.zones)('$name', (zone) => {
     expect(trianglesOf(room.solid).filter((face) => space.intersectsTriangle(face))).toEqual([]);
   });
 
+  test('hides no screen from the middle of its trigger area', () => {
+    const faces = trianglesOf(room.solid);
+    for (const { id, x, y, z, trigger } of zone.screens) {
+      const [middle, eye] = [new Vector3(x, y, z), new Vector3(trigger.x, 1.6, trigger.z)];
+      const sight = new Ray(eye, middle.clone().sub(eye).normalize());
+      const inTheWay = faces.filter(({ a, b, c }) => {
+        const hit = sight.intersectTriangle(a, b, c, true, new Vector3());
+        return hit !== null && hit.distanceTo(eye) < middle.distanceTo(eye);
+      });
+      expect(inTheWay, id).toEqual([]);
+    }
+  });
+
   test('draws each piece of furniture in the area that people collide with', () => {
     for (const piece of zone.furniture) {
-      const kit = new Kit();
-      furnish(kit, zone, piece);
+      const kit = new Kit(art.lighting);
+      furnish(kit, art, zone, piece);
       const { solid } = kit.finish();
       solid.computeBoundingBox();
       const { min, max } = solid.boundingBox!;

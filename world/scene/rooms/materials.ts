@@ -1,5 +1,5 @@
 import { DoubleSide, ShaderMaterial, type Texture } from 'three';
-import { SKYLINE } from './skyline';
+import type { Panorama } from './venue-art';
 
 const PROJECT = 'gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.);';
 
@@ -34,18 +34,21 @@ export const newScreenMaterial = (picture: Texture): ShaderMaterial =>
       void main() { gl_FragColor = texture(picture, vUv, -.6); }`,
   });
 
-/** Looks the skyline up by the direction of view, so that it stays far away as people walk. */
-export const newWindowMaterial = (skyline: Texture): ShaderMaterial =>
+/** Looks the panorama up by the direction of view, so that it stays far away as people walk. */
+export const newWindowMaterial = (
+  { degrees, horizon }: Panorama,
+  picture: Texture,
+): ShaderMaterial =>
   new ShaderMaterial({
-    uniforms: { skyline: { value: skyline } },
+    uniforms: { picture: { value: picture } },
     vertexShader: `out vec3 vRay; void main() { vRay = position - cameraPosition; ${PROJECT} }`,
     fragmentShader: /* glsl */ `
-      uniform sampler2D skyline;
+      uniform sampler2D picture;
       in vec3 vRay;
       void main() {
-        float around = atan(vRay.x, -vRay.z) / radians(${SKYLINE.degrees.toFixed(1)}) + .5;
-        float up = vRay.y / length(vRay.xz) + ${(1 - SKYLINE.horizon).toFixed(2)};
-        gl_FragColor = texture(skyline, vec2(around, up));
+        float around = atan(vRay.x, -vRay.z) / radians(${degrees.toFixed(1)}) + .5;
+        float up = vRay.y / length(vRay.xz) + ${(1 - horizon).toFixed(2)};
+        gl_FragColor = texture(picture, vec2(around, up));
       }`,
   });
 

@@ -1,6 +1,7 @@
 import { Color, Group, Mesh } from 'three';
-import { THEME } from '~/world/scene/colors';
+import { THEME } from '~/protocol/colors';
 import { Kit } from '~/world/scene/kit/kit';
+import { eveningLight } from '~/world/scene/kit/lighting';
 import { COLOR } from '~/world/scene/kit/palette';
 import { lathe, lying } from '~/world/scene/kit/shapes';
 import { newSoftMaterial, newSolidMaterial } from './materials';
@@ -9,7 +10,7 @@ export const PLINTH_BACKGROUND = new Color(THEME.seat);
 
 /** A small round stage in a shaft of light. Its top is at height zero. */
 export function buildPlinth(): Group {
-  const kit = new Kit();
+  const kit = new Kit(eveningLight);
   kit.lamp([0, 1.2, 1], 4, 1);
   lathe(kit, COLOR.plum, [0, -0.11, 0], 48, [
     [0.58, 0],

@@ -3,6 +3,7 @@ import { PerspectiveCamera, Vector3 } from 'three';
 import { expect, test } from 'vitest';
 import { clampToZone, turnBetween, yawTowards } from '~/protocol/venue/floor';
 import { PLAYHOUSE } from '~/protocol/venue/playhouse';
+import { ALL_ZONES } from '~/testing/venues';
 import { blocksView, CAMERA_SPACE, followShot } from './follow-camera';
 
 const [hall] = PLAYHOUSE.zones;
@@ -10,8 +11,12 @@ const hundredths = (limit: number) =>
   fc.integer({ min: -limit * 100, max: limit * 100 }).map((value) => value / 100);
 // Clamping puts many of these against a wall or in a corner.
 const anyStand = fc
-  .tuple(fc.constantFrom(...PLAYHOUSE.zones), hundredths(12), hundredths(17), hundredths(7))
-  .map(([zone, x, z, heading]) => ({ zone, at: clampToZone(zone, { x, z }), heading }));
+  .tuple(fc.constantFrom(...ALL_ZONES), hundredths(1.2), hundredths(1.2), hundredths(7))
+  .map(([zone, across, along, heading]) => ({
+    zone,
+    at: clampToZone(zone, { x: (across * zone.width) / 2, z: (along * zone.depth) / 2 }),
+    heading,
+  }));
 
 test('the camera never leaves the space that rooms keep empty, and looks the way the user does', () => {
   fc.assert(

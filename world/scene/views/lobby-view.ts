@@ -1,12 +1,10 @@
 import { PerspectiveCamera, Scene } from 'three';
-import { venueById } from '~/protocol/venue/catalog';
 import type { Activity } from '~/world/scene/pacer';
-import type { Rooms } from '~/world/scene/rooms/rooms';
+import type { Scenery } from '~/world/scene/rooms/scenery';
 import type { WorldState } from '~/world/world-state';
 import { type Frame, freeArea, setLens, type View } from './view';
 
-const DISTANCE = 19;
-const FRAMED = { width: 13, height: 8 };
+const DRIFT_METRES = 1.4;
 /** Any wider, and a tall screen would show mostly ceiling and floor. */
 const WIDEST_LENS = 0.55;
 
@@ -18,7 +16,7 @@ export class LobbyView implements View {
 
   constructor(
     private readonly state: WorldState,
-    private readonly rooms: Rooms,
+    private readonly scenery: Scenery,
   ) {}
 
   activity(_now: number, calm: boolean): Activity {
@@ -27,14 +25,18 @@ export class LobbyView implements View {
 
   update(frame: Frame): void {
     const { event, insets } = this.state;
-    if (!event) return;
-    const [hall] = venueById(event.scenarioId).zones;
-    this.rooms.show(this.scene, hall, event.title);
-    const drift = frame.calm ? 0 : Math.sin(frame.now / 14_000);
-    this.camera.position.set(drift * 1.4, 2.6, DISTANCE - hall.depth / 2);
-    this.camera.lookAt(0, 3.6, -hall.depth / 2);
+    const { rooms } = this.scenery;
+    if (!event || !rooms) return;
+    rooms.show(this.scene, rooms.venue.zones[0], event.title);
+    const { camera } = this;
+    const { eye, target, framed } = rooms.art.lobbyShot;
+    camera.position.set(...eye);
+    camera.lookAt(...target);
+    camera.translateX(frame.calm ? 0 : Math.sin(frame.now / 14_000) * DRIFT_METRES);
+    camera.lookAt(...target);
+    const range = Math.hypot(eye[0] - target[0], eye[2] - target[2]);
     const free = freeArea(frame, insets);
-    const fitted = Math.min(free.width / FRAMED.width, free.height / FRAMED.height) * DISTANCE;
-    setLens(this.camera, frame, insets, Math.max(fitted, frame.height * WIDEST_LENS));
+    const fitted = Math.min(free.width / framed.width, free.height / framed.height) * range;
+    setLens(camera, frame, insets, Math.max(fitted, frame.height * WIDEST_LENS));
   }
 }

@@ -7,7 +7,7 @@ import { Crowd } from '~/world/scene/avatars/crowd';
 import { Figure } from '~/world/scene/avatars/figure';
 import { closing, ease } from '~/world/scene/easing';
 import type { Activity } from '~/world/scene/pacer';
-import type { Rooms } from '~/world/scene/rooms/rooms';
+import type { Scenery } from '~/world/scene/rooms/scenery';
 import type { WorldState } from '~/world/world-state';
 import { blocksView, followShot } from './follow-camera';
 import { NameTags } from './name-tags';
@@ -32,7 +32,7 @@ export class VenueView implements View {
   constructor(
     private readonly state: WorldState,
     private readonly bridge: Bridge,
-    private readonly rooms: Rooms,
+    private readonly scenery: Scenery,
     private readonly walker: Walker,
   ) {
     this.scene.add(this.crowd.group);
@@ -65,7 +65,7 @@ export class VenueView implements View {
     const { room, event, frozenAt, insets } = this.state;
     if (!room) return;
     const frame = frozenAt === null ? live : { ...live, now: frozenAt, seconds: 0 };
-    this.rooms.show(this.scene, room.zone, event?.title ?? '');
+    this.scenery.rooms?.show(this.scene, room.zone, event?.title ?? '');
     if (room !== this.shownRoom) this.heading = this.walker.heading;
     this.shownRoom = room;
 

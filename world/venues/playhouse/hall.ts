@@ -1,15 +1,16 @@
 import type { Zone } from '~/protocol/venue/types';
 import { blend, shade } from '~/world/scene/colors';
-import { bulb, chandelier, sconce } from '~/world/scene/furniture/lights';
 import type { Kit } from '~/world/scene/kit/kit';
 import { COLOR, SIDES, spread } from '~/world/scene/kit/palette';
 import { parquet, rosette, roundRug, rug } from './floors';
+import { bulb, chandelier, sconce } from './furniture/lights';
 import { painting } from './paintings';
 import { buildStage } from './stage';
 import {
   archedWindow,
   cofferedCeiling,
   doubleDoor,
+  frameScreens,
   onWalls,
   panelledWall,
   pilaster,
@@ -74,4 +75,5 @@ export function dressHall(kit: Kit, zone: Zone): void {
     }
   });
   if (zone.stage) buildStage(kit, zone, zone.stage);
+  frameScreens(kit, zone, COLOR.brass, 0.08);
 }

@@ -1,11 +1,11 @@
 import type { Zone } from '~/protocol/venue/types';
 import { blend } from '~/world/scene/colors';
-import { festoon, pendant, sconce } from '~/world/scene/furniture/lights';
 import type { Kit } from '~/world/scene/kit/kit';
 import { COLOR, SIDES, spread } from '~/world/scene/kit/palette';
 import { parquet, rosette, roundRug, rug } from './floors';
+import { festoon, pendant, sconce } from './furniture/lights';
 import { painting } from './paintings';
-import { cofferedCeiling, glassWall, onWalls, panelledWall, wallScreen } from './walls';
+import { cofferedCeiling, frameScreens, glassWall, onWalls, panelledWall } from './walls';
 
 const PLASTER = blend(COLOR.blush, COLOR.coral, 0.2);
 
@@ -66,10 +66,10 @@ export function dressLounge(kit: Kit, zone: Zone): void {
   });
   onWalls(kit, zone, ['south'], (length) => {
     panelledWall(kit, length, height, PLASTER, COLOR.teal);
-    wallScreen(kit, 2.8, 3.8);
     for (const side of SIDES) {
       painting(kit, [side * 5.6, 1.8, 0], 2.6, 1.8, side + 7);
       sconce(kit, [side * 3.1, 2.5, 0]);
     }
   });
+  frameScreens(kit, zone, COLOR.night, 0.06);
 }

@@ -1,12 +1,19 @@
 import type { Zone } from '~/protocol/venue/types';
 import { blend, type Rgb, shade } from '~/world/scene/colors';
-import { bulb, chandelier, sconce } from '~/world/scene/furniture/lights';
 import type { Kit } from '~/world/scene/kit/kit';
 import { COLOR, noise, SIDES, spread } from '~/world/scene/kit/palette';
 import { box, panel, rectangle, shape } from '~/world/scene/kit/shapes';
 import { parquet, roundRug } from './floors';
+import { bulb, chandelier, sconce } from './furniture/lights';
 import { painting } from './paintings';
-import { cofferedCeiling, doubleDoor, glassWall, onWalls, panelledWall, wallScreen } from './walls';
+import {
+  cofferedCeiling,
+  doubleDoor,
+  frameScreens,
+  glassWall,
+  onWalls,
+  panelledWall,
+} from './walls';
 
 /** Three columns of sticky notes, and a chart that is going well. */
 function whiteboard(kit: Kit): void {
@@ -63,7 +70,6 @@ export function dressMeetingRoom(kit: Kit, zone: Zone): void {
           rectangle(0.15, height / 3),
         );
     }
-    wallScreen(kit, 2.75, 4.2);
     kit.lamp([0, 2.5, 1.6], 5, 0.6);
     for (const side of SIDES) sconce(kit, [side * 3, 2.5, 0.03]);
   });
@@ -78,4 +84,5 @@ export function dressMeetingRoom(kit: Kit, zone: Zone): void {
     doubleDoor(kit, 2, 2.5);
     for (const side of SIDES) sconce(kit, [side * 1.6, 2.4, 0]);
   });
+  frameScreens(kit, zone, COLOR.night, 0.06);
 }

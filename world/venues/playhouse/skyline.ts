@@ -1,9 +1,10 @@
 import { CanvasTexture, LinearFilter, RepeatWrapping } from 'three';
 import { newDrawing } from '~/world/scene/canvas';
 import { noise } from '~/world/scene/kit/palette';
+import type { Panorama } from '~/world/scene/rooms/venue-art';
 
-/** The picture spans this angle and then repeats; its horizon is this far down. */
-export const SKYLINE = { degrees: 120, horizon: 0.52 };
+/** A city at dusk, for every window in the venue. */
+export const SKYLINE: Panorama = { degrees: 120, horizon: 0.52, draw: drawSkyline };
 const [WIDTH, HEIGHT] = [2048, 1024];
 const HORIZON = HEIGHT * SKYLINE.horizon;
 
@@ -42,8 +43,7 @@ function drawSky(drawing: CanvasRenderingContext2D): void {
   }
 }
 
-/** A city at dusk, for every window in the venue. */
-export function drawSkyline(): CanvasTexture {
+function drawSkyline(): CanvasTexture {
   const drawing = newDrawing(WIDTH, HEIGHT);
   drawSky(drawing);
   let seed = 0;

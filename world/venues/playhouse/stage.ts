@@ -1,14 +1,11 @@
-import type { Zone } from '~/protocol/venue/types';
+import type { Stage, Zone } from '~/protocol/venue/types';
 import { blend, shade } from '~/world/scene/colors';
-import { CURTAIN_HEIGHT, drape, valance } from '~/world/scene/furniture/drapes';
-import { bulb } from '~/world/scene/furniture/lights';
 import type { Kit } from '~/world/scene/kit/kit';
 import { COLOR, noise, SIDES, spread } from '~/world/scene/kit/palette';
 import { box, lathe, lying, panel, rectangle, shape } from '~/world/scene/kit/shapes';
+import { CURTAIN_HEIGHT, drape, valance } from './furniture/drapes';
+import { bulb } from './furniture/lights';
 
-type Stage = NonNullable<Zone['stage']>;
-
-const SCREEN = { width: 7, middle: 4.05 };
 const ARCH_HALF_WIDTH = 7.9;
 
 function platform(kit: Kit, { width, depth, height }: Stage): void {
@@ -27,21 +24,13 @@ function platform(kit: Kit, { width, depth, height }: Stage): void {
   for (const x of spread(4, width + 3)) kit.lamp([x, 2.6, -0.4], 6, 0.8);
 }
 
-/** Against the wall behind the stage: the screen, in a lit arch hung with velvet. */
+/** Against the wall behind the stage: a lit arch for the screen, hung with velvet. */
 function proscenium(kit: Kit): void {
   drape(kit, shade(COLOR.plum, 0.75), 0.1, 0.06, 16, [
     [0, -4.6, 4.6],
     [2, -4.6, 4.6],
     [CURTAIN_HEIGHT, -4.6, 4.6],
   ]);
-  const { width, middle } = SCREEN;
-  box(
-    kit,
-    COLOR.brass,
-    [0, middle - width / 4 - 0.08, 0.1],
-    [width + 0.16, width / 2 + 0.16, 0.12],
-  );
-  kit.screen([0, middle, 0.17], width);
   valance(kit, COLOR.velvet, [0, CURTAIN_HEIGHT + 0.05, 0.46], ARCH_HALF_WIDTH * 1.9, 7, 0.62);
   for (const x of spread(8, ARCH_HALF_WIDTH * 2 + 0.6)) {
     box(kit, COLOR.brass, [x, CURTAIN_HEIGHT, 0.27], [(ARCH_HALF_WIDTH * 2 + 0.6) / 8, 0.6, 0.54]);

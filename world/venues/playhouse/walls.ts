@@ -1,9 +1,9 @@
 import type { Zone } from '~/protocol/venue/types';
 import { blend, type Rgb, shade } from '~/world/scene/colors';
-import { drape, type Gather, valance } from '~/world/scene/furniture/drapes';
 import type { Kit } from '~/world/scene/kit/kit';
 import { COLOR, SIDES, spread } from '~/world/scene/kit/palette';
 import { arc, arch, band, box, panel, rectangle, shape } from '~/world/scene/kit/shapes';
+import { drape, type Gather, valance } from './furniture/drapes';
 
 export type Compass = 'north' | 'east' | 'south' | 'west';
 
@@ -152,8 +152,16 @@ export function cofferedCeiling(
   }
 }
 
-/** The event's title in a frame, with its middle at height `y`. */
-export function wallScreen(kit: Kit, y: number, width: number): void {
-  box(kit, COLOR.night, [0, y - width / 4 - 0.06, 0.06], [width + 0.12, width / 2 + 0.12, 0.12]);
-  kit.screen([0, y, 0.13], width);
+/** A frame behind each of the zone's screens, wider than its picture by `border` all round. */
+export function frameScreens(kit: Kit, zone: Zone, color: Rgb, border: number): void {
+  for (const { x, y, z, yaw, width, height } of zone.screens) {
+    kit.at([x, 0, z], yaw, () =>
+      box(
+        kit,
+        color,
+        [0, y - height / 2 - border, -0.07],
+        [width + border * 2, height + border * 2, 0.12],
+      ),
+    );
+  }
 }

@@ -1,9 +1,9 @@
 import { blend, shade } from '~/world/scene/colors';
 import { COLOR, noise, oneOf, SIDES, spread } from '~/world/scene/kit/palette';
 import { arch, ball, box, lathe, panel, rectangle, rod, shape } from '~/world/scene/kit/shapes';
+import type { Model } from '~/world/scene/rooms/venue-art';
 import { flowers } from './greenery';
 import { tableLamp } from './lights';
-import type { Model } from './model';
 import { cup } from './tables';
 
 const ACCENTS = [

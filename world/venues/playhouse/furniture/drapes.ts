@@ -2,7 +2,7 @@ import { type Rgb, shade } from '~/world/scene/colors';
 import type { Kit, Vec } from '~/world/scene/kit/kit';
 import { COLOR, spread } from '~/world/scene/kit/palette';
 import { arc, type Flat, shape } from '~/world/scene/kit/shapes';
-import type { Model } from './model';
+import type { Model } from '~/world/scene/rooms/venue-art';
 
 /** One level of a drape: its height, and where its left and right edges are. */
 export type Gather = readonly [y: number, left: number, right: number];
@@ -72,3 +72,5 @@ export const curtain: Model = (kit, width, depth) => {
   const levels = [0, 1.6, 3.2, 4.8, CURTAIN_HEIGHT].map((y): Gather => [y, -width / 2, width / 2]);
   drape(kit, COLOR.velvet, 0.05, depth / 2, Math.round(width * 2), levels);
 };
+// It hangs past the stage's edge.
+curtain.ignoresStage = true;

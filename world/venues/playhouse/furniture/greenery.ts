@@ -2,7 +2,7 @@ import { blend, shade } from '~/world/scene/colors';
 import type { Kit, Vec } from '~/world/scene/kit/kit';
 import { COLOR, noise, oneOf } from '~/world/scene/kit/palette';
 import { ball, lathe, rod } from '~/world/scene/kit/shapes';
-import type { Model } from './model';
+import type { Model } from '~/world/scene/rooms/venue-art';
 
 const GOLDEN_ANGLE = 2.39996;
 

@@ -2,7 +2,7 @@ import { blend } from '~/world/scene/colors';
 import type { Kit, Vec } from '~/world/scene/kit/kit';
 import { COLOR, SIDES, spread } from '~/world/scene/kit/palette';
 import { arc, box, lathe, rod, shape } from '~/world/scene/kit/shapes';
-import type { Model } from './model';
+import type { Model } from '~/world/scene/rooms/venue-art';
 
 const SHADE = blend(COLOR.lamplight, COLOR.warmth, 0.25);
 

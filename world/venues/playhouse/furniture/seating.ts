@@ -2,7 +2,7 @@ import { blend, type Rgb, shade } from '~/world/scene/colors';
 import type { Kit } from '~/world/scene/kit/kit';
 import { COLOR, oneOf, SIDES, spread } from '~/world/scene/kit/palette';
 import { box, cushion, lathe, rod } from '~/world/scene/kit/shapes';
-import type { Model } from './model';
+import type { Model } from '~/world/scene/rooms/venue-art';
 
 function upholstered(kit: Kit, color: Rgb, width: number, depth: number, seats: number): void {
   const inner = width - 0.36;

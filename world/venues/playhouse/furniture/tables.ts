@@ -11,9 +11,9 @@ import {
   rod,
   shape,
 } from '~/world/scene/kit/shapes';
+import type { Model } from '~/world/scene/rooms/venue-art';
 import { flowers } from './greenery';
 import { tableLamp } from './lights';
-import type { Model } from './model';
 import { officeChair, stool } from './seating';
 
 export const cup = (kit: Kit, place: Vec): void =>
