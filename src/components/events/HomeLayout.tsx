@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Avatar } from '~/protocol/avatar';
 import { Portrait } from '~/src/components/avatar/Portrait';
 import { Logo } from '~/src/components/ui/Logo';
 import { Frame } from '~/src/components/ui/Screen';
+import { Tappable } from '~/src/components/ui/Tappable';
 import { Heading } from '~/src/components/ui/Text';
 import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
@@ -29,14 +30,14 @@ export function HomeLayout({ avatar, onProfile, aside, children }: Props): React
           <Heading variant="heading" style={shared.grow}>
             {t('common.appName')}
           </Heading>
-          <Pressable
+          <Tappable
             role="button"
             aria-label={t('profile.title')}
             onPress={onProfile}
             style={({ pressed }) => [styles.profile, pressed && shared.pressed]}
           >
             <Portrait avatar={avatar} size={44} />
-          </Pressable>
+          </Tappable>
         </View>
         <View style={styles.columns}>
           {wide && <View style={styles.aside}>{aside}</View>}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from '~/src/components/ui/Tappable';
 import { Text } from '~/src/components/ui/Text';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes, space } from '~/src/styles/theme';
@@ -20,9 +21,10 @@ export function Choices<Value>({ label, options, value, onChange }: Props<Value>
         {options.map((option) => {
           const checked = option.value === value;
           return (
-            <Pressable
+            <Tappable
               key={option.label}
               role="radio"
+              repeatable
               aria-label={option.label}
               aria-checked={checked}
               onPress={() => onChange(option.value)}
@@ -39,7 +41,7 @@ export function Choices<Value>({ label, options, value, onChange }: Props<Value>
                   {option.label}
                 </Text>
               )}
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

@@ -1,8 +1,9 @@
 import { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { fromWallTime, toWallTime } from '~/client/format/wall-time';
+import { Tappable } from '~/src/components/ui/Tappable';
 import { Text } from '~/src/components/ui/Text';
 import { shared } from '~/src/styles/shared';
 import type { InputProps } from '~/src/types/forms';
@@ -19,7 +20,7 @@ export function DateTimeField({ label, value, onChange, error, hint }: InputProp
   };
   return (
     <Field label={label} error={error} hint={hint}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={label}
         aria-valuetext={shown}
@@ -33,7 +34,7 @@ export function DateTimeField({ label, value, onChange, error, hint }: InputProp
       >
         <Text>{shown}</Text>
         <Chevron />
-      </Pressable>
+      </Tappable>
       <DateTimePicker
         isVisible={open}
         mode="datetime"

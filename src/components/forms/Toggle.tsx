@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from '~/src/components/ui/Tappable';
 import { Text } from '~/src/components/ui/Text';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes } from '~/src/styles/theme';
@@ -8,17 +9,24 @@ interface Props {
   label: string;
   hint?: string;
   value: boolean;
+  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** A switch whose whole row can be tapped. */
-export function Toggle({ label, hint, value, onChange }: Props): ReactNode {
+export function Toggle({ label, hint, value, disabled, onChange }: Props): ReactNode {
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-checked={value}
+      disabled={disabled}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [shared.row, styles.row, pressed && shared.pressed]}
+      style={({ pressed }) => [
+        shared.row,
+        styles.row,
+        pressed && shared.pressed,
+        disabled && shared.disabled,
+      ]}
     >
       <View style={shared.grow}>
         <Text>{label}</Text>
@@ -31,7 +39,7 @@ export function Toggle({ label, hint, value, onChange }: Props): ReactNode {
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  Pressable,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes, space, type Tone } from '~/src/styles/theme';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const KINDS = {
@@ -27,6 +22,8 @@ export interface ButtonProps {
   busy?: boolean;
   disabled?: boolean;
   compact?: boolean;
+  /** Each of several quick taps counts. Otherwise a double tap counts once. */
+  repeatable?: boolean;
   /** What a screen reader says, where the label alone would not tell one button from the next. */
   spoken?: string;
   style?: StyleProp<ViewStyle>;
@@ -36,10 +33,11 @@ export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, kind = 'secondary', icon, busy, disabled, compact, spoken } = props;
   const { ground, tone } = KINDS[disabled && kind === 'main' ? 'secondary' : kind];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spoken}
       aria-busy={busy}
+      repeatable={props.repeatable}
       disabled={disabled}
       // A busy button stays enabled, so that it keeps the keyboard's focus.
       onPress={() => busy || onPress()}
@@ -60,7 +58,7 @@ export function Button(props: ButtonProps): ReactNode {
       <Text variant={compact ? 'label' : 'strong'} tone={tone} center style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -73,11 +71,11 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disab
 export function IconButton(props: IconButtonProps): ReactNode {
   const { label, onPress, disabled, icon, ground, tone } = props;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.circle,
         ground && { backgroundColor: colors[ground] },
@@ -86,7 +84,7 @@ export function IconButton(props: IconButtonProps): ReactNode {
       ]}
     >
       <Icon name={icon} tone={tone} />
-    </Pressable>
+    </Tappable>
   );
 }
 

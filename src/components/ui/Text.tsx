@@ -16,8 +16,8 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  // "left" means the app's starting side, so a name in Arabic lines up with the names around it.
-  const look = { color: colors[tone], textAlign: center ? 'center' : 'left' } as const;
+  // "start" is the app's starting side, so a name in Arabic lines up with the names around it.
+  const look = { color: colors[tone], textAlign: center ? 'center' : 'start' } as const;
   return <PlainText style={[typography[variant], look, style]} {...rest} />;
 }
 
