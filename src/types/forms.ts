@@ -22,3 +22,11 @@ export interface Action<Input = void> {
   busy: boolean;
   error: string | null;
 }
+
+/** An action as its owner holds it. */
+export interface OwnAction<Input = void> extends Action<Input> {
+  /** What `error` puts into words, for `failureCode` and `mayPass`. */
+  cause: unknown;
+  /** Takes the error away. It keeps its identity, so an effect can depend on it. */
+  clear: () => void;
+}

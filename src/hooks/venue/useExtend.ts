@@ -1,13 +1,15 @@
+import { Extender } from '~/client/events/extension';
 import type { EventView } from '~/protocol/event';
-import { MINUTE } from '~/protocol/limits';
 import { useEventCalls } from '~/src/hooks/queries/events';
 import { useAction } from '~/src/hooks/useAction';
-import type { Action } from '~/src/types/forms';
+import type { OwnAction } from '~/src/types/forms';
 
-export const EXTENSION_MINUTES = 15;
+export { EXTENSION_MINUTES } from '~/client/events/extension';
 
-export function useExtend({ id, endsAt }: EventView): Action {
+// One for the app, since the retry may come from another button than the first try.
+const extender = new Extender();
+
+export function useExtend(event: EventView): OwnAction {
   const calls = useEventCalls();
-  const later = new Date(Date.parse(endsAt) + EXTENSION_MINUTES * MINUTE).toISOString();
-  return useAction(() => calls.update(id, { endsAt: later }));
+  return useAction(() => extender.extend(event, (endsAt) => calls.update(event.id, { endsAt })));
 }
