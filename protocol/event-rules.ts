@@ -19,6 +19,14 @@ export function eventStatus(schedule: Schedule, now: number): EventStatus {
   return now >= schedule.startsAt ? 'live' : 'published';
 }
 
+export type ShownStatus = EventStatus | 'cancelled';
+
+/** To people, an event that was ended before its start is cancelled. The API calls it ended. */
+export const shownStatus = (schedule: Schedule, now: number): ShownStatus =>
+  schedule.endedAt !== null && schedule.endedAt < schedule.startsAt
+    ? 'cancelled'
+    : eventStatus(schedule, now);
+
 export const doorsOpenAt = (startsAt: number): number => startsAt - LIMITS.doorsOpenBeforeMs;
 
 export function doorsState(schedule: Schedule, now: number): 'not_open' | 'open' | 'ended' {

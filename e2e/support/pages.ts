@@ -122,3 +122,35 @@ export async function roomOf(page: Page) {
 
 export const namesInRoom = async (page: Page) =>
   (await roomOf(page)).peers.map((peer) => peer.name).sort();
+
+/** Two taps on one spot, a finger's width apart, whatever is there by the second. */
+export async function doubleTap(control: Locator, by: 'mouse' | 'finger' = 'mouse') {
+  const page = control.page();
+  await control.click({ trial: true });
+  const box = (await control.boundingBox())!;
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  const tap = (at: number) =>
+    by === 'mouse' ? page.mouse.click(at, y) : page.touchscreen.tap(at, y);
+  // The page's timers stand still between the taps, but for the gap of a slow double tap. Its
+  // requests go on, so on any machine the second tap meets what a fast reply has put there.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5000);
+  const reply = page.waitForResponse((response) => response.request().method() !== 'GET');
+  await tap(x);
+  await page.clock.runFor(50);
+  await (await reply).finished();
+  for (let step = 0; step < 10; step++) await page.clock.runFor(25);
+  await tap(x + 6);
+  await page.clock.resume();
+}
+
+/** The next such request reaches the server, and its reply is lost on the way back. */
+export async function loseReply(page: Page, method: string, url: string) {
+  let lost = false;
+  await page.route(url, async (route) => {
+    if (lost || route.request().method() !== method) return route.fallback();
+    lost = true;
+    await route.fetch();
+    return route.abort();
+  });
+}

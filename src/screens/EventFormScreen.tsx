@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isGone } from '~/client/events/event-cache';
 import {
   changedFields,
   type EventFormOutput,
@@ -9,9 +10,10 @@ import {
   newEventValues,
   posterPreview,
 } from '~/client/events/event-form';
+import { offersFor } from '~/client/events/offers';
 import type { EventView } from '~/protocol/event';
 import { MINUTE } from '~/protocol/limits';
-import { DEFAULT_VENUE, venueById } from '~/protocol/venue/catalog';
+import { DEFAULT_VENUE } from '~/protocol/venue/catalog';
 import { EventFields } from '~/src/components/events/EventFields';
 import { Poster } from '~/src/components/events/Poster';
 import { VenueLine } from '~/src/components/events/VenueLine';
@@ -19,11 +21,13 @@ import { DiscardDialog } from '~/src/components/forms/DiscardDialog';
 import { Button } from '~/src/components/ui/Button';
 import { ErrorNotice } from '~/src/components/ui/Notice';
 import { Screen } from '~/src/components/ui/Screen';
+import { MessageScreen } from '~/src/components/ui/States';
 import { useMe } from '~/src/hooks/account/useMe';
 import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
 import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useEvent, useEventCalls, useTimeZones } from '~/src/hooks/queries/events';
+import { useCreation } from '~/src/hooks/useCreation';
 import { useIsWide } from '~/src/hooks/useIsWide';
 import type { ScreenProps } from '~/src/types/navigation';
 import { PendingScreen } from './PendingScreen';
@@ -71,7 +75,7 @@ function EventForm({ event, save, onSaved, onBack }: FormProps): ReactNode {
       }
     >
       <EventFields form={form} timeZones={useTimeZones()} onSubmit={submit} />
-      <VenueLine venue={opened ? venueById(opened.scenarioId) : DEFAULT_VENUE} />
+      <VenueLine scenarioId={opened?.scenarioId ?? DEFAULT_VENUE.id} />
       <DiscardDialog {...guard} />
     </Screen>
   );
@@ -80,7 +84,7 @@ function EventForm({ event, save, onSaved, onBack }: FormProps): ReactNode {
 export function CreateEventScreen({ navigation }: ScreenProps<'CreateEvent'>): ReactNode {
   return (
     <EventForm
-      save={useEventCalls().create}
+      save={useCreation(useEventCalls().create)}
       onSaved={({ id }) => navigation.replace('Event', { id })}
       onBack={navigation.goBack}
     />
@@ -88,11 +92,22 @@ export function CreateEventScreen({ navigation }: ScreenProps<'CreateEvent'>): R
 }
 
 export function EditEventScreen({ navigation, route }: ScreenProps<'EditEvent'>): ReactNode {
+  const { t } = useTranslation();
   const { id } = route.params;
   const query = useEvent(id);
   const calls = useEventCalls();
   const event = query.data;
-  if (!event) return <PendingScreen query={query} onHome={() => navigation.popToTop()} />;
+  const goHome = (): void => navigation.popToTop();
+  if (!event || isGone(query.error)) return <PendingScreen query={query} onHome={goHome} />;
+  // A browser can come here by its address.
+  if (!offersFor(event, event.status).edit) {
+    const why = t(event.status === 'ended' ? 'refusals.eventEnded' : 'refusals.forbidden');
+    return (
+      <MessageScreen title={t('eventForm.notEditable')} text={why}>
+        <Button label={t('common.home')} onPress={goHome} />
+      </MessageScreen>
+    );
+  }
   return (
     <EventForm
       event={event}

@@ -2,13 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isGone } from '~/client/events/event-cache';
+import { type Exit, offersFor } from '~/client/events/offers';
 import { failureText } from '~/client/format/failure-text';
 import { type EventView, scheduleOf } from '~/protocol/event';
-import { eventStatus } from '~/protocol/event-rules';
+import { eventStatus, shownStatus } from '~/protocol/event-rules';
 import { SECOND } from '~/protocol/limits';
-import { can } from '~/protocol/permissions';
-import { venueById } from '~/protocol/venue/catalog';
-import { InviteCard } from '~/src/components/events/InviteCard';
 import { Poster } from '~/src/components/events/Poster';
 import { VenueLine } from '~/src/components/events/VenueLine';
 import { Button } from '~/src/components/ui/Button';
@@ -20,16 +19,19 @@ import { useIsOnline } from '~/src/hooks/device/useIsOnline';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useEvent, useEventCalls } from '~/src/hooks/queries/events';
 import { useAction } from '~/src/hooks/useAction';
-import { useInvitation } from '~/src/hooks/useInvitation';
 import { shared } from '~/src/styles/shared';
+import type { Action } from '~/src/types/forms';
 import type { ScreenProps } from '~/src/types/navigation';
+import { InvitationCard } from './InvitationCard';
 import { PendingScreen } from './PendingScreen';
 
 export function EventScreen({ navigation, route }: ScreenProps<'Event'>): ReactNode {
   const { t } = useTranslation();
   const query = useEvent(route.params.id, useIsFocused());
   const online = useIsOnline();
-  if (!query.data) return <PendingScreen query={query} onHome={() => navigation.popToTop()} />;
+  if (!query.data || isGone(query.error)) {
+    return <PendingScreen query={query} onHome={() => navigation.popToTop()} />;
+  }
   const trouble = online ? query.error && failureText(query.error) : t('home.offlineText');
   return <EventDetails navigation={navigation} event={query.data} trouble={trouble} />;
 }
@@ -43,24 +45,21 @@ interface Props extends Pick<ScreenProps<'Event'>, 'navigation'> {
 function EventDetails({ navigation, event, trouble }: Props): ReactNode {
   const { t } = useTranslation();
   const { id, seatsTaken, capacity } = event;
-  const status = eventStatus(scheduleOf(event), useNow(5 * SECOND));
-  const invitation = useInvitation(event);
+  const now = useNow(5 * SECOND);
+  const status = eventStatus(scheduleOf(event), now);
+  const offers = offersFor(event, status);
   const calls = useEventCalls();
   const goHome = (): void => navigation.popToTop();
-  const publish = useAction(() => calls.publish(id));
-  const exits = {
-    deleteDraft: useAction(() => calls.deleteDraft(id), goHome),
-    end: useAction(() => calls.end(id)),
-    leave: useAction(() => calls.leave(id), goHome),
-  };
+  const publish = useAction(() => calls.publish(id), undefined, event.endsAt);
+  const end = useAction(() => calls.end(id));
+  const erase = useAction(() => calls.erase(id), goHome);
+  const leave = useAction(() => calls.leave(id), goHome);
+  const exits: Record<Exit, Action> = { end, deleteDraft: erase, erase, leave, leavePast: leave };
 
-  const hosting = can(event, 'event.run');
-  const open = status === 'published' || status === 'live';
-  const exit = !hosting ? 'leave' : status === 'draft' ? 'deleteDraft' : open ? 'end' : null;
-  const inviting = hosting && status === 'published';
+  const inviting = offers.keepDoors && status === 'published' && !event.doorsClosed;
   const disabled = trouble !== null;
 
-  const editButton = hosting && status !== 'ended' && (
+  const editButton = offers.edit && (
     <Button
       compact
       kind="plain"
@@ -70,7 +69,7 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
       onPress={() => navigation.navigate('EditEvent', { id })}
     />
   );
-  const exitButton = exit && (
+  const exitButtons = offers.exits.map((exit) => (
     <ConfirmButton
       key={exit}
       label={t(`event.${exit}`)}
@@ -78,16 +77,16 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
       action={exits[exit]}
       disabled={disabled}
     />
-  );
-  const footer = status !== 'ended' && (
+  ));
+  const footer = (offers.attend || offers.publish) && (
     <>
-      <ErrorNotice text={open ? null : publish.error} />
+      <ErrorNotice text={offers.publish ? publish.error : null} />
       <Button
         kind={inviting ? 'secondary' : 'main'}
-        label={t(open ? 'event.toLobby' : 'event.publish')}
+        label={t(offers.publish ? 'event.publish' : 'event.toLobby')}
         busy={publish.busy}
         disabled={disabled}
-        onPress={open ? () => navigation.navigate('Venue', { id }) : publish.run}
+        onPress={offers.publish ? publish.run : () => navigation.navigate('Venue', { id })}
       />
     </>
   );
@@ -96,16 +95,16 @@ function EventDetails({ navigation, event, trouble }: Props): ReactNode {
     <Screen
       onBack={navigation.goBack}
       action={editButton}
-      aside={<Poster event={event} status={status} />}
+      aside={<Poster event={event} status={shownStatus(scheduleOf(event), now)} />}
       footer={footer}
-      exit={exitButton}
+      exit={exitButtons}
     >
       <Notice text={trouble} />
-      {status === 'draft' && <Notice tone="quiet" icon="hide" text={t('event.draftText')} />}
-      {open && invitation && <InviteCard {...invitation} main={inviting} />}
+      {offers.publish && <Notice tone="quiet" icon="hide" text={t('event.draftText')} />}
+      {offers.attend && <InvitationCard event={event} main={inviting} disabled={disabled} />}
       <View style={shared.card}>
         <IconLine icon="people" text={t('event.seats', { taken: seatsTaken, capacity })} />
-        <VenueLine venue={venueById(event.scenarioId)} />
+        <VenueLine scenarioId={event.scenarioId} />
       </View>
     </Screen>
   );

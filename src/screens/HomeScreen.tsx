@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { failureCode } from '~/client/failure';
 import { failureText } from '~/client/format/failure-text';
+import { joinRequestSchema } from '~/protocol/join-code';
 import { SECOND } from '~/protocol/limits';
 import { EventList } from '~/src/components/events/EventList';
 import { HomeLayout } from '~/src/components/events/HomeLayout';
@@ -14,6 +15,7 @@ import { EmptyState, Loading } from '~/src/components/ui/States';
 import { Heading } from '~/src/components/ui/Text';
 import { useMe } from '~/src/hooks/account/useMe';
 import { useIsOnline } from '~/src/hooks/device/useIsOnline';
+import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useEventCalls, useEvents } from '~/src/hooks/queries/events';
 import { loadMore } from '~/src/hooks/queries/pages';
@@ -27,29 +29,29 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const wide = useIsWide();
   const { avatar } = useMe();
   const now = useNow(15 * SECOND);
-  const events = useEvents(useIsFocused());
+  const { events, list } = useEvents(useIsFocused());
   const calls = useEventCalls();
-  const offline = !useIsOnline() || (!!events.error && failureCode(events.error) === 'network');
-  const readOnly = offline || events.isError;
+  const offline = !useIsOnline() || (!!list.error && failureCode(list.error) === 'network');
+  const readOnly = offline || list.isError;
 
-  const joinCard = (
-    <JoinCard
-      disabled={readOnly}
-      onJoin={async (code) => navigation.navigate('Venue', { id: (await calls.join(code)).id })}
-    />
-  );
+  const join = useSchemaForm(joinRequestSchema, { code: '' }, async ({ code }) => {
+    navigation.navigate('Venue', { id: (await calls.join(code)).id });
+    join.form.reset();
+  });
+
+  const joinCard = <JoinCard {...join} disabled={readOnly} />;
   const header = (
     <View style={shared.stack}>
       {readOnly && (
         <Notice
           title={t(offline ? 'home.offline' : 'errors.loadTitle')}
-          text={offline ? t('home.offlineText') : failureText(events.error)}
+          text={offline ? t('home.offlineText') : failureText(list.error)}
         >
           <Button
             compact
             label={t('common.retry')}
-            busy={events.isFetching}
-            onPress={() => void events.refetch()}
+            busy={list.isFetching}
+            onPress={() => void list.refetch()}
           />
         </Notice>
       )}
@@ -73,13 +75,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   return (
     <HomeLayout avatar={avatar} onProfile={() => navigation.navigate('Profile')} aside={joinCard}>
       <EventList
-        events={events.data ?? []}
+        events={events}
         now={now}
         header={header}
-        empty={events.data ? empty : undefined}
-        footer={events.isLoading || events.isFetchingNextPage ? <Loading /> : undefined}
+        empty={list.data ? empty : undefined}
+        footer={list.isLoading || list.isFetchingNextPage ? <Loading /> : undefined}
         onOpen={({ id }) => navigation.navigate('Event', { id })}
-        onEndReached={() => loadMore(events)}
+        onEndReached={() => loadMore(list)}
       />
     </HomeLayout>
   );

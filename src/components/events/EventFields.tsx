@@ -52,7 +52,6 @@ export function EventFields({ form, timeZones, onSubmit }: Props): ReactNode {
     const { startsAt: first = '', endsAt: last = '' } = form.formState.defaultValues ?? {};
     const moved = movedEnd({ startsAt: first, endsAt: last }, startsAt);
     if (moved && !form.getFieldState('endsAt').isTouched) form.setValue('endsAt', moved);
-    if (form.formState.isSubmitted) void form.trigger('endsAt');
   };
   const changeEnd = (endsAt: string): void =>
     form.setValue('endsAt', endsAt, {

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
+import { shelve } from '~/client/events/shelves';
 import { type EventView, scheduleOf } from '~/protocol/event';
-import { eventStatus } from '~/protocol/event-rules';
+import { shownStatus } from '~/protocol/event-rules';
 import { Heading } from '~/src/components/ui/Text';
 import { sizes, space } from '~/src/styles/theme';
 import { EventRow } from './EventRow';
-
-const SECTIONS = ['live', 'published', 'draft', 'ended'] as const;
 
 interface Props {
   events: readonly EventView[];
@@ -22,13 +21,9 @@ interface Props {
 export function EventList(props: Props): ReactNode {
   const { events, now, header, empty, footer, onOpen, onEndReached } = props;
   const { t } = useTranslation();
-  const sections = SECTIONS.map((key) => ({
-    key,
-    data: events.filter((event) => eventStatus(scheduleOf(event), now) === key),
-  })).filter(({ data }) => data.length > 0);
   return (
     <SectionList
-      sections={sections}
+      sections={shelve(events, now)}
       keyExtractor={(event) => event.id}
       renderSectionHeader={({ section: { key } }) => (
         <Heading
@@ -40,8 +35,12 @@ export function EventList(props: Props): ReactNode {
           {t(`home.sections.${key}`)}
         </Heading>
       )}
-      renderItem={({ item, section }) => (
-        <EventRow event={item} status={section.key} onPress={() => onOpen(item)} />
+      renderItem={({ item }) => (
+        <EventRow
+          event={item}
+          status={shownStatus(scheduleOf(item), now)}
+          onPress={() => onOpen(item)}
+        />
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ticketDate, timeSpan } from '~/client/format/times';
 import type { EventView } from '~/protocol/event';
-import type { EventStatus } from '~/protocol/event-rules';
+import type { ShownStatus } from '~/protocol/event-rules';
+import { can } from '~/protocol/permissions';
 import { Icon } from '~/src/components/ui/Icon';
+import { Tappable } from '~/src/components/ui/Tappable';
 import { Text } from '~/src/components/ui/Text';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, space } from '~/src/styles/theme';
@@ -14,7 +16,7 @@ const NOTCH = 12;
 
 interface Props {
   event: EventView;
-  status: EventStatus;
+  status: ShownStatus;
   onPress: () => void;
 }
 
@@ -23,9 +25,9 @@ export function EventRow({ event, status, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { month, day } = ticketDate(event.startsAt);
   const live = status === 'live';
-  const host = event.role === 'organizer' ? t('home.youHost') : event.organizerName;
+  const host = can(event, 'event.run') ? t('home.youHost') : event.organizerName;
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       style={({ pressed }) => [styles.ticket, pressed && styles.pressed]}
@@ -41,6 +43,11 @@ export function EventRow({ event, status, onPress }: Props): ReactNode {
       <View style={[styles.notch, { top: -NOTCH / 2 }]} />
       <View style={[styles.notch, { bottom: -NOTCH / 2 }]} />
       <View style={[shared.grow, styles.words]}>
+        {status === 'cancelled' && (
+          <Text variant="overline" tone="rose">
+            {t('event.status.cancelled')}
+          </Text>
+        )}
         <Text variant="strong" numberOfLines={2}>
           {event.title}
         </Text>
@@ -49,7 +56,7 @@ export function EventRow({ event, status, onPress }: Props): ReactNode {
         </Text>
       </View>
       <Icon name="forward" tone="quiet" size={20} />
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -12,6 +12,8 @@ import type { Invitation } from '~/src/types/events';
 interface Props extends Invitation {
   /** Inviting is the screen's main action. */
   main?: boolean;
+  /** Under the buttons. */
+  children?: ReactNode;
 }
 
 export function InviteCard({
@@ -22,6 +24,7 @@ export function InviteCard({
   copyState,
   copy,
   share,
+  children,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const copied = copyState === 'copied';
@@ -58,6 +61,7 @@ export function InviteCard({
       </View>
       {copyState === 'failed' && <ErrorNotice text={t('invite.copyFailed')} />}
       {localOnly && <IconLine icon="alert" text={t('invite.localOnly')} />}
+      {children}
     </View>
   );
 }

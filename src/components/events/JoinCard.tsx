@@ -1,34 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { joinRequestSchema } from '~/protocol/join-code';
 import { FormText } from '~/src/components/forms/FormText';
 import { Button } from '~/src/components/ui/Button';
 import { Logo } from '~/src/components/ui/Logo';
 import { ErrorNotice } from '~/src/components/ui/Notice';
 import { Spotlight } from '~/src/components/ui/Spotlight';
 import { Heading, Text } from '~/src/components/ui/Text';
-import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
+import type { SchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
 import { colors, space } from '~/src/styles/theme';
 
-interface Props {
+interface Props extends SchemaForm<{ code: string }, { code: string }> {
   disabled: boolean;
-  onJoin: (code: string) => Promise<void>;
 }
 
-export function JoinCard({ disabled, onJoin }: Props): ReactNode {
+export function JoinCard({ form, submit, busy, error, disabled }: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const { form, submit, busy, error } = useSchemaForm(
-    joinRequestSchema,
-    { code: '' },
-    async ({ code }) => {
-      await onJoin(code);
-      form.reset();
-    },
-  );
   const join = t('home.join');
   return (
     <View style={[shared.card, styles.card, wide && styles.tall]}>

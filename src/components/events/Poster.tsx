@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { dayOf, startInEventZone, timeSpan } from '~/client/format/times';
 import type { EventView } from '~/protocol/event';
-import type { EventStatus } from '~/protocol/event-rules';
+import type { ShownStatus } from '~/protocol/event-rules';
 import { Tag } from '~/src/components/ui/Badge';
 import { Spotlight } from '~/src/components/ui/Spotlight';
 import { Heading, Text } from '~/src/components/ui/Text';
@@ -20,9 +20,10 @@ const STATUS_TONES = {
   published: 'mint',
   live: 'spotlight',
   ended: 'quiet',
+  cancelled: 'rose',
 } as const;
 
-export function StatusTag({ status }: { status: EventStatus }): ReactNode {
+export function StatusTag({ status }: { status: ShownStatus }): ReactNode {
   const { t } = useTranslation();
   return <Tag label={t(`event.status.${status}`)} tone={STATUS_TONES[status]} />;
 }
@@ -65,15 +66,16 @@ export function Playbill({ event, variant, level }: PlaybillProps): ReactNode {
 
 interface PosterProps {
   event: Billing;
-  status: EventStatus;
+  status: ShownStatus;
   level?: 1 | 2;
 }
 
 export function Poster({ event, status, level }: PosterProps): ReactNode {
   const wide = useIsWide();
+  const over = status === 'ended' || status === 'cancelled';
   return (
     <View style={[styles.poster, wide && styles.tall]}>
-      <Spotlight tone={status === 'live' ? 'spotlight' : status === 'ended' ? 'line' : 'brass'} />
+      <Spotlight tone={status === 'live' ? 'spotlight' : over ? 'line' : 'brass'} />
       <Playbill event={event} variant={wide ? 'display' : 'title'} level={level} />
       <StatusTag status={status} />
     </View>

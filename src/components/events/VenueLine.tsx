@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Venue } from '~/protocol/venue/types';
+import { findVenue } from '~/protocol/venue/catalog';
 import { IconLine } from '~/src/components/ui/IconLine';
 
-export function VenueLine({ venue: { name, zones } }: { venue: Venue }): ReactNode {
+export function VenueLine({ scenarioId }: { scenarioId: string }): ReactNode {
   const { t } = useTranslation();
-  const text = t('event.venue', {
-    name: t(name),
-    zones: zones.map((zone) => t(zone.name)).join(', '),
-  });
-  return <IconLine icon="pin" text={text} />;
+  const venue = findVenue(scenarioId);
+  if (!venue) return <IconLine icon="alert" text={t('venues.unknown')} />;
+  const zones = venue.zones.map((zone) => t(zone.name)).join(', ');
+  return <IconLine icon="pin" text={t('event.venue', { name: t(venue.name), zones })} />;
 }

@@ -1,13 +1,18 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type Query, QueryClient } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import { EVENT_LIST, EVERY_EVENT, isGone } from '~/client/events/event-cache';
 import { failureCode } from '~/client/failure';
 import { userKey } from '~/client/user-storage';
-import { DAY, PROTOCOL_VERSION } from '~/protocol/limits';
+import { DAY } from '~/protocol/limits';
 import { storage } from '~/src/hooks/device/storage';
 
-// Calls are made even offline, so that they fail with a message and do not wait unseen.
-export const createQueryCache = (): QueryClient =>
-  new QueryClient({
+/** Raise it when anything that is kept offline changes its shape: an older copy is then dropped. */
+const STORED_SHAPE = '2';
+
+export function createQueryCache(): QueryClient {
+  // Calls are made even offline, so that they fail with a message and do not wait unseen.
+  const queries = new QueryClient({
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -18,15 +23,35 @@ export const createQueryCache = (): QueryClient =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  // By key, since these are also written before any screen has asked for them.
+  for (const key of [EVENT_LIST, EVERY_EVENT]) {
+    queries.setQueryDefaults(key, { meta: { keepOffline: true } });
+  }
+  return queries;
+}
+
+/** The next launch finds out for itself what fails. */
+function withoutErrors({ clientState, ...client }: PersistedClient): PersistedClient {
+  const queries = clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success' as const, error: null, fetchFailureReason: null },
+  }));
+  return { ...client, clientState: { ...clientState, queries } };
+}
 
 export const persistOptions = {
-  persister: createAsyncStoragePersister({ storage, key: userKey('cache'), throttleTime: 250 }),
+  persister: createAsyncStoragePersister({
+    storage,
+    key: userKey('cache'),
+    throttleTime: 250,
+    serialize: (client) => JSON.stringify(withoutErrors(client)),
+  }),
   maxAge: 14 * DAY,
-  buster: String(PROTOCOL_VERSION),
+  buster: STORED_SHAPE,
   dehydrateOptions: {
     // A query whose last fetch failed is kept too: its older data is what Home shows offline.
-    shouldDehydrateQuery: (query: Query) =>
-      query.meta?.keepOffline === true && query.state.data !== undefined,
+    shouldDehydrateQuery: ({ meta, state }: Query) =>
+      meta?.keepOffline === true && state.data !== undefined && !isGone(state.error),
     shouldDehydrateMutation: () => false,
   },
 };
