@@ -51,6 +51,29 @@ test('sound resumes after a suspended context, an unplugged microphone and a rel
   await listener.hearsAt(2 / 3);
 });
 
+test('one microphone lasts through an idle change of devices and a pause by the system', async ({
+  conversation: { speaker, listener },
+}) => {
+  // Desktop Chromium cannot be made to silence a track, so the test plays the system's part.
+  const setSystemMute = (muted: boolean) =>
+    speaker.world.evaluate((value) => {
+      const [track] = (window as any).ears.microphones;
+      Object.defineProperty(track, 'muted', { value, configurable: true });
+      track.dispatchEvent(new Event(value ? 'mute' : 'unmute'));
+    }, muted);
+
+  await speaker.world.evaluate(() =>
+    navigator.mediaDevices.dispatchEvent(new Event('devicechange')),
+  );
+  await listener.hearsAt(2 / 3);
+  await setSystemMute(true);
+  await listener.hearsNothing();
+  await setSystemMute(false);
+  await listener.hearsAt(2 / 3);
+  await expect(button(speaker.page, 'Mute')).toBeVisible();
+  expect(await speaker.world.evaluate(() => (window as any).ears.microphones.length)).toBe(1);
+});
+
 test('the lobby meters the microphone, and plays a tone on each side', async ({
   meeting,
   device,

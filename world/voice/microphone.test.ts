@@ -3,31 +3,48 @@ import { Microphone } from './microphone';
 
 // A stand-in for what a phone does and a desktop browser cannot be made to: unplugging and system mutes.
 let tracks: any[];
-let plugged: boolean;
+let present: object[];
+let refusal: string | null;
 let devices: EventTarget;
 let state: string;
 let microphone: Microphone;
-const settle = () => vi.advanceTimersByTimeAsync(0);
+const input = (deviceId: string, groupId = deviceId) => ({ kind: 'audioinput', deviceId, groupId });
+const BUILT_IN = [input('default', 'built-in'), input('built-in')];
+const settle = (ms = 2000) => vi.advanceTimersByTimeAsync(ms);
 const liveTracks = () => tracks.filter((track) => track.readyState === 'live').length;
+const audioSession = () => (navigator as any).audioSession.type;
 
-async function setPlugged(value: boolean) {
-  plugged = value;
-  if (!value) Object.assign(tracks.at(-1), { readyState: 'ended' }).onended();
+function setDevices(list: object[], ms?: number) {
+  present = list;
   devices.dispatchEvent(new Event('devicechange'));
-  await settle();
+  return settle(ms);
+}
+
+function setPlugged(plugged: boolean, ms?: number) {
+  refusal = plugged ? null : 'NotFoundError';
+  const settled = setDevices(plugged ? BUILT_IN : [], ms);
+  if (!plugged) Object.assign(tracks.at(-1), { readyState: 'ended' }).onended();
+  return settled;
+}
+
+function setSystemMute(muted: boolean) {
+  Object.assign(tracks[0], { muted })[muted ? 'onmute' : 'onunmute']();
 }
 
 beforeEach(async () => {
-  [tracks, plugged] = [[], true];
+  [tracks, present, refusal] = [[], BUILT_IN, null];
   const getUserMedia = async () => {
-    if (!plugged) throw new DOMException('No device', 'NotFoundError');
+    if (audioSession() === 'playback') throw new DOMException('No capture', 'InvalidStateError');
+    if (refusal) throw new DOMException('Refused', refusal);
     const track = { readyState: 'live', muted: false, stop: () => (track.readyState = 'ended') };
     tracks.push(track);
     return { getAudioTracks: () => [track] };
   };
-  devices = Object.assign(new EventTarget(), { getUserMedia });
+  const enumerateDevices = async () => present;
+  devices = Object.assign(new EventTarget(), { getUserMedia, enumerateDevices });
   vi.useFakeTimers();
   vi.stubGlobal('navigator', { mediaDevices: devices, audioSession: { type: 'auto' } });
+  vi.stubGlobal('document', { hidden: false });
   microphone = new Microphone((next) => (state = next));
   microphone.watch();
   microphone.setWanted(true);
@@ -47,12 +64,15 @@ it('gives back a microphone that arrives after the user muted again', async () =
   expect([state, tracks.length, liveTracks()]).toEqual(['off', 2, 0]);
 });
 
-it('says that it is missing when unplugged, and comes back when replugged', async () => {
-  await setPlugged(false);
-  expect(state).toBe('missing');
-  await setPlugged(true);
-  expect([state, liveTracks()]).toEqual(['on', 1]);
-});
+it.each([100, 5000])(
+  'is missing when unplugged, and back when replugged after %i ms',
+  async (ms) => {
+    await setPlugged(false, ms);
+    expect(state).toBe('missing');
+    await setPlugged(true);
+    expect([state, liveTracks()]).toEqual(['on', 1]);
+  },
+);
 
 it('stays off when replugged much later', async () => {
   await setPlugged(false);
@@ -61,24 +81,80 @@ it('stays off when replugged much later', async () => {
   expect([state, liveTracks()]).toEqual(['off', 0]);
 });
 
-it('moves to a device that was just plugged in', async () => {
-  await setPlugged(true);
+it.each([
+  ['earphones', [...BUILT_IN, input('earphones')]],
+  ['a new default', [input('default', 'desk'), input('built-in')]],
+  ['a new first', [input('built-in'), input('default', 'built-in')]],
+])('moves to %s, once for a burst of events', async (_, list) => {
+  for (const ms of [50, 50, 2000, 2000]) await setDevices(list, ms);
   expect([state, tracks.length, liveTracks()]).toEqual(['on', 2, 1]);
 });
 
-it('is off while the system mutes it, and is opened anew on return if that lasts', async () => {
-  Object.assign(tracks[0], { muted: true }).onmute();
-  expect(state).toBe('off');
+it.each([
+  ['nothing', BUILT_IN],
+  ['a camera', [{ kind: 'videoinput', deviceId: 'camera' }, ...BUILT_IN]],
+  ['a loudspeaker', [...BUILT_IN, { kind: 'audiooutput', deviceId: 'screen' }]],
+  ['the loss of a microphone that is not in use', BUILT_IN.slice(0, 1)],
+])('keeps its track when the change of devices is %s', async (_, list) => {
+  await setDevices(list);
+  expect([state, tracks.length, liveTracks()]).toEqual(['on', 1, 1]);
+});
+
+it('is paused while the system silences it in the background, and goes on by itself', async () => {
+  vi.stubGlobal('document', { hidden: true });
+  setSystemMute(true);
+  microphone.resume();
+  await setDevices([...BUILT_IN, input('earphones')]);
+  expect([state, audioSession()]).toEqual(['paused', 'play-and-record']);
+  vi.stubGlobal('document', { hidden: false });
+  microphone.resume();
+  await settle(300);
+  setSystemMute(false);
+  await settle();
+  expect([state, tracks.length, liveTracks()]).toEqual(['on', 1, 1]);
+});
+
+it('is opened anew if the pause outlasts the return to the app', async () => {
+  setSystemMute(true);
   microphone.resume();
   await settle();
-  expect([state, liveTracks()]).toEqual(['on', 1]);
+  expect([state, tracks.length, liveTracks()]).toEqual(['on', 2, 1]);
+});
+
+it('stays paused through a long phone call, and goes on after it', async () => {
+  setSystemMute(true);
+  refusal = 'NotReadableError';
+  microphone.resume();
+  await settle(300_000);
+  expect(state).toBe('paused');
+  setSystemMute(false);
+  expect(state).toBe('on');
+});
+
+it('stays off for a user who mutes during a pause', async () => {
+  setSystemMute(true);
+  microphone.resume();
+  microphone.setWanted(false);
+  await settle();
+  expect([state, tracks.length, liveTracks()]).toEqual(['off', 1, 0]);
 });
 
 it('asks iOS for the session that ignores the silent switch whenever it is released', () => {
-  const { audioSession } = navigator as any;
-  expect(audioSession.type).toBe('play-and-record');
+  expect(audioSession()).toBe('play-and-record');
   microphone.setWanted(false);
-  expect(audioSession.type).toBe('playback');
+  expect(audioSession()).toBe('playback');
+});
+
+it.each([
+  ['NotAllowedError', 'denied'],
+  ['NotFoundError', 'missing'],
+  ['NotReadableError', 'missing'],
+])('gives that session back after an unmute that fails with %s', async (name, outcome) => {
+  microphone.setWanted(false);
+  refusal = name;
+  microphone.setWanted(true);
+  await settle();
+  expect([state, audioSession()]).toEqual([outcome, 'playback']);
 });
 
 it('says why on a page without HTTPS', () => {

@@ -1,6 +1,7 @@
 import type { VoiceState } from '~/protocol/bridge';
-import { MINUTE } from '~/protocol/limits';
+import { MINUTE, SECOND } from '~/protocol/limits';
 import { setAudioSession } from './audio-session';
+import { Inputs } from './inputs';
 
 export type MicrophoneState = VoiceState['microphone'];
 
@@ -9,6 +10,9 @@ const CONSTRAINTS: MediaStreamConstraints = {
 };
 /** A microphone that comes back later than this stays off: by then its user thinks that it is. */
 const REPLUG_WINDOW_MS = MINUTE;
+/** The system ends its pause by itself, a moment after the app is back. */
+const UNPAUSE_GRACE_MS = SECOND;
+const IN_USE: readonly MicrophoneState[] = ['starting', 'on', 'paused'];
 
 /** Holds the microphone only while it is wanted, and reports what it is really doing. */
 export class Microphone {
@@ -18,6 +22,8 @@ export class Microphone {
   private missingSince: number | null = null;
   /** Raised by each opening and release, so that an overtaken request gives its track back. */
   private turn = 0;
+  private unpauseTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly inputs = new Inputs();
 
   constructor(
     private readonly onChange: (state: MicrophoneState, track: MediaStreamTrack | null) => void,
@@ -27,7 +33,7 @@ export class Microphone {
   watch(): void {
     setAudioSession('listening');
     if (!navigator.mediaDevices) return this.report(isSecureContext ? 'missing' : 'insecure');
-    navigator.mediaDevices.addEventListener('devicechange', () => this.onDevicesChanged());
+    this.inputs.watch(() => this.onNewInput());
     navigator.permissions
       ?.query({ name: 'microphone' })
       .then((permission) => {
@@ -44,7 +50,6 @@ export class Microphone {
     this.missingSince = null;
     if (wanted) return this.resume();
     this.release();
-    setAudioSession('listening');
     if (this.state !== 'denied' && this.state !== 'missing') this.report('off');
   }
 
@@ -53,35 +58,49 @@ export class Microphone {
     if (this.missingSince !== null && Date.now() - this.missingSince > REPLUG_WINDOW_MS) {
       this.wanted = false;
     }
-    const working = this.track?.readyState === 'live' && !this.track.muted;
-    if (this.wanted && !working && this.state !== 'starting') void this.open();
+    if (!this.wanted || this.state === 'starting') return;
+    if (this.track?.readyState !== 'live') return void this.open();
+    clearTimeout(this.unpauseTimer);
+    this.unpauseTimer = setTimeout(() => this.replaceIfPaused(), UNPAUSE_GRACE_MS);
   }
 
   private async open(): Promise<void> {
     this.release();
     const { turn } = this;
     this.report('starting');
-    setAudioSession('talking');
     try {
-      const [track] = (await navigator.mediaDevices.getUserMedia(CONSTRAINTS)).getAudioTracks();
-      if (turn !== this.turn) return track?.stop();
-      if (!track) throw new Error('The stream has no audio track');
-      this.hold(track);
+      await this.capture();
     } catch (error) {
       if (turn !== this.turn) return;
       if ((error as Error).name === 'NotAllowedError') return this.onPermission('denied');
       this.missingSince ??= Date.now();
       this.report('missing');
+      await this.inputs.resetToPresent();
     }
   }
 
+  /** Where that fails, as during a phone call, the paused track stays, for the system to give back. */
+  private replaceIfPaused(): void {
+    if (this.state === 'paused' && !document.hidden) this.capture().catch(() => {});
+  }
+
+  private async capture(): Promise<void> {
+    const { turn } = this;
+    const [track] = (await navigator.mediaDevices.getUserMedia(CONSTRAINTS)).getAudioTracks();
+    if (turn !== this.turn) return track?.stop();
+    if (!track) throw new Error('The stream has no audio track');
+    this.hold(track);
+  }
+
   private hold(track: MediaStreamTrack): void {
+    this.release();
     this.track = track;
     this.missingSince = null;
-    const reportTrack = (): void => this.report(track.muted ? 'off' : 'on');
+    const reportTrack = (): void => this.report(track.muted ? 'paused' : 'on');
     track.onmute = track.onunmute = reportTrack;
     track.onended = () => this.resume();
     reportTrack();
+    void this.inputs.addPresent();
   }
 
   private release(): void {
@@ -91,7 +110,7 @@ export class Microphone {
     this.track = null;
   }
 
-  private onDevicesChanged(): void {
+  private onNewInput(): void {
     // An open track stays on its old device, while the user expects the earphones just plugged in.
     if (this.state === 'on') return void this.open();
     this.resume();
@@ -111,6 +130,7 @@ export class Microphone {
 
   private report(state: MicrophoneState): void {
     this.state = state;
+    setAudioSession(IN_USE.includes(state) ? 'talking' : 'listening');
     this.onChange(state, state === 'on' ? this.track : null);
   }
 }
