@@ -25,6 +25,13 @@ const iceServerSchema = z.object({
   username: z.string().optional(),
   credential: z.string().optional(),
 });
+export type IceServer = z.infer<typeof iceServerSchema>;
+
+export const isTurn = ({ urls }: IceServer): boolean =>
+  [urls].flat().some((url) => url.startsWith('turn'));
+
+export const needsTurnSecret = (server: IceServer): boolean =>
+  isTurn(server) && !server.username && !server.credential;
 
 /** Signalling from the voice server to the 3D page. */
 export const voiceSignalSchema = z.discriminatedUnion('kind', [
@@ -55,7 +62,10 @@ export const SIGNAL_VOICE = liveRequest({
 });
 export const VOICE_SIGNAL = notice('voice', voiceSignalSchema);
 
-/** To those who run the event: whether the server is leaving some of its sound out, for lack of capacity. */
+/**
+ * Whether the server is leaving some of the event's sound out, for lack of capacity. Those who run
+ * the event get it on entry, and at each change.
+ */
 export const SOUND_LEFT_OUT = notice('voice:short', z.boolean());
 
 /**

@@ -7,6 +7,7 @@ test('defaults listen on this computer only, and follow PORT', () => {
     HOST: '127.0.0.1',
     PUBLIC_URL: 'http://localhost:4000',
     VOICE_PORT: 4000,
+    VOICE_STREAMS: 1600,
     ICE_SERVERS: [],
   });
   expect(readSettings({ PUBLIC_URL: 'HTTPS://Events.Example.com/' }).PUBLIC_URL).toBe(
@@ -24,8 +25,19 @@ test.each([
   ['VOICE_PUBLIC_IP', 'example.com'],
   ['ICE_SERVERS', '{'],
   ['ICE_SERVERS', '[{"urls":"turn:example.com"}]'],
+  ['ICE_SERVERS', '[{"urls":"turn:example.com","credential":"hunter2"}]'],
+  ['ICE_SERVERS', '[{"urls":7}]'],
+  ['TURN_SECRET', 'hunter2'],
+  ['TURN_SECRET', 'hunter2-with-no-server-to-use-it'],
+  ['VOICE_STREAMS', '0'],
+  ['VOICE_STREAMS', 'many'],
 ])('a bad %s gets one line that names it', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} (?!.*hunter2).+$`));
+});
+
+test('a TURN server with a fixed credential needs no secret', () => {
+  const servers = [{ urls: 'turn:example.com', username: 'foyer', credential: 'word' }];
+  expect(readSettings({ ICE_SERVERS: JSON.stringify(servers) }).ICE_SERVERS).toEqual(servers);
 });
 
 test('mail needs a sender', () => {

@@ -2,12 +2,12 @@ import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
+import { isTurn, needsTurnSecret } from '~/protocol/voice';
 
 const BAD_PORT = 'must be a number from 1 to 65535';
 const port = z.coerce.number(BAD_PORT).int(BAD_PORT).min(1, BAD_PORT).max(65535, BAD_PORT);
 
-const BAD_ICE =
-  'must be a JSON array such as [{"urls":"turn:turn.example.com:3478","username":"u","credential":"p"}]';
+const BAD_ICE = 'must be a JSON array such as [{"urls":"turn:turn.example.com:3478"}]';
 const iceUrl = z.string(BAD_ICE).regex(/^(stun|turn)s?:\S+$/, BAD_ICE);
 const iceServer = z
   .object(
@@ -18,10 +18,10 @@ const iceServer = z
     },
     BAD_ICE,
   )
-  // A browser refuses to make any connection when a TURN server lacks these.
+  // A browser refuses to make any connection when a TURN server lacks one of these.
   .refine(
-    ({ urls, username, credential }) => !/(^|,)turn/.test(String(urls)) || (username && credential),
-    'needs a username and a credential for each TURN server',
+    (server) => !isTurn(server) || !server.username === !server.credential,
+    'needs both a username and a credential for a TURN server, or neither',
   );
 
 const json = z.string().transform((text, context): unknown => {
@@ -32,6 +32,10 @@ const json = z.string().transform((text, context): unknown => {
     return z.NEVER;
   }
 });
+
+const BAD_STREAMS = 'must be a whole number, 1 or more';
+/** One voice process saturates near 2,000. */
+const DEFAULT_STREAMS = 1600;
 
 const BAD_PUBLIC_URL = 'must be an address with no path, such as https://events.example.com';
 
@@ -74,14 +78,39 @@ const settingsSchema = z
       .refine(isIP, 'must be an IP address')
       .optional()
       .describe('IP address at which guests reach the voice port'),
+    VOICE_STREAMS: z.coerce
+      .number(BAD_STREAMS)
+      .int(BAD_STREAMS)
+      .min(1, BAD_STREAMS)
+      .default(DEFAULT_STREAMS)
+      .describe(
+        `Most voice streams at once, each one speaker to one listener (${DEFAULT_STREAMS})`,
+      ),
     ICE_SERVERS: json
       .pipe(z.array(iceServer, BAD_ICE))
       .default([])
       .describe('STUN and TURN servers, as a JSON array'),
+    TURN_SECRET: z
+      .string()
+      // Every member gets a credential made from it, and could test guesses against that at leisure.
+      .min(16, 'must have at least 16 characters: make one with `openssl rand -hex 32`')
+      .optional()
+      .describe("coturn's static-auth-secret, for TURN servers that are given no credential"),
   })
   .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
     path: ['MAIL_FROM'],
     error: 'is needed when SMTP_URL is set',
+  })
+  .refine((settings) => settings.TURN_SECRET || !settings.ICE_SERVERS.some(needsTurnSecret), {
+    path: ['ICE_SERVERS'],
+    error: 'needs TURN_SECRET, or a username and a credential for each TURN server',
+    when: ({ issues }) => issues.length === 0,
+  })
+  // Otherwise whoever set it would believe that the fixed password is no longer handed out.
+  .refine((settings) => !settings.TURN_SECRET || settings.ICE_SERVERS.some(needsTurnSecret), {
+    path: ['TURN_SECRET'],
+    error: 'is unused: ICE_SERVERS needs a TURN server with no username and no credential',
+    when: ({ issues }) => issues.length === 0,
   });
 
 export type Settings = z.infer<typeof settingsSchema> & { PUBLIC_URL: string; VOICE_PORT: number };

@@ -7,7 +7,7 @@ import { MailServer } from '~/testing/mail-server';
 import { freePort, scratchFolder, ServerProcess } from '~/testing/server-process';
 import { until } from '~/testing/visitor';
 
-export const TURN_USER = { username: 'foyer', credential: 'a-long-random-word' };
+export const TURN_SECRET = 'known-to-foyer-and-coturn-alone';
 
 /** A file from docs/examples, with the values that its reader is told to replace. */
 function example(name: string, values: Record<string, string>) {
@@ -28,11 +28,14 @@ const accepts = (port: number) =>
 export class Recipe {
   publicUrl!: string;
   turnPort!: number;
+  turnUrl!: string;
   mail!: MailServer;
   server!: ServerProcess;
 
   private readonly folder = scratchFolder();
   private readonly stops: (() => Promise<unknown>)[] = [];
+
+  constructor(private readonly coturnFlags: string[]) {}
 
   async start() {
     const httpsPort = await freePort();
@@ -40,13 +43,14 @@ export class Recipe {
     this.publicUrl = `https://localhost:${httpsPort}`;
     this.mail = await MailServer.start();
     this.stops.push(() => this.mail.stop());
-    const urls = `turn:127.0.0.1:${this.turnPort}?transport=tcp`;
+    this.turnUrl = `turn:127.0.0.1:${this.turnPort}?transport=tcp`;
     this.server = await ServerProcess.start({
       ...this.mail.settings,
       PUBLIC_URL: this.publicUrl,
       TRUST_PROXY: '127.0.0.1',
       VOICE_PUBLIC_IP: '127.0.0.1',
-      ICE_SERVERS: JSON.stringify([{ urls, ...TURN_USER }]),
+      ICE_SERVERS: JSON.stringify([{ urls: this.turnUrl }]),
+      TURN_SECRET,
     });
     this.stops.push(() => this.server.stop());
     await this.startCaddy(httpsPort);
@@ -82,11 +86,12 @@ export class Recipe {
     const values = {
       '3478': String(this.turnPort),
       '203.0.113.10': '127.0.0.1',
-      'CHANGE-ME': TURN_USER.credential,
+      'CHANGE-ME': TURN_SECRET,
     };
     writeFileSync(path, example('turnserver.conf', values));
     const files = ['--db=turndb', '--pidfile=turnserver.pid', '--log-file=stdout'];
-    return this.run('turnserver', ['-c', path, '--allow-loopback-peers', ...files], this.turnPort);
+    const args = ['-c', path, '--allow-loopback-peers', ...files, ...this.coturnFlags];
+    return this.run('turnserver', args, this.turnPort);
   }
 
   /** Resolves once the program listens on its port and has printed `ready`. */

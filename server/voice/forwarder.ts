@@ -25,7 +25,7 @@ interface Client {
 
 /** Joins clients' connections to the router: speech comes up from one and goes down to its audience. */
 export class Forwarder {
-  readonly router = new Router<Client>();
+  readonly router: Router<Client>;
 
   private readonly clients = new Map<number, Client>();
 
@@ -34,7 +34,10 @@ export class Forwarder {
     private readonly port: number,
     private readonly sideDoor: SideDoor | null,
     private readonly report: (report: Report) => void,
-  ) {}
+    maxStreams: number,
+  ) {
+    this.router = new Router(maxStreams);
+  }
 
   obey(command: Command): void {
     if (command.type === 'join') {

@@ -2,6 +2,7 @@ import { SIGNAL_VOICE, VOICE_SIGNAL } from '~/protocol/voice';
 import type { Feature } from '~/server/core/feature';
 import type { Attendee } from '~/server/realtime/attendee';
 import { handle } from '~/server/realtime/parts';
+import { HostWarnings } from './host-warnings';
 import { startVoice } from './service';
 import type { VoiceParticipant } from './types';
 
@@ -18,17 +19,21 @@ const participantOf = (attendee: Attendee): VoiceParticipant => ({
 });
 
 export const voice: Feature = async ({ settings, installation, log }) => {
+  const warnings = new HostWarnings();
   const service = await startVoice({
     processPath: installation.voiceProcessPath,
     host: settings.HOST,
     port: settings.VOICE_PORT,
     publicIp: settings.VOICE_PUBLIC_IP,
     iceServers: settings.ICE_SERVERS,
+    turnSecret: settings.TURN_SECRET,
+    maxStreams: settings.VOICE_STREAMS,
     log,
+    onLeftOut: (eventIds) => warnings.note(eventIds),
   });
   /** Those who have asked for voice. */
   const participants = new WeakMap<Attendee, VoiceParticipant>();
-  const pass = (change: 'refresh' | 'leave') => (attendee: Attendee) => {
+  const pass = (change: 'refresh' | 'leave', attendee: Attendee): void => {
     const participant = participants.get(attendee);
     if (participant) service[change](participant);
   };
@@ -40,7 +45,17 @@ export const voice: Feature = async ({ settings, installation, log }) => {
         service.handle(participant, request);
       }),
     ],
-    hooks: { zone: pass('refresh'), standing: pass('refresh'), leave: pass('leave') },
+    hooks: {
+      zone: (attendee) => pass('refresh', attendee),
+      standing(attendee) {
+        pass('refresh', attendee);
+        warnings.review(attendee);
+      },
+      leave(attendee) {
+        pass('leave', attendee);
+        warnings.forget(attendee);
+      },
+    },
     stop: () => service.close(),
   };
 };

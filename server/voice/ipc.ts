@@ -8,6 +8,7 @@ export interface ProcessSettings {
   publicIp?: string;
   /** Whether any client could come through a TURN server. */
   usesTurn: boolean;
+  maxStreams: number;
 }
 
 /** Sent to the voice process in batches. `id` stands for one offer and the connection that it makes. */
@@ -26,6 +27,6 @@ export type Command =
 export type Report =
   | { type: 'ready' }
   | { type: 'failed'; message: string }
-  /** Once a second. `shed` counts the streams that were wanted and left out for lack of CPU. */
-  | { type: 'heartbeat'; streams: number; shed: number }
+  /** Once a second. `leftOut` counts the streams that the limit has no room for, by event id. */
+  | { type: 'heartbeat'; streams: number; leftOut: Record<string, number> }
   | { type: 'signal'; id: number; signal: Extract<VoiceSignal, { kind: 'answer' | 'closed' }> };

@@ -15,7 +15,8 @@ const TICK_MS = 100;
 const die = (): void => void process.kill(process.pid, 'SIGKILL');
 const report = (message: Report): void => void process.send?.(message, (error) => error && die());
 
-async function serve({ host, port, publicIp, usesTurn }: ProcessSettings): Promise<void> {
+async function serve(settings: ProcessSettings): Promise<void> {
+  const { host, port, publicIp, usesTurn, maxStreams } = settings;
   const { address } = await lookup(host).catch((cause: NodeJS.ErrnoException) => {
     throw new Error(`HOST ${host} is not an address of this machine (${cause.code}).`, { cause });
   });
@@ -27,20 +28,24 @@ async function serve({ host, port, publicIp, usesTurn }: ProcessSettings): Promi
   const voicePort = { address: network.bindAddress ?? LOOPBACK, port };
   const sideAddress = network.bindAddress ?? (isIPv6(publicIp ?? '') ? '::' : undefined);
   const sideDoor = usesTurn ? new SideDoor(await openPort(port + 1, sideAddress), voicePort) : null;
-  const forwarder = new Forwarder(network, port, sideDoor, report);
+  const forwarder = new Forwarder(network, port, sideDoor, report, maxStreams);
   const { router } = forwarder;
   process.on('message', (commands: Command[]) => {
     for (const command of commands) forwarder.obey(command);
   });
   setInterval(() => forwarder.tick(performance.now()), TICK_MS);
 
-  const limit = new StreamLimit();
+  const limit = new StreamLimit(maxStreams);
   let usage = performance.eventLoopUtilization();
   setInterval(() => {
     const { utilization } = performance.eventLoopUtilization(usage);
     usage = performance.eventLoopUtilization();
-    router.chatterLimit = limit.next(router.streams, utilization);
-    report({ type: 'heartbeat', streams: router.streams, shed: router.shed });
+    router.setLimit(limit.next(router.streams, utilization));
+    report({
+      type: 'heartbeat',
+      streams: router.streams,
+      leftOut: Object.fromEntries(router.leftOut),
+    });
   }, SECOND);
   report({ type: 'ready' });
 }

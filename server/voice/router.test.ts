@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { VOICE_LANES } from '~/protocol/voice';
 import { StreamLimit } from './load';
-import { MAX_STREAMS, Router } from './router';
+import { Router } from './router';
 import type { VoicePlacement } from './types';
+
+const MAX_STREAMS = 1600;
 
 const at = (x: number, rest: Partial<VoicePlacement> = {}): VoicePlacement => ({
   x,
@@ -15,7 +17,7 @@ const at = (x: number, rest: Partial<VoicePlacement> = {}): VoicePlacement => ({
   ...rest,
 });
 
-function setUp(maxStreams?: number) {
+function setUp(maxStreams = MAX_STREAMS) {
   const router = new Router<string>(maxStreams);
   const speakers: string[] = [];
   router.add('me', 'event', at(0));
@@ -84,11 +86,11 @@ describe('under load', () => {
     crowd(router);
     speak('stage', at(40, { holdsStage: true }));
     router.setSpeaking('me', true);
-    router.chatterLimit = 13;
+    router.setLimit(13);
     router.rebalance();
     expect([...router.audienceOf('me').keys()]).toEqual(['1 m', '2 m', '3 m']);
-    expect(router.shed).toBe(6);
-    router.chatterLimit = 1;
+    expect([...router.leftOut]).toEqual([['event', 6]]);
+    router.setLimit(10);
     router.rebalance();
     expect(router.audienceOf('me').size).toBe(0);
     expect(router.audienceOf('stage').size).toBe(10);
@@ -105,7 +107,7 @@ describe('under load', () => {
   });
 
   it('lowers the limit when forwarding saturates the process for a while, and raises it after', () => {
-    const limit = new StreamLimit();
+    const limit = new StreamLimit(MAX_STREAMS);
     const over = (streams: number, busyShares: number[]) =>
       busyShares.map((busyShare) => limit.next(streams, busyShare));
     expect(over(0, [1, 1, 1, 1]).at(-1)).toBe(MAX_STREAMS);

@@ -1,54 +1,19 @@
-import { voiceGain } from '~/protocol/audibility';
 import { VOICE_LANES } from '~/protocol/voice';
+import {
+  type Claim,
+  claimToAll,
+  claimToKeep,
+  demandOf,
+  type EventMembers,
+  type Lane,
+  listenersOf,
+  type Member,
+  priorityOf,
+  type ZoneMembers,
+} from './claims';
+import { FairShare, ration } from './fair-share';
 import type { VoicePlacement } from './types';
 
-/** One process saturates near 2,000. */
-export const MAX_STREAMS = 1600;
-const STAGE_PRIORITY = 2;
-/** Someone who is being heard gives way only to a speaker about a metre nearer. */
-const INCUMBENT_BONUS = 0.07;
-
-interface Lane<Key> {
-  /** Who is forwarded in it now. */
-  speaker: Member<Key> | null;
-  /** The id of its last speaker, who gets it back: the listener's volume and pan for it still fit. */
-  lastSpeakerId: number;
-  freedAt: number;
-}
-
-interface Member<Key> {
-  readonly key: Key;
-  readonly id: number;
-  readonly eventId: string;
-  placement: VoicePlacement;
-  zone: ZoneMembers<Key>;
-  readonly lanes: Lane<Key>[];
-  /** Each listener, and which of their lanes this member is in. */
-  readonly audience: Map<Key, number>;
-}
-
-interface ZoneMembers<Key> {
-  readonly name: string;
-  readonly everyone: Set<Member<Key>>;
-  readonly speakers: Set<Member<Key>>;
-}
-
-interface Wish<Key> {
-  listener: Member<Key>;
-  speaker: Member<Key>;
-  priority: number;
-}
-
-/** Zero where nothing may be forwarded. */
-function priorityOf<Key>(listener: Member<Key>, speaker: Member<Key>): number {
-  const from = speaker.placement;
-  if (listener === speaker || listener.zone !== speaker.zone || from.mutedByHost) return 0;
-  if (from.holdsStage) return STAGE_PRIORITY;
-  const to = listener.placement;
-  return from.instance === to.instance ? voiceGain(to, from, false) : 0;
-}
-
-const byPriority = <Key>(a: Wish<Key>, b: Wish<Key>): number => b.priority - a.priority;
 const NOBODY = new Map<never, number>();
 
 /**
@@ -56,28 +21,37 @@ const NOBODY = new Map<never, number>();
  * that become possible start when their speaker does, or at the next `rebalance`.
  */
 export class Router<Key> {
-  /** How many streams are forwarded. */
-  streams = 0;
-  /** How many the last `rebalance` left out for the limits. */
-  shed = 0;
-  /** Streams beyond this are shed, quietest first. The stage's are kept up to `maxStreams`. */
-  chatterLimit: number;
+  /** How many streams the last `rebalance` left out for the limit, in each event that lost any. */
+  readonly leftOut = new Map<string, number>();
 
   private readonly members = new Map<Key, Member<Key>>();
-  private readonly zones = new Map<string, ZoneMembers<Key>>();
+  private readonly events = new Map<string, EventMembers<Key>>();
+  private readonly share: FairShare;
   private counter = 0;
 
-  constructor(private readonly maxStreams = MAX_STREAMS) {
-    this.chatterLimit = maxStreams;
+  constructor(limit: number) {
+    this.share = new FairShare(limit);
+  }
+
+  /** How many streams are forwarded. */
+  get streams(): number {
+    return [...this.events.values()].reduce((sum, { streams }) => sum + streams, 0);
+  }
+
+  /** It applies from the next `rebalance` at the latest. */
+  setLimit(limit: number): void {
+    this.share.setLimit(limit);
   }
 
   add(key: Key, eventId: string, placement: VoicePlacement): void {
+    const event = this.events.get(eventId) ?? { id: eventId, zones: new Map(), streams: 0 };
+    this.events.set(eventId, event);
     const member: Member<Key> = {
       key,
       id: ++this.counter,
-      eventId,
+      event,
       placement,
-      zone: this.zoneOf(eventId, placement),
+      zone: this.zoneOf(event, placement),
       lanes: Array.from({ length: VOICE_LANES }, () => ({
         speaker: null,
         lastSpeakerId: 0,
@@ -95,6 +69,7 @@ export class Router<Key> {
     this.endStreams(member, () => true);
     this.leaveZone(member);
     this.members.delete(key);
+    if (member.event.zones.size === 0) this.events.delete(member.event.id);
   }
 
   place(key: Key, placement: VoicePlacement): void {
@@ -103,7 +78,7 @@ export class Router<Key> {
     if (placement.zoneId !== member.placement.zoneId) {
       const speaking = member.zone.speakers.has(member);
       this.leaveZone(member);
-      member.zone = this.zoneOf(member.eventId, placement);
+      member.zone = this.zoneOf(member.event, placement);
       member.zone.everyone.add(member);
       if (speaking) member.zone.speakers.add(member);
     }
@@ -116,7 +91,7 @@ export class Router<Key> {
     if (!member || member.zone.speakers.has(member) === speaking) return;
     if (speaking) {
       member.zone.speakers.add(member);
-      this.route([...member.zone.everyone].filter((other) => priorityOf(other, member) > 0));
+      this.startStreams(member);
     } else {
       member.zone.speakers.delete(member);
       this.endStreams(member, (_, speaker) => speaker === member);
@@ -129,42 +104,54 @@ export class Router<Key> {
   }
 
   rebalance(): void {
-    const zones = [...this.zones.values()].filter(({ speakers }) => speakers.size > 0);
-    this.shed = this.route(zones.flatMap(({ everyone }) => [...everyone]));
+    const events = Array.from(this.events.values(), (event) => {
+      const claims = listenersOf(event).map(claimToAll);
+      return { id: event.id, claims, demand: demandOf(claims) };
+    });
+    const share = this.share.renew(events.map(({ demand }) => demand));
+    this.leftOut.clear();
+    for (const { id, claims, demand } of events) {
+      if (demand > share) this.leftOut.set(id, demand - share);
+      this.grant(claims, share);
+    }
   }
 
-  /** Refills these listeners' lanes from the streams that others leave. Returns how many it shed. */
-  private route(listeners: Member<Key>[]): number {
-    let wishes = listeners.flatMap((listener) => this.wishesOf(listener));
-    const wanted = wishes.length;
-    let elsewhere = this.streams;
-    for (const { lanes } of listeners) for (const lane of lanes) if (lane.speaker) elsewhere--;
-    if (elsewhere + wanted > this.chatterLimit) {
-      wishes = wishes.sort(byPriority).filter(({ priority }, rank) => {
-        const limit = priority >= STAGE_PRIORITY ? this.maxStreams : this.chatterLimit;
-        return elsewhere + rank < limit;
-      });
+  /** Serves those whom a new speaker reaches. Others are looked at only if they must give way. */
+  private startStreams(speaker: Member<Key>): void {
+    const isReached = (listener: Member<Key>): boolean => priorityOf(listener, speaker) > 0;
+    const claims = [...speaker.zone.everyone].filter(isReached).map(claimToAll);
+    let demand = speaker.event.streams + demandOf(claims);
+    for (const { listener } of claims)
+      for (const lane of listener.lanes) if (lane.speaker) demand--;
+    // An event that wants more than it has is at its share already, so its streams can stand for it.
+    const others = [...this.events.values()].filter((event) => event !== speaker.event);
+    const share = this.share.narrow([demand, ...others.map(({ streams }) => streams)]);
+    for (const event of others) {
+      if (event.streams > share) this.grant(listenersOf(event).map(claimToKeep), share);
     }
-    const granted = new Map(listeners.map((listener) => [listener, [] as Member<Key>[]]));
-    for (const { listener, speaker } of wishes) granted.get(listener)?.push(speaker);
-    for (const [listener, speakers] of granted) {
-      for (const lane of listener.lanes) {
-        if (lane.speaker && !speakers.includes(lane.speaker)) this.free(listener, lane);
+    const bystanders = demand > share ? listenersOf(speaker.event) : [];
+    for (const listener of bystanders) {
+      if (listener.lanes.some((lane) => lane.speaker) && !isReached(listener)) {
+        claims.push(claimToKeep(listener));
       }
-      for (const speaker of speakers) this.fill(listener, speaker);
     }
-    return wanted - wishes.length;
+    this.grant(claims, share);
   }
 
-  private wishesOf(listener: Member<Key>): Wish<Key>[] {
-    const wishes: Wish<Key>[] = [];
-    for (const speaker of listener.zone.speakers) {
-      const priority = priorityOf(listener, speaker);
-      if (priority === 0) continue;
-      const bonus = speaker.audience.has(listener.key) ? INCUMBENT_BONUS : 0;
-      wishes.push({ listener, speaker, priority: priority + bonus });
+  /** Refills these listeners' lanes, with at most `share` streams among them. */
+  private grant(claims: Claim<Key>[], share: number): void {
+    ration(
+      claims.map(({ wishes }) => wishes),
+      share,
+    );
+    for (const { listener, wishes } of claims) {
+      for (const lane of listener.lanes) {
+        if (lane.speaker && !wishes.some(({ speaker }) => speaker === lane.speaker)) {
+          this.free(listener, lane);
+        }
+      }
+      for (const { speaker } of wishes) this.fill(listener, speaker);
     }
-    return wishes.length > VOICE_LANES ? wishes.sort(byPriority).slice(0, VOICE_LANES) : wishes;
   }
 
   private fill(listener: Member<Key>, speaker: Member<Key>): void {
@@ -176,14 +163,14 @@ export class Router<Key> {
     lane.speaker = speaker;
     lane.lastSpeakerId = speaker.id;
     speaker.audience.set(listener.key, listener.lanes.indexOf(lane));
-    this.streams++;
+    listener.event.streams++;
   }
 
   private free(listener: Member<Key>, lane: Lane<Key>): void {
     lane.speaker?.audience.delete(listener.key);
     lane.speaker = null;
     lane.freedAt = ++this.counter;
-    this.streams--;
+    listener.event.streams--;
   }
 
   /** Ends those of the streams to and from a member that match. */
@@ -201,17 +188,16 @@ export class Router<Key> {
     }
   }
 
-  private zoneOf(eventId: string, { zoneId }: VoicePlacement): ZoneMembers<Key> {
-    const name = `${eventId}/${zoneId}`;
-    const zone = this.zones.get(name) ?? { name, everyone: new Set(), speakers: new Set() };
-    this.zones.set(name, zone);
+  private zoneOf({ zones }: EventMembers<Key>, { zoneId }: VoicePlacement): ZoneMembers<Key> {
+    const zone = zones.get(zoneId) ?? { everyone: new Set(), speakers: new Set() };
+    zones.set(zoneId, zone);
     return zone;
   }
 
   private leaveZone(member: Member<Key>): void {
-    const { name, everyone, speakers } = member.zone;
+    const { everyone, speakers } = member.zone;
     everyone.delete(member);
     speakers.delete(member);
-    if (everyone.size === 0) this.zones.delete(name);
+    if (everyone.size === 0) member.event.zones.delete(member.placement.zoneId);
   }
 }

@@ -3,6 +3,7 @@ import { distance } from '~/protocol/venue/floor';
 import type { VoiceRequest } from '~/protocol/voice';
 import type { Report } from './ipc';
 import { Supervisor } from './supervisor';
+import { withTurnCredentials } from './turn';
 import type { VoiceOptions, VoiceParticipant, VoicePlacement, VoiceService } from './types';
 
 const POLL_INTERVAL_MS = 250;
@@ -94,24 +95,29 @@ class Voice implements VoiceService {
   }
 
   private onReport(report: Report): void {
-    if (report.type === 'heartbeat' && report.shed > 0) this.warnOfShedding(report);
+    if (report.type === 'heartbeat') this.onHeartbeat(report);
     if (report.type !== 'signal') return;
     const call = this.callsById.get(report.id);
     if (!call) return;
     const { participant, attempt } = call;
     if (report.signal.kind === 'answer') {
-      participant.sendVoice({ ...report.signal, attempt, iceServers: this.options.iceServers });
+      const { iceServers: servers, turnSecret } = this.options;
+      const iceServers = withTurnCredentials(servers, turnSecret, participant.userId);
+      participant.sendVoice({ ...report.signal, attempt, iceServers });
     } else {
       this.forget(call);
       participant.sendVoice({ ...report.signal, attempt });
     }
   }
 
-  private warnOfShedding({ streams, shed }: { streams: number; shed: number }): void {
-    if (performance.now() - this.warnedAt < MINUTE) return;
+  private onHeartbeat({ streams, leftOut }: Extract<Report, { type: 'heartbeat' }>): void {
+    this.options.onLeftOut(Object.keys(leftOut));
+    const total = Object.values(leftOut).reduce((sum, count) => sum + count, 0);
+    if (total === 0 || performance.now() - this.warnedAt < MINUTE) return;
     this.warnedAt = performance.now();
     this.options.log.warn(
-      `Voice is at its limit: it forwards ${streams} streams and leaves out the ${shed} quietest.`,
+      { leftOutByEvent: leftOut },
+      `Voice is at its limit: it forwards ${streams} streams and leaves out ${total}.`,
     );
   }
 

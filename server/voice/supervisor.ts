@@ -1,6 +1,7 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { SECOND } from '~/protocol/limits';
+import { isTurn } from '~/protocol/voice';
 import type { Command, ProcessSettings, Report } from './ipc';
 import type { VoiceOptions } from './types';
 
@@ -31,9 +32,9 @@ export class Supervisor {
 
   /** Resolves once the process holds its port. */
   start(): Promise<void> {
-    const { processPath, host, port, publicIp, iceServers } = this.options;
-    const usesTurn = iceServers.flatMap(({ urls }) => urls).some((url) => url.startsWith('turn'));
-    const settings: ProcessSettings = { host, port, publicIp, usesTurn };
+    const { processPath, host, port, publicIp, iceServers, maxStreams } = this.options;
+    const usesTurn = iceServers.some(isTurn);
+    const settings: ProcessSettings = { host, port, publicIp, usesTurn, maxStreams };
     const child = fork(processPath, [JSON.stringify(settings)], { execArgv: [] });
     this.child = child;
     let silentSeconds = 0;

@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import type { Point } from '~/protocol/venue/types';
-import type { VoiceRequest, VoiceSignal } from '~/protocol/voice';
+import type { IceServer, VoiceRequest, VoiceSignal } from '~/protocol/voice';
 
 /** Everything that decides who hears someone, and whom they hear. */
 export interface VoicePlacement extends Point {
@@ -30,12 +30,6 @@ export interface VoiceService {
   close(): Promise<void>;
 }
 
-export interface IceServer {
-  urls: string | string[];
-  username?: string;
-  credential?: string;
-}
-
 export interface VoiceOptions {
   /** The built `server/voice/process.ts`, to be forked. */
   processPath: string;
@@ -44,5 +38,9 @@ export interface VoiceOptions {
   port: number;
   publicIp: string | undefined;
   iceServers: IceServer[];
+  turnSecret: string | undefined;
+  maxStreams: number;
   log: Logger;
+  /** Once a second, with the events that have streams left out for the limit. */
+  onLeftOut: (eventIds: string[]) => void;
 }
