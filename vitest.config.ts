@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig(({ mode }) => ({
   resolve: { tsconfigPaths: true },
   test: {
-    include: ['{protocol,client,server,world}/**/*.test.ts'],
+    include: ['{protocol,client,server,world,scripts}/**/*.test.ts'],
     setupFiles: ['testing/seed-properties.ts'],
     testTimeout: 30_000,
     hookTimeout: 30_000,
