@@ -1,5 +1,6 @@
 import { PROTOCOL_VERSION } from '~/protocol/limits';
 import { openBridge } from './bridge';
+import { preloadArt } from './venues/load-art';
 import { startVoice } from './voice';
 import { WorldState } from './world-state';
 
@@ -14,6 +15,8 @@ const bridge = openBridge();
 const state = new WorldState(bridge);
 window.world = state;
 startVoice(state, bridge);
+// Beside the scene's code, and not a round trip after it.
+bridge.on('event', ({ scenarioId }) => preloadArt(scenarioId));
 bridge.send({ type: 'ready', data: { protocol: PROTOCOL_VERSION } });
 bridge.send({ type: 'view', data: 'loading' });
 
