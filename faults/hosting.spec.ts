@@ -37,8 +37,7 @@ test('guests sign in by mail and talk over HTTPS, one of them through TURN over 
   browser,
   office,
 }) => {
-  const host = await signUp({ url: recipe.server.url, codes: recipe.mail.codes });
-  const event = await publishEvent(host);
+  const event = await recipe.publishEvent();
   const ana = await arriveByLink(browser, recipe, event, 'Ana');
   const ben = await arriveByLink(office, recipe, event, 'Ben');
   await ana.standAt(0, 0);
@@ -58,8 +57,7 @@ test.describe('where coturn wants a relay renewed, and a new nonce, every few se
     browser,
     office,
   }) => {
-    const host = await signUp({ url: recipe.server.url, codes: recipe.mail.codes });
-    const event = await publishEvent(host);
+    const event = await recipe.publishEvent();
     const ana = await arriveByLink(browser, recipe, event, 'Ana');
     let expiresAt = 0;
     const ben = await arriveByLink(office, recipe, event, 'Ben', (page) =>

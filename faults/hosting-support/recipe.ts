@@ -4,6 +4,7 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { MailServer } from '~/testing/mail-server';
+import { publishEvent, signUp } from '~/testing/people';
 import { freePort, scratchFolder, ServerProcess } from '~/testing/server-process';
 import { until } from '~/testing/visitor';
 
@@ -55,6 +56,10 @@ export class Recipe {
     this.stops.push(() => this.server.stop());
     await this.startCaddy(httpsPort);
     await this.startCoturn();
+  }
+
+  async publishEvent() {
+    return publishEvent(await signUp({ url: this.server.url, codes: this.mail.codes }));
   }
 
   async stop() {

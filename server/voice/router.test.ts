@@ -106,6 +106,18 @@ describe('under load', () => {
     expect([...router.audienceOf('stage')]).toEqual(audience);
   });
 
+  it('does not pass the last stream between people who are about as near', () => {
+    const { router, speak } = setUp(1);
+    router.add('rival', 'event', at(10.2));
+    speak('speaker', at(5));
+    const listenersWithRivalAt = (x: number) => {
+      router.place('rival', at(x));
+      router.rebalance();
+      return [...router.audienceOf('speaker').keys()];
+    };
+    expect([9.5, 10.2, 9.5, 8].flatMap(listenersWithRivalAt)).toEqual(['me', 'me', 'me', 'rival']);
+  });
+
   it('lowers the limit when forwarding saturates the process for a while, and raises it after', () => {
     const limit = new StreamLimit(MAX_STREAMS);
     const over = (streams: number, busyShares: number[]) =>
