@@ -34,6 +34,12 @@ function nameOf(key: types.Node, computed: boolean): string[] {
   return key.type === 'Identifier' && !computed ? [key.name] : [];
 }
 
+/** As Babel, TypeScript and esbuild name theirs: `_interopRequireDefault`, `tslib.__importStar`, `__toESM`. */
+function isInteropHelper(callee: types.Node): boolean {
+  if (callee.type === 'MemberExpression') return isInteropHelper(callee.property);
+  return callee.type === 'Identifier' && /interop|import(Star|Default)|toESM/i.test(callee.name);
+}
+
 /** The names that are read from a module, followed through variables and interop helpers. */
 function namesReadFrom(module: NodePath): string[] {
   const { parent, parentPath, key } = module;
@@ -42,10 +48,7 @@ function namesReadFrom(module: NodePath): string[] {
     const names = nameOf(parent.property, parent.computed);
     return names[0] === 'default' ? namesReadFrom(parentPath) : names;
   }
-  if (
-    parent.type === 'CallExpression' &&
-    /interop|import(Star|Default)|toESM/i.test(String(parentPath.get('callee')))
-  )
+  if (parent.type === 'CallExpression' && isInteropHelper(parent.callee))
     return namesReadFrom(parentPath);
   if (parent.type !== 'VariableDeclarator') return [];
   if (parent.id.type === 'ObjectPattern')
