@@ -1,4 +1,4 @@
-import { SKIN_TONES } from '~/protocol/avatar';
+import { DEFAULT_AVATAR, SKIN_TONES } from '~/protocol/avatar';
 import { newEmail, newMember, publishEvent, signUp } from '~/testing/people';
 import {
   button,
@@ -9,8 +9,10 @@ import {
   roomOf,
   signInThroughForm,
   words,
+  worldFrame,
 } from './support/pages';
 import { expect, test } from './support/test';
+import { namesOnTags, untilSomeoneWears } from './world-support/scene';
 
 test('acceptance 1: a fresh account sees an empty Home', async ({ device, server }) => {
   const page = await device();
@@ -46,12 +48,12 @@ test('acceptance 2: the saved avatar appears in the venue after a relaunch', asy
   await button(first, 'Save').click();
   await expect(words(first, 'No events yet')).toBeVisible();
 
-  const page = await device({ storageState: await first.context().storageState() });
+  const page = await device({ webgl: true, storageState: await first.context().storageState() });
   await first.close();
   await page.goto('/');
   await field(page, 'Join with code').fill(event.joinCode!);
   await button(page, 'Join').click();
-  await pressEnter(page);
+  const world = await pressEnter(page);
   expect((await roomOf(page)).peers).toMatchObject([
     {
       name: 'Sofía',
@@ -65,6 +67,7 @@ test('acceptance 2: the saved avatar appears in the venue after a relaunch', asy
       },
     },
   ]);
+  await untilSomeoneWears(world, '#1F6F68');
 });
 
 test('acceptance 3: bad times are refused, and publishing shows a code', async ({
@@ -104,9 +107,16 @@ test('acceptance 4: a second user joins in lowercase, and both see each other', 
   server,
 }) => {
   const host = await signUp(server, 'Hana');
+  const guest = await signUp(server, 'Gus');
+  const clothes = new Map([
+    [host, '#1040E0'],
+    [guest, '#10B0B0'],
+  ]);
+  for (const [user, primary] of clothes)
+    await user.api.saveAvatar({ ...DEFAULT_AVATAR, colors: { ...DEFAULT_AVATAR.colors, primary } });
   const event = await publishEvent(host);
   const small = { webgl: true, viewport: { width: 360, height: 640 } };
-  const guestPage = await device({ ...small, user: await signUp(server, 'Gus') });
+  const guestPage = await device({ ...small, user: guest });
   await guestPage.goto('/');
   await field(guestPage, 'Join with code').fill(event.joinCode!.toLowerCase());
   await button(guestPage, 'Join').click();
@@ -115,12 +125,15 @@ test('acceptance 4: a second user joins in lowercase, and both see each other', 
 
   const hostPage = await device({ ...small, user: host });
   await enterVenue(hostPage, event.id);
-  for (const page of [hostPage, guestPage]) {
+  for (const [page, other] of [
+    [hostPage, 'Gus'],
+    [guestPage, 'Hana'],
+  ] as const) {
     await expect.poll(() => namesInRoom(page)).toEqual(['Gus', 'Hana']);
     await expect(page.getByTestId('whereabouts')).toHaveText('Main hall · 2 attending');
-    await expect(page.frameLocator('iframe').locator('canvas').first()).toBeVisible();
-    await expect(page.getByLabel('Loading the 3D view')).toBeHidden({ timeout: 60_000 });
-    await expect(words(page, 'No 3D view on this device')).toBeHidden();
+    const world = await worldFrame(page);
+    for (const color of clothes.values()) await untilSomeoneWears(world, color);
+    await expect.poll(() => namesOnTags(world)).toEqual([other]);
   }
 });
 

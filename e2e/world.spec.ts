@@ -2,7 +2,7 @@ import { randomAvatar } from '~/protocol/avatar';
 import { newMember } from '~/testing/people';
 import { button, enterVenue, worldFrame } from './support/pages';
 import { expect, test } from './support/test';
-import { colorsOnScreen, statsOf, untilDrawn } from './world-support/scene';
+import { colorsOnScreen, namesOnTags, statsOf, untilDrawn } from './world-support/scene';
 
 test('100 avatars in view stay within 60 draw calls and 100,000 triangles', async ({
   server,
@@ -20,7 +20,9 @@ test('100 avatars in view stay within 60 draw calls and 100,000 triangles', asyn
   const { calls, triangles } = (await statsOf(world))!;
   expect(calls).toBeLessThanOrEqual(60);
   expect(triangles).toBeLessThanOrEqual(100_000);
-  expect(await world.getByTestId('name-tag').count()).toBeLessThanOrEqual(6);
+  const tags = async () => (await namesOnTags(world)).length;
+  await expect.poll(tags).toBeGreaterThanOrEqual(3);
+  expect(await tags()).toBeLessThanOrEqual(6);
 });
 
 test('100 changes of avatar leave the counts of geometries and textures flat', async ({
@@ -72,7 +74,7 @@ test('name tags show any script and markup as typed, and a tap opens the person'
     visitor.moveTo([-2.2, -0.9, 0.7, 2][index]!, -3);
   }
   const tags = world.getByTestId('name-tag');
-  await expect.poll(async () => (await tags.allInnerTexts()).sort()).toEqual([...names].sort());
+  await expect.poll(() => namesOnTags(world)).toEqual([...names].sort());
   await expect(world.locator('b')).toHaveCount(0);
 
   const centreOfTag = async () => {
