@@ -1,4 +1,5 @@
 import i18next, { type ParseKeys } from 'i18next';
+import { inSentence } from '~/protocol/bidi';
 import { en } from './en';
 import { PSEUDO_LOCALE, pseudoWords } from './pseudo';
 
@@ -21,8 +22,8 @@ void i18next.init({
   fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // React draws text as text and mail is plain, so escaping would show "&amp;" to people.
-  interpolation: { escapeValue: false },
+  // React draws text as text and mail is plain, so the only harm that a value can do is by its direction.
+  interpolation: { escape: (value) => inSentence(value, i18next.dir()) },
 });
 
 export const i18n = i18next;

@@ -93,6 +93,8 @@ const summarySchema = z.object({
   startsAt: z.string(),
   endsAt: z.string(),
   doorsClosed: z.boolean(),
+  joinCode: z.string().nullable(),
+  joinUrl: z.string().nullable(),
 });
 export type EventSummary = z.infer<typeof summarySchema>;
 

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { EVENT_SUMMARY } from '~/protocol/socket';
 import { useServer } from '~/testing/in-process';
 import { signUp } from '~/testing/people';
 
@@ -6,8 +7,11 @@ const server = useServer();
 
 test('a new join code ends the old one, keeps the members, and is safe to ask for twice', async () => {
   const { host, event, guests } = await server.party(1);
+  const { live } = await server.enter(host, event.id);
+  const told = new Promise((resolve) => live.on(EVENT_SUMMARY, resolve));
   const { joinCode, joinUrl } = await host.api.changeJoinCode(event.id, event.joinCode!);
   expect(joinCode).not.toBe(event.joinCode);
+  expect(await told).toMatchObject({ joinCode, joinUrl });
   expect(await host.api.changeJoinCode(event.id, event.joinCode!)).toMatchObject({ joinCode });
   const late = await signUp(server);
   await expect(late.api.join(event.joinCode!)).rejects.toMatchObject({ code: 'not_found' });

@@ -1,9 +1,9 @@
 import type { EventView } from '~/protocol/event';
 import { eventStatus } from '~/protocol/event-rules';
-import { joinPath } from '~/protocol/join-code';
 import type { Page, PageQuery } from '~/protocol/paging';
 import type { Role } from '~/protocol/permissions';
 import { type Asker, eventNotFound } from '~/server/core/access';
+import { summaryOf } from '~/server/core/events';
 import { shownName } from '~/server/core/users';
 import type { Database, EventRow } from '~/server/storage/tables';
 import { listEventIds } from './list';
@@ -54,14 +54,11 @@ export class EventViews {
     return {
       ...event,
       organizerName: row.ownerId === null ? null : shownName(row),
-      startsAt: iso(row.startsAt),
-      endsAt: iso(row.endsAt),
+      ...summaryOf(row, this.publicUrl),
       publishedAt: row.publishedAt === null ? null : iso(row.publishedAt),
       endedAt: row.endedAt === null ? null : iso(row.endedAt),
       visibility: 'code',
-      doorsClosed: row.doorsClosed === 1,
       status: eventStatus(row, now),
-      joinUrl: row.joinCode === null ? null : this.publicUrl + joinPath(row.joinCode),
     };
   }
 }

@@ -28,12 +28,17 @@ export class Gateway {
 
   constructor(
     httpServer: HttpServer,
-    { database, bus, presence, log }: Services,
+    { settings, database, bus, presence, log }: Services,
     identity: Identity,
     features: readonly LiveParts[],
   ) {
     const hooks = features.flatMap((feature) => feature.hooks ?? []);
-    const liveEvents = new LiveEvents({ groups: (group) => this.io.to(group), presence, hooks });
+    const liveEvents = new LiveEvents({
+      publicUrl: settings.PUBLIC_URL,
+      groups: (group) => this.io.to(group),
+      presence,
+      hooks,
+    });
     const follower = new Follower(database, identity, liveEvents, bus);
     const admission = new Admission(database, identity, liveEvents, hooks);
     const requests = features.flatMap((feature) => feature.requests ?? []);

@@ -14,6 +14,7 @@ import {
 import { venueById } from '~/protocol/venue/catalog';
 import { freeSpotNear, isInsideZone, yawTowards } from '~/protocol/venue/floor';
 import type { Spot, Venue } from '~/protocol/venue/types';
+import { summaryOf } from '~/server/core/events';
 import type { Presence } from '~/server/core/presence';
 import { fieldRefusal, refusal } from '~/server/core/refusal';
 import type { EventRow, MembershipRow, UserRow } from '~/server/storage/tables';
@@ -25,6 +26,7 @@ import type { Hooks } from './parts';
 import type { Room } from './room';
 
 export interface Surroundings {
+  publicUrl: string;
   groups: Groups;
   presence: Presence;
   hooks: readonly Hooks[];
@@ -32,13 +34,6 @@ export interface Surroundings {
 
 const summaries = latestOnly(EVENT_SUMMARY);
 const headcounts = latestOnly(HEADCOUNT);
-
-const summaryOf = (event: EventRow): EventSummary => ({
-  title: event.title,
-  startsAt: new Date(event.startsAt).toISOString(),
-  endsAt: new Date(event.endsAt).toISOString(),
-  doorsClosed: event.doorsClosed === 1,
-});
 
 /** One event while people are in it: who stands where, and what the host allows them. */
 export class LiveEvent {
@@ -81,7 +76,7 @@ export class LiveEvent {
     const wanted = known?.spot && isInsideZone(zone, known.spot) ? known.spot : zone.spawn;
     const attendee = new Attendee(visit, this, room);
     this.attendees.set(attendee.userId, attendee);
-    attendee.tell(EVENT_SUMMARY, summaryOf(this.event));
+    attendee.tell(EVENT_SUMMARY, this.summary());
     this.notify('enter', attendee);
     this.place(attendee, room, wanted, { exactly: oldRoom !== undefined && wanted !== zone.spawn });
     attendee.tell(HEADCOUNT, this.headcount());
@@ -137,10 +132,10 @@ export class LiveEvent {
   }
 
   eventChanged(event: EventRow): void {
-    const summary = summaryOf(event);
-    if (!isDeepStrictEqual(summary, summaryOf(this.event))) this.tell(summaries, summary);
+    const before = this.summary();
     const muteChanged = event.roomMuted !== this.event.roomMuted;
     this.event = event;
+    if (!isDeepStrictEqual(before, this.summary())) this.tell(summaries, this.summary());
     if (muteChanged) for (const attendee of this.attendees.values()) this.review(attendee);
   }
 
@@ -217,6 +212,10 @@ export class LiveEvent {
 
   private notify(hook: Exclude<keyof Hooks, 'admit' | 'close'>, attendee: Attendee): void {
     for (const hooks of this.surroundings.hooks) hooks[hook]?.(attendee);
+  }
+
+  private summary(): EventSummary {
+    return summaryOf(this.event, this.surroundings.publicUrl);
   }
 
   private headcount(): Headcount {
