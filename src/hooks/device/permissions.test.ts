@@ -1,11 +1,11 @@
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { PermissionsAndroid, Platform } from 'react-native';
 import * as Permissions from 'react-native-permissions';
 import { askForLocalNetwork } from './localNetworkPermission';
 import { askForMicrophone } from './microphonePermission';
-import { storage } from './storage';
 
 const onAndroid = (permission: string) =>
   Platform.OS === 'android' ? [[`android.permission.${permission}`]] : [];
@@ -15,7 +15,7 @@ const granted = jest.spyOn(PermissionsAndroid, 'check');
 const asked = jest.spyOn(PermissionsAndroid, 'request');
 
 beforeEach(async () => {
-  await storage.clear();
+  await createAsyncStorage('foyer').clear();
   runOnSdk(37);
   connectBy('wifi');
   granted.mockResolvedValue(false);
