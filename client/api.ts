@@ -1,11 +1,12 @@
-import type { CodeReply, Tokens } from '~/protocol/auth';
+import type { CodeReply, LinkPreview, LinkRequest } from '~/protocol/auth';
 import type { Avatar } from '~/protocol/avatar';
 import type { ChatMessage, HistoryQuery } from '~/protocol/chat';
 import type { EventInput, EventPatch, EventView } from '~/protocol/event';
 import type { Health } from '~/protocol/health';
+import type { MailStatus } from '~/protocol/mail';
 import type { Page, PageQuery } from '~/protocol/paging';
 import type { PeopleQuery, Person, PersonPatch } from '~/protocol/people';
-import type { Me, ProfileInput } from '~/protocol/profile';
+import type { Me, MePatch, ProfileInput } from '~/protocol/profile';
 import { Http } from './http';
 
 export function query(values: Record<string, string | number | undefined>): string {
@@ -22,20 +23,30 @@ export class Api extends Http {
   health = (): Promise<Health> => this.anonymous('GET', '/health');
   timeZones = (): Promise<string[]> => this.anonymous('GET', '/time-zones');
 
-  requestCode = (email: string): Promise<CodeReply> =>
-    this.anonymous('POST', '/auth/code', { email });
+  requestCode = (email: string, joinCode?: string): Promise<CodeReply> =>
+    this.anonymous('POST', '/auth/code', { email, joinCode });
+  mailStatus = (mailId: string): Promise<MailStatus> =>
+    this.anonymous('GET', `/auth/mail/${encodeURIComponent(mailId)}`);
+  previewLink = (link: LinkRequest): Promise<LinkPreview> =>
+    this.anonymous('POST', '/auth/link/preview', link);
 
-  signIn = async (email: string, code: string): Promise<void> => {
-    await this.tokens.set(await this.anonymous<Tokens>('POST', '/auth/verify', { email, code }));
-  };
+  /** `attemptKey` makes it safe to repeat: keep it the same across retries. */
+  signIn = async (email: string, code: string, attemptKey?: string): Promise<void> =>
+    this.replaceTokens(await this.anonymous('POST', '/auth/verify', { email, code, attemptKey }));
+  /** Whoever was signed in is signed out, but only once the link has proved good. */
+  signInWithLink = async (link: LinkRequest): Promise<void> =>
+    this.replaceTokens(await this.anonymous('POST', '/auth/link', link));
 
   /** Forgets the tokens even when the server cannot be told. */
-  signOut = async (): Promise<void> => {
-    await this.signedIn('POST', '/auth/sign-out').catch(() => undefined);
+  signOut = (): Promise<void> => this.replaceTokens(null);
+
+  signOutEverywhere = async (): Promise<void> => {
+    await this.signedIn('POST', '/auth/sign-out-everywhere');
     await this.tokens.set(null);
   };
 
   me = (): Promise<Me> => this.signedIn('GET', '/me');
+  updateMe = (patch: MePatch): Promise<Me> => this.signedIn('PATCH', '/me', patch);
   saveProfile = (profile: ProfileInput): Promise<Me> =>
     this.signedIn('PUT', '/me/profile', profile);
   saveAvatar = (avatar: Avatar): Promise<Me> => this.signedIn('PUT', '/me/avatar', avatar);

@@ -31,6 +31,9 @@ export class Http {
   constructor(
     readonly baseUrl: string,
     readonly tokens: TokenStore,
+    /** Sees to it that tokens which this device gives up stop working. By default it tries once. */
+    private readonly retire = (old: Tokens): Promise<void> =>
+      endSignIn(baseUrl, old).catch(() => undefined),
   ) {}
 
   async anonymous<Result>(
@@ -94,6 +97,12 @@ export class Http {
     return this.refreshing;
   }
 
+  protected async replaceTokens(tokens: Tokens | null): Promise<void> {
+    const old = this.tokens.get();
+    if (old) await this.retire(old);
+    await this.tokens.set(tokens);
+  }
+
   private async exchangeRefreshToken(): Promise<string> {
     const refreshToken = this.tokens.get()?.refreshToken;
     if (!refreshToken) throw signedOut();
@@ -110,3 +119,6 @@ export class Http {
     }
   }
 }
+
+export const endSignIn = (baseUrl: string, tokens: Tokens): Promise<void> =>
+  new Http(baseUrl, memoryTokenStore(tokens)).signedIn('POST', '/auth/sign-out');

@@ -18,10 +18,15 @@ const EVENT = {
   ...liveTimes(),
 };
 
+const attemptKey = 'a-key-for-one-attempt';
+
 const VALID_BODIES: Record<string, object> = {
-  'POST /auth/code': { email: 'ana@example.com' },
-  'POST /auth/verify': { email: 'ana@example.com', code: '123456' },
+  'POST /auth/code': { email: 'ana@example.com', joinCode: 'AB3K9Z' },
+  'POST /auth/verify': { email: 'ana@example.com', code: '123456', attemptKey },
+  'POST /auth/link': { secret: 'ab'.repeat(20), attemptKey },
+  'POST /auth/link/preview': { secret: 'ab'.repeat(20), attemptKey },
   'POST /auth/refresh': { refreshToken: 'token' },
+  'PATCH /me': { displayName: 'Ana', title: 'CTO', avatar: DEFAULT_AVATAR },
   'PUT /me/profile': { displayName: 'Ana', title: 'CTO', company: 'Acme' },
   'PUT /me/avatar': DEFAULT_AVATAR,
   'POST /events': EVENT,

@@ -1,6 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { SEND_CHAT } from '~/protocol/chat';
 import { ROOT } from '~/scripts/steps.js';
@@ -29,7 +30,62 @@ test('a mail server that goes away gives a clear error, and its return needs no 
     }
     await mail.listen();
     expect((await signUp(byMail, 'Patient', waiting)).id).toBeTruthy();
-    expect(server.output.join('\n')).not.toContain('Sign-in code');
+    expect(server.output.join('\n')).not.toMatch(/Sign-in (code|link)|#/);
+  } finally {
+    await Promise.all([server.stop(), mail.stop()]);
+  }
+});
+
+test('a relay with a self-signed certificate is named in the log, and each documented remedy works', async () => {
+  const folder = scratchFolder();
+  const [key, cert] = [join(folder, 'relay.key'), join(folder, 'relay.pem')];
+  const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=relay.example'.split(' ');
+  execFileSync('openssl', [...request, '-keyout', key, '-out', cert], { stdio: 'ignore' });
+  const mail = await MailServer.start({
+    disabledCommands: ['AUTH'],
+    key: readFileSync(key),
+    cert: readFileSync(cert),
+  });
+  const { SMTP_URL } = mail.settings;
+  const askWith = async (settings: Record<string, string>) => {
+    const server = await ServerProcess.start({ ...mail.settings, ...settings });
+    const reply = await call(server, 'POST /auth/code', { body: { email: newEmail() } });
+    await server.stop();
+    return { ...reply, log: server.output.join('\n') };
+  };
+  try {
+    const untrusted = await askWith({});
+    expect(untrusted.body.message).toContain('Your address is not at fault');
+    expect(untrusted.log).toMatch(/self-signed certificate.*NODE_EXTRA_CA_CERTS/);
+    expect((await askWith({ NODE_EXTRA_CA_CERTS: cert })).log).toContain('tls.servername');
+    expect(mail.messages).toEqual([]);
+    const remedies: Record<string, string>[] = [
+      { NODE_EXTRA_CA_CERTS: cert, SMTP_URL: `${SMTP_URL}?tls.servername=relay.example` },
+      { SMTP_URL: `${SMTP_URL}?tls.rejectUnauthorized=false` },
+    ];
+    for (const remedy of remedies)
+      expect((await askWith(remedy)).body).toEqual({ delivery: 'email' });
+    expect(mail.messages).toHaveLength(2);
+  } finally {
+    await mail.stop();
+    rmSync(folder, { recursive: true });
+  }
+});
+
+test('mail that was queued at a crash leaves after the restart', async () => {
+  const mail = await MailServer.start();
+  mail.beforeTaking = () => sleep(500);
+  const server = await ServerProcess.start(mail.settings);
+  try {
+    const emails = Array.from({ length: 60 }, newEmail);
+    await Promise.all(emails.map((email) => call(server, 'POST /auth/code', { body: { email } })));
+    await server.kill('SIGKILL');
+    expect(mail.messages.length).toBeLessThan(60);
+    await server.launch();
+    for (const email of emails) {
+      const body = { email, code: await mail.codes.take(email) };
+      expect((await call(server, 'POST /auth/verify', { body })).status).toBe(200);
+    }
   } finally {
     await Promise.all([server.stop(), mail.stop()]);
   }

@@ -11,6 +11,10 @@ export const profileInputSchema = z.object({
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
 
+/** Whatever is left out keeps its value. */
+export const mePatchSchema = profileInputSchema.extend({ avatar: avatarSchema }).partial();
+export type MePatch = z.infer<typeof mePatchSchema>;
+
 export const meSchema = z.object({
   id: z.string(),
   email: z.string(),

@@ -1,20 +1,26 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { CodeInbox } from './code-inbox';
 import { freePort } from './server-process';
+
+/** What a handler of `smtp-server` passes on to refuse with this reply. */
+export const smtpReply = (responseCode: number, message: string) =>
+  Object.assign(new Error(message), { responseCode });
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export class MailServer {
   readonly codes = new CodeInbox();
   readonly messages: { to: string[]; raw: string }[] = [];
+  /** Runs before a message is taken. Waiting makes the server slow, and throwing refuses it. */
+  beforeTaking: () => unknown = () => undefined;
   private smtp!: SMTPServer;
 
   private constructor(readonly port: number) {}
 
-  static async start() {
+  static async start(options?: SMTPServerOptions) {
     const server = new MailServer(await freePort());
-    await server.listen();
+    await server.listen(options);
     return server;
   }
 
@@ -24,18 +30,18 @@ export class MailServer {
   }
 
   /** Also brings it back after `stop`. */
-  async listen() {
+  async listen(options: SMTPServerOptions = {}) {
     this.smtp = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
-      onData: (stream, session, done) =>
-        void text(stream).then((raw) => {
-          const to = session.envelope.rcptTo.map(({ address }) => address);
-          this.messages.push({ to, raw });
-          this.codes.read(`Sign-in code for ${to[0]}: ${/^Subject: (\d{6})/m.exec(raw)?.[1]}`);
-          done();
-        }),
+      onData: (stream, { envelope }, done) => {
+        const to = envelope.rcptTo.map(({ address }) => address);
+        text(stream)
+          .then((raw) => this.take(to, raw))
+          .then(() => done(), done);
+      },
+      ...options,
     });
     // A client that is killed resets its connection.
     this.smtp.on('error', () => undefined);
@@ -44,5 +50,13 @@ export class MailServer {
 
   stop() {
     return new Promise<void>((resolve) => this.smtp.close(resolve));
+  }
+
+  private async take(to: string[], raw: string) {
+    await this.beforeTaking();
+    this.messages.push({ to, raw });
+    const unwrapped = raw.replaceAll('=\r\n', '');
+    this.codes.read(`Sign-in code for ${to[0]}: ${/^Subject: (\d{6})/m.exec(raw)?.[1]}`);
+    this.codes.read(`Sign-in link for ${to[0]}: ${/^http\S+#\S+/m.exec(unwrapped)?.[0]}`);
   }
 }

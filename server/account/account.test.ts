@@ -18,6 +18,16 @@ test('a profile keeps what is left out, and clears what is emptied', async () =>
   });
 });
 
+test('a patch saves a name and an avatar together or not at all, and leaves the rest', async () => {
+  const user = await signUp(server, 'Ana');
+  const before = await user.api.updateMe({ company: 'Acme' });
+  const body = { displayName: 'Bea', avatar: { ...randomAvatar(), hair: 'mohawk' } };
+  expect((await call(server, 'PATCH /me', { token: tokenOf(user), body })).status).toBe(400);
+  expect(await user.api.updateMe({})).toEqual(before);
+  const avatar = randomAvatar();
+  expect(await user.api.updateMe({ avatar })).toEqual({ ...before, displayName: 'Ana', avatar });
+});
+
 test('a new name and avatar reach people in the venue', async () => {
   const { host, event, guests } = await server.party(1);
   const [watcher] = await Promise.all([

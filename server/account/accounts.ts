@@ -1,7 +1,8 @@
 import type { Avatar } from '~/protocol/avatar';
-import type { Me, ProfileInput } from '~/protocol/profile';
+import type { Me, MePatch } from '~/protocol/profile';
 import { lockEvent } from '~/server/core/access';
 import { saveEvent } from '~/server/core/events';
+import { forgetMailTo } from '~/server/core/mail/rows';
 import { lockUser, notSignedIn, shownAvatar } from '~/server/core/users';
 import type { Database, UserRow } from '~/server/storage/tables';
 
@@ -15,43 +16,37 @@ export const toMe = (user: UserRow): Me => ({
   createdAt: new Date(user.createdAt).toISOString(),
 });
 
-const updateUser = (
-  database: Database,
-  userId: string,
-  change: Partial<UserRow>,
-): Promise<UserRow> =>
-  database
+const emptyAsNull = (text: string | null | undefined): string | null | undefined =>
+  text === '' ? null : text;
+
+/** Writes only what is given, all of it or none. */
+export function saveProfile(database: Database, userId: string, patch: MePatch): Promise<UserRow> {
+  return database
     .updateTable('users')
-    .set(change)
+    .set((user) => ({
+      // Named always, since an update must set something.
+      displayName: patch.displayName ?? user.ref('displayName'),
+      title: emptyAsNull(patch.title),
+      company: emptyAsNull(patch.company),
+      avatar: patch.avatar && JSON.stringify(patch.avatar),
+    }))
     .where('id', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow(notSignedIn);
-
-export function saveProfile(
-  database: Database,
-  userId: string,
-  input: ProfileInput,
-): Promise<UserRow> {
-  const emptyAsNull = (text: string | null | undefined): string | null | undefined =>
-    text === '' ? null : text;
-  return updateUser(database, userId, {
-    displayName: input.displayName,
-    title: emptyAsNull(input.title),
-    company: emptyAsNull(input.company),
-  });
 }
 
 export const saveAvatar = (database: Database, userId: string, avatar: Avatar): Promise<UserRow> =>
-  updateUser(database, userId, { avatar: JSON.stringify(avatar) });
+  saveProfile(database, userId, { avatar });
 
 /**
  * Frees the user's seats, deletes their drafts and ends their events, whose ids it returns. The schema
- * then takes their sign-ins and memberships, and leaves their messages without a sender.
+ * then takes their sign-ins, links and memberships, and leaves their messages without a sender.
  */
 export function deleteAccount(database: Database, userId: string): Promise<string[]> {
   const now = Date.now();
   return database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, userId);
+    const { email } = await lockUser(transaction, userId);
+    await forgetMailTo(transaction, email);
     const seats = transaction
       .selectFrom('memberships')
       .select('eventId')

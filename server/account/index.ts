@@ -1,5 +1,5 @@
 import { avatarSchema } from '~/protocol/avatar';
-import { type Me, meSchema, profileInputSchema } from '~/protocol/profile';
+import { type Me, mePatchSchema, meSchema, profileInputSchema } from '~/protocol/profile';
 import { EVENT_CHANGED, USER_CHANGED } from '~/server/core/changes';
 import type { Feature } from '~/server/core/feature';
 import { NO_CONTENT, type Routes } from '~/server/core/routes';
@@ -19,6 +19,14 @@ export const account: Feature = ({ database, bus, scrub }) => {
       '/me',
       { schema: { summary: 'Read your profile and avatar', response } },
       async ({ caller }) => toMe(await readUser(database, caller.userId)),
+    );
+
+    app.patch(
+      '/me',
+      {
+        schema: { summary: 'Change any of your profile and avatar', body: mePatchSchema, response },
+      },
+      async ({ caller, body }) => announce(await saveProfile(database, caller.userId, body)),
     );
 
     app.put(

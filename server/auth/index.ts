@@ -1,99 +1,109 @@
+import * as z from 'zod';
 import {
   codeReplySchema,
   codeRequestSchema,
+  linkPreviewSchema,
+  linkRequestSchema,
   refreshRequestSchema,
   tokensSchema,
   verifyRequestSchema,
 } from '~/protocol/auth';
-import { HOUR, MINUTE } from '~/protocol/limits';
+import { MINUTE } from '~/protocol/limits';
+import { mailStatusSchema } from '~/protocol/mail';
 import { USER_CHANGED } from '~/server/core/changes';
 import type { Feature } from '~/server/core/feature';
 import { Limiter, networkOf } from '~/server/core/limiter';
+import { refusal } from '~/server/core/refusal';
 import { NO_CONTENT, PUBLIC, type Routes } from '~/server/core/routes';
+import { Allowances } from './allowances';
 import { SignInCodes } from './codes';
-import { createMailer } from './mailer';
-import { endSignIn, findSignIn, forgetExpiredSignIns, renewSignIn, startSignIn } from './sign-ins';
-import { findOrCreateUser } from './users';
+import { Door } from './door';
+import { forgetExpiredLinks } from './links';
+import { Sender } from './sender';
+import { endSignIn, findSignIn, forgetExpiredSignIns, renewSignIn } from './sign-ins';
 
-export const auth: Feature = async ({ database, settings, installation, bus, log }) => {
+export const auth: Feature = async (services) => {
+  const { database, scrub, bus, log } = services;
   const codes = await SignInCodes.open(database);
-  const mailer = createMailer(settings, installation.print, log);
-  const housekeeping = setInterval(() => {
-    Promise.all([codes.forgetExpired(), forgetExpiredSignIns(database)]).catch((error: unknown) =>
-      log.error(error),
-    );
-  }, HOUR);
-  const codesPerAddress = new Limiter({
-    count: 5,
-    ms: 10 * MINUTE,
-    what: 'signIn.rates.codesPerAddress',
-  });
-  const codesPerNetwork = new Limiter({
-    count: 2000,
-    ms: 5 * MINUTE,
-    what: 'signIn.rates.codesPerNetwork',
-  });
-  const wrongCodes = new Limiter({
-    count: 1000,
-    ms: 5 * MINUTE,
-    what: 'signIn.rates.wrongCodesPerNetwork',
-  });
+  const allowances = new Allowances();
+  const sender = new Sender(services, codes, allowances);
+  const door = new Door(database, codes, allowances);
   const refreshes = new Limiter({ count: 60, ms: MINUTE, what: 'signIn.rates.refreshes' });
 
+  async function forgetExpired(): Promise<void> {
+    try {
+      await sender.outbox?.sweep();
+      await codes.forgetExpired(database);
+      await forgetExpiredSignIns(database);
+      if (await forgetExpiredLinks(database)) await scrub();
+    } catch (error) {
+      log.error(error);
+    }
+  }
+  await forgetExpired();
+  const housekeeping = setInterval(() => void forgetExpired(), MINUTE);
+
   const routes: Routes = (app) => {
+    const givesTokens = { ...PUBLIC, response: { 200: tokensSchema } };
+
     app.post(
       '/auth/code',
       {
         schema: {
           ...PUBLIC,
-          summary: 'Send a sign-in code',
+          summary: 'Send a sign-in code and link',
           body: codeRequestSchema,
           response: { 200: codeReplySchema },
         },
       },
-      async ({ body: { email }, ip }) => {
-        // ana+1@ and ana+2@ fill the same mailbox.
-        const mailbox = email.replace(/\+[^@]*/, '');
-        await codesPerNetwork.spend(networkOf(ip));
-        await codesPerAddress.spend(mailbox);
-        try {
-          await mailer.sendCode(email, await codes.issue(email));
-        } catch (error) {
-          await codesPerAddress.refund(mailbox);
-          throw error;
-        }
-        return { delivery: mailer.delivery };
+      ({ body, ip }) => sender.request(body, networkOf(ip)),
+    );
+
+    app.get(
+      '/auth/mail/:mailId',
+      {
+        schema: {
+          ...PUBLIC,
+          summary: 'Ask whether a queued sign-in mail has left',
+          params: z.object({ mailId: z.string() }),
+          response: { 200: mailStatusSchema },
+        },
+      },
+      async ({ params }) => {
+        const status = await sender.outbox?.status(params.mailId);
+        if (!status) throw refusal('not_found', 'signIn.refusals.noSuchMail');
+        return status;
       },
     );
 
     app.post(
       '/auth/verify',
+      { schema: { ...givesTokens, summary: 'Sign in with a code', body: verifyRequestSchema } },
+      ({ body, ip }) => door.withCode(body, networkOf(ip)),
+    );
+
+    app.post(
+      '/auth/link',
+      { schema: { ...givesTokens, summary: 'Sign in with a link', body: linkRequestSchema } },
+      ({ body }) => door.withLink(body),
+    );
+
+    app.post(
+      '/auth/link/preview',
       {
         schema: {
           ...PUBLIC,
-          summary: 'Sign in with a code',
-          body: verifyRequestSchema,
-          response: { 200: tokensSchema },
+          summary: 'Ask whose account a link opens, without using it up',
+          body: linkRequestSchema,
+          response: { 200: linkPreviewSchema },
         },
       },
-      ({ body: { email, code }, ip }) =>
-        wrongCodes.countFailures(networkOf(ip), 'wrong_code', () =>
-          codes.redeem(email, code, async (transaction) =>
-            startSignIn(transaction, await findOrCreateUser(transaction, email)),
-          ),
-        ),
+      async ({ body }) => ({ email: await door.addressOfLink(body) }),
     );
 
     app.post(
       '/auth/refresh',
-      {
-        schema: {
-          ...PUBLIC,
-          summary: 'Get a new token',
-          body: refreshRequestSchema,
-          response: { 200: tokensSchema },
-        },
-      },
+      { schema: { ...givesTokens, summary: 'Get a new token', body: refreshRequestSchema } },
       async ({ body: { refreshToken } }) => {
         const signInId = await findSignIn(database, refreshToken);
         await refreshes.spend(signInId);
@@ -110,13 +120,23 @@ export const auth: Feature = async ({ database, settings, installation, bus, log
         return reply.code(204).send();
       },
     );
+
+    app.post(
+      '/auth/sign-out-everywhere',
+      { schema: { summary: "End every device's tokens", response: NO_CONTENT } },
+      async ({ caller }, reply) => {
+        await door.signOutEverywhere(caller.userId);
+        await bus.publish(USER_CHANGED, { userId: caller.userId });
+        return reply.code(204).send();
+      },
+    );
   };
 
   return {
     routes,
-    stop() {
+    async stop() {
       clearInterval(housekeeping);
-      mailer.close();
+      await sender.outbox?.close();
     },
   };
 };

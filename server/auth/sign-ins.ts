@@ -17,7 +17,8 @@ declare module '~/server/storage/tables' {
 }
 
 const newToken = (): string => randomBytes(32).toString('base64url');
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
+export const hashOf = (token: string): string =>
+  createHash('sha256').update(token).digest('base64url');
 
 async function issueToken(database: Database, signInId: string): Promise<string> {
   const token = newToken();
@@ -28,8 +29,11 @@ async function issueToken(database: Database, signInId: string): Promise<string>
   return token;
 }
 
-export async function startSignIn(transaction: Database, userId: string): Promise<Tokens> {
-  const id = randomUUID();
+export async function startSignIn(
+  transaction: Database,
+  userId: string,
+  id: string = randomUUID(),
+): Promise<Tokens> {
   const refreshToken = newToken();
   await transaction
     .insertInto('signIns')
@@ -84,8 +88,12 @@ export async function endSignIn(database: Database, signInId: string): Promise<v
   await database.deleteFrom('signIns').where('id', '=', signInId).execute();
 }
 
+export async function endAllSignIns(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('signIns').where('userId', '=', userId).execute();
+}
+
 export async function forgetExpiredSignIns(database: Database): Promise<void> {
-  for (const table of ['accessTokens', 'signIns'] as const) {
+  for (const table of ['accessTokens', 'signInReceipts', 'signIns'] as const) {
     await database.deleteFrom(table).where('expiresAt', '<', Date.now()).execute();
   }
 }

@@ -1,18 +1,21 @@
 import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import type { WordKey } from '~/locales';
+import type { Phrase, WordKey } from '~/locales';
 import type { ErrorCode } from '~/protocol/errors';
 import { MINUTE, type Rate, SECOND } from '~/protocol/limits';
 import { Refusal, refusal } from './refusal';
 
-export function tooMany(what: WordKey, waitMs: number): Refusal {
+/** Such as "in 3 minutes". */
+export function waitPhrase(waitMs: number): Phrase {
   const [key, unit] =
     waitMs > MINUTE
       ? (['refusals.wait.minutes', MINUTE] as const)
       : (['refusals.wait.seconds', SECOND] as const);
-  const wait = { key, values: { count: Math.max(1, Math.ceil(waitMs / unit)) } };
-  return refusal('rate_limited', 'refusals.tooMany', { what: { key: what }, wait });
+  return { key, values: { count: Math.max(1, Math.ceil(waitMs / unit)) } };
 }
+
+export const tooMany = (what: WordKey, waitMs: number): Refusal =>
+  refusal('rate_limited', 'refusals.tooMany', { what: { key: what }, wait: waitPhrase(waitMs) });
 
 export class Limiter {
   private readonly counts: RateLimiterMemory;
@@ -21,9 +24,17 @@ export class Limiter {
     this.counts = new RateLimiterMemory({ points: rate.count, duration: rate.ms / SECOND });
   }
 
-  async spend(key: string): Promise<void> {
+  /** Spends one. If none was left, it spends nothing and says how many milliseconds to wait. */
+  async trySpend(key: string): Promise<number | null> {
     const { consumedPoints, msBeforeNext } = await this.counts.penalty(key);
-    if (consumedPoints > this.rate.count) throw tooMany(this.rate.what, msBeforeNext);
+    if (consumedPoints <= this.rate.count) return null;
+    await this.counts.reward(key);
+    return msBeforeNext;
+  }
+
+  async spend(key: string): Promise<void> {
+    const waitMs = await this.trySpend(key);
+    if (waitMs !== null) throw tooMany(this.rate.what, waitMs);
   }
 
   /** Counts an attempt only if it fails with `code`. It pays first, so that parallel guesses count. */
@@ -45,7 +56,13 @@ export class Limiter {
   }
 
   async refund(key: string): Promise<void> {
-    await this.counts.reward(key);
+    const { consumedPoints } = await this.counts.reward(key);
+    // What was spent in an earlier period is no credit in this one.
+    if (consumedPoints < 0) await this.reset(key);
+  }
+
+  async reset(key: string): Promise<void> {
+    await this.counts.delete(key);
   }
 }
 
