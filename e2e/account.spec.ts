@@ -1,5 +1,5 @@
 import { newEmail, newMember, signUp } from '~/testing/people';
-import { button, field, signInThroughForm, words } from './support/pages';
+import { button, enterVenue, field, signInThroughForm, words } from './support/pages';
 import { expect, test } from './support/test';
 
 test('a join link survives sign-in, a reload and the Avatar Builder', async ({
@@ -136,4 +136,63 @@ test('deleting the account asks first, and ends its events', async ({
   await button(page, 'Delete for good').click();
   await expect(button(page, 'Send code')).toBeVisible();
   expect(await guest.api.event(event.id)).toMatchObject({ status: 'ended', organizerName: null });
+});
+
+test('saving leaves alone what another device changed meanwhile', async ({ device, server }) => {
+  const user = await signUp(server, 'Ana');
+  const page = await device({ user });
+  await page.goto('/profile');
+  await field(page, 'Job title').fill('CTO');
+  await user.api.updateMe({ displayName: 'Ana Silva', company: 'Northwind' });
+  await button(page, 'Save').click();
+  await expect(field(page, 'Company')).toHaveValue('Northwind');
+  expect(await user.api.me()).toMatchObject({
+    displayName: 'Ana Silva',
+    title: 'CTO',
+    company: 'Northwind',
+  });
+
+  const saves: unknown[] = [];
+  page.on('request', (request) => request.method() !== 'GET' && saves.push(request.postDataJSON()));
+  await field(page, 'Job title').fill('CEO');
+  await button(page, 'Edit avatar').click();
+  await button(page, 'Shuffle').click();
+  await user.api.updateMe({ displayName: 'Ana S.' });
+  await button(page, 'Save').click();
+  await expect(field(page, 'Company')).toBeVisible();
+  await expect(field(page, 'Your name')).toHaveValue('Ana S.');
+  await button(page, 'Save').click();
+  const { avatar } = await user.api.me();
+  await expect.poll(() => saves).toEqual([{ avatar }, { title: 'CEO' }]);
+});
+
+test('signing out offline is finished when the network returns', async ({ device, server }) => {
+  const user = await signUp(server);
+  const page = await device({ user });
+  await page.goto('/profile');
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Send code')).toBeVisible();
+  expect((await user.api.me()).id).toBe(user.id);
+  await page.context().setOffline(false);
+  await expect.poll(() => user.api.me().catch(({ code }) => code)).toBe('unauthorized');
+});
+
+test('signing out everywhere takes another device out of the venue', async ({
+  device,
+  server,
+  meeting,
+}) => {
+  const { event, guest } = await meeting();
+  const phone = await device({ user: await signUp(server, 'Gus', guest.email) });
+  await enterVenue(phone, event.id);
+  const page = await device({ user: guest });
+  await page.goto('/profile');
+  await button(page, 'Sign out everywhere').click();
+  await button(page, 'Sign out all devices').click();
+  await expect(button(page, 'Send code')).toBeVisible();
+  await expect(words(phone, 'You were signed out')).toBeVisible();
+  await button(phone, 'Back to Home').click();
+  await expect(button(phone, 'Send code')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
@@ -6,12 +7,13 @@ import * as Permissions from 'react-native-permissions';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
 import { newEmail, publishEvent, signUp, type User } from '~/testing/people';
 import { ServerProcess } from '~/testing/server-process';
+import { signInCalls, wrong } from '~/testing/sign-in';
 import { App } from './App';
-import { storage } from './hooks/device/storage';
 
 // The phone's own files against the real server. Only native code is stood in for.
 configure({ asyncUtilTimeout: 15_000 });
 const KEYCHAIN = { service: 'foyer.tokens' };
+const storage = createAsyncStorage('foyer');
 let server: ServerProcess;
 
 beforeAll(async () => {
@@ -83,6 +85,58 @@ test('a deep link fills in the server, and leads through sign-in to the lobby', 
   await press('Sign out');
   expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(server.url);
   expect(await Keychain.getGenericPassword(KEYCHAIN)).toBe(false);
+});
+
+async function askForCode(email: string) {
+  await type('Server address', server.url);
+  await type('Email', email);
+  await press('Send code');
+}
+
+test('someone who is locked out pastes the link, and goes on to the waiting event', async () => {
+  const event = await publishEvent(await signUp(server));
+  const { email } = await signUp(server);
+  const { verify, codeFor } = signInCalls(server);
+  for (let count = 0; count < 5; count++)
+    await codeFor(email).then((code) => verify(email, wrong(code)));
+  launch(`foyer://join/${event.joinCode}`);
+  await askForCode(email);
+  await screen.findByText(/Too many codes were asked for this address/);
+  await press('Paste the link instead');
+  await type('Sign-in link', 'https://example.com/sign-in');
+  await press('Continue');
+  await screen.findByText('Paste the whole link from the mail');
+  await type('Sign-in link', await server.codes.takeLink(email));
+  await press('Continue');
+  await screen.findByText(`This link signs you in as ${email}.`);
+  await press('Sign in');
+  await screen.findByRole('button', { name: 'Enter' });
+});
+
+test('with storage that fails, signing in and out work for this launch', async () => {
+  const broken = () => Promise.reject(new Error('Broken'));
+  const spies = [
+    jest.spyOn(console, 'warn').mockImplementation(),
+    ...(['getItem', 'setItem', 'removeItem', 'getAllKeys'] as const).map((name) =>
+      jest.spyOn(storage, name).mockImplementation(broken),
+    ),
+  ];
+  try {
+    const { email } = await signUp(server);
+    launch();
+    await askForCode(email);
+    await type('Six-digit code', await server.codes.take(email));
+    await press('Sign in');
+    await press('Profile');
+    await press('Sign out');
+    expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(server.url);
+    expect(console.warn).toHaveBeenCalledWith(
+      'Could not store on this device:',
+      new Error('Broken'),
+    );
+  } finally {
+    for (const spy of spies) spy.mockRestore();
+  }
 });
 
 test('a link to another server is not followed while signed in', async () => {

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '~/src/hooks/account/AccountProvider';
+import { useSignInLink } from '~/src/hooks/account/useSignInLink';
 import { AvatarScreen } from '~/src/screens/AvatarScreen';
 import { CreateEventScreen, EditEventScreen } from '~/src/screens/EventFormScreen';
 import { EventScreen } from '~/src/screens/EventScreen';
@@ -28,24 +29,29 @@ const theme: Theme = {
 };
 
 export function RootNavigator(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigationContainerRef<Routes>();
-  const { signedIn } = useAccount();
-  const wasSignedIn = useRef(signedIn);
+  const { signInNumber } = useAccount();
+  const signInLink = useSignInLink();
+  const lastSignIn = useRef(signInNumber);
 
   // Whoever signs in next starts at Home, unless a join link is waiting for them.
   useEffect(() => {
-    const signedOut = wasSignedIn.current && !signedIn;
-    wasSignedIn.current = signedIn;
+    const signedOut = lastSignIn.current !== null && lastSignIn.current !== signInNumber;
+    lastSignIn.current = signInNumber;
     if (signedOut && navigation.isReady() && navigation.getCurrentRoute()?.name !== 'Join') {
       navigation.reset({ routes: [{ name: 'Home' }] });
     }
-  }, [navigation, signedIn]);
+  }, [navigation, signInNumber]);
+
+  const invite = (code: string): void =>
+    navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Join', params: { code } }] });
 
   return (
     <NavigationContainer
       ref={navigation}
       theme={theme}
+      direction={i18n.dir()}
       linking={linking}
       documentTitle={{
         formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
@@ -55,7 +61,15 @@ export function RootNavigator(): ReactNode {
         screenOptions={{ headerShown: false }}
         layout={({ state, children }) => {
           const join = state.routes.find((route) => route.name === 'Join');
-          return <Gate invitation={join?.params as Routes['Join'] | undefined}>{children}</Gate>;
+          return (
+            <Gate
+              invitation={join?.params as Routes['Join'] | undefined}
+              onInvited={invite}
+              signInLink={signInLink}
+            >
+              {children}
+            </Gate>
+          );
         }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />

@@ -1,12 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { suggestName } from '~/client/account/suggest-name';
-import { randomAvatar } from '~/protocol/avatar';
-import { profileInputSchema } from '~/protocol/profile';
+import { type Avatar, randomAvatar } from '~/protocol/avatar';
 import { AvatarOptions } from '~/src/components/avatar/AvatarOptions';
 import { BuilderLayout } from '~/src/components/avatar/BuilderLayout';
 import { Portrait } from '~/src/components/avatar/Portrait';
+import { SignedInAs } from '~/src/components/avatar/SignedInAs';
 import { DiscardDialog } from '~/src/components/forms/DiscardDialog';
 import { FormText } from '~/src/components/forms/FormText';
 import { Button, IconButton } from '~/src/components/ui/Button';
@@ -15,14 +14,13 @@ import { Frame, TopBar } from '~/src/components/ui/Screen';
 import { WorldView } from '~/src/components/world/WorldView';
 import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useMe } from '~/src/hooks/account/useMe';
+import { useProfileForm } from '~/src/hooks/account/useProfileForm';
 import { useWorld } from '~/src/hooks/bridge/useWorld';
 import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
-import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useSaveMe } from '~/src/hooks/queries/me';
+import { useAction } from '~/src/hooks/useAction';
 import { shared } from '~/src/styles/shared';
 import type { ScreenProps } from '~/src/types/navigation';
-
-const nameSchema = profileInputSchema.pick({ displayName: true });
 
 interface BuilderProps {
   /** All are missing on the first sign-in, when the builder is not on the stack. */
@@ -33,18 +31,20 @@ interface BuilderProps {
 
 export function AvatarBuilder({ onBack, onSaved, onChanged }: BuilderProps): ReactNode {
   const { t } = useTranslation();
-  const { baseUrl } = useApi();
+  const api = useApi();
   const me = useMe();
   const saveMe = useSaveMe();
-  const [first] = useState(() => me.avatar ?? randomAvatar());
-  const [avatar, setAvatar] = useState(first);
+  const signOut = useAction(api.signOut);
+  const [suggested] = useState(randomAvatar);
+  const [chosen, setAvatar] = useState<Avatar>();
+  const avatar = chosen ?? me.avatar ?? suggested;
   const [world, { generation, view }] = useWorld();
-  const { form, submit, busy, error } = useSchemaForm(
-    nameSchema,
-    { displayName: me.displayName ?? suggestName(me.email) },
-    (profile) => saveMe(profile, avatar).then(onSaved),
-  );
-  const changed = avatar !== first || form.formState.isDirty;
+  const { form, submit, busy, error } = useProfileForm(me, async (edits) => {
+    const savedMe = await saveMe({ ...edits, avatar: me.avatar ? chosen : avatar });
+    onSaved?.();
+    return savedMe;
+  });
+  const changed = chosen !== undefined || form.formState.isDirty;
 
   useEffect(() => world.set({ type: 'preview', data: avatar }), [world, avatar]);
   useEffect(() => onChanged?.(changed), [onChanged, changed]);
@@ -52,7 +52,7 @@ export function AvatarBuilder({ onBack, onSaved, onChanged }: BuilderProps): Rea
   const preview = (
     <>
       <View style={[StyleSheet.absoluteFill, view !== 'ready' && shared.unseen]}>
-        <WorldView key={generation} server={baseUrl} host={world} title={t('avatar.preview')} />
+        <WorldView key={generation} server={api.baseUrl} host={world} title={t('avatar.preview')} />
       </View>
       {view !== 'ready' && <Portrait avatar={avatar} size={140} />}
     </>
@@ -77,6 +77,7 @@ export function AvatarBuilder({ onBack, onSaved, onChanged }: BuilderProps): Rea
           </View>
         }
       >
+        {!onBack && <SignedInAs email={me.email} signOut={signOut} />}
         <FormText
           control={form.control}
           name="displayName"

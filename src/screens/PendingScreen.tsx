@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { failureCode } from '~/client/failure';
+import { failureCode, mayPass } from '~/client/failure';
 import { failureText } from '~/client/format/failure-text';
 import { Button } from '~/src/components/ui/Button';
 import { LoadingScreen, MessageScreen } from '~/src/components/ui/States';
@@ -25,7 +25,7 @@ export function PendingScreen({ query, onHome }: Props): ReactNode {
       title={t(refused ? 'errors.refusedTitle' : 'errors.loadTitle')}
       text={failureText(query.error)}
     >
-      {!refused && (
+      {mayPass(query.error) && (
         <Button
           kind="main"
           label={t('common.retry')}

@@ -1,8 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SECOND } from '~/protocol/limits';
-import { type Me, type ProfileInput, profileInputSchema } from '~/protocol/profile';
 import { Portrait } from '~/src/components/avatar/Portrait';
 import { DiscardDialog } from '~/src/components/forms/DiscardDialog';
 import { FormText } from '~/src/components/forms/FormText';
@@ -14,8 +13,8 @@ import { Spotlight } from '~/src/components/ui/Spotlight';
 import { Text } from '~/src/components/ui/Text';
 import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useMe } from '~/src/hooks/account/useMe';
+import { useProfileForm } from '~/src/hooks/account/useProfileForm';
 import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
-import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useSaveMe } from '~/src/hooks/queries/me';
 import { useAction } from '~/src/hooks/useAction';
 import { useFlash } from '~/src/hooks/useFlash';
@@ -24,12 +23,6 @@ import { shared } from '~/src/styles/shared';
 import { colors, space } from '~/src/styles/theme';
 import type { ScreenProps } from '~/src/types/navigation';
 
-const valuesOf = ({ displayName, title, company }: Me): ProfileInput => ({
-  displayName: displayName ?? '',
-  title: title ?? '',
-  company: company ?? '',
-});
-
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { t } = useTranslation();
   const wide = useIsWide();
@@ -37,21 +30,16 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
   const me = useMe();
   const saveMe = useSaveMe();
   const [saved, flashSaved] = useFlash(3 * SECOND);
-  const { form, submit, busy, error } = useSchemaForm(
-    profileInputSchema,
-    valuesOf(me),
-    async (profile) => {
-      await saveMe(profile);
-      form.reset(profile);
-      flashSaved();
-    },
-  );
+  const { form, submit, busy, error } = useProfileForm(me, async (edits) => {
+    const savedMe = await saveMe(edits);
+    flashSaved();
+    return savedMe;
+  });
   const { control, formState } = form;
   const guard = useDiscardGuard(formState.isDirty);
-  // The Avatar Builder, on top of this screen, can change the name too.
-  useEffect(() => form.reset(valuesOf(me), { keepDirtyValues: true }), [form, me]);
 
   const signOut = useAction(api.signOut);
+  const signOutEverywhere = useAction(api.signOutEverywhere);
   const deleteAccount = useAction(api.deleteAccount);
 
   const card = (
@@ -81,6 +69,12 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
       {saved && <Notice tone="mint" icon="check" text={t('profile.saved')} />}
       <View style={[shared.tightStack, styles.account]}>
         <Button label={t('profile.signOut')} busy={signOut.busy} onPress={signOut.run} />
+        <ConfirmButton
+          kind="plain"
+          label={t('profile.signOutEverywhere')}
+          question={t('profile.questions.signOutEverywhere', { returnObjects: true })}
+          action={signOutEverywhere}
+        />
         <ConfirmButton
           label={t('profile.delete')}
           question={t('profile.questions.deleteAccount', { returnObjects: true })}

@@ -4,13 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { serverAddressSchema } from '~/client/account/server-address';
 import { codeRequestSchema, verifyRequestSchema } from '~/protocol/auth';
+import { issue } from '~/protocol/issue';
+import { readSignInLink, type SignInLink } from '~/protocol/sign-in-link';
 import { Button } from '~/src/components/ui/Button';
 import { ErrorNotice } from '~/src/components/ui/Notice';
 import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { shared } from '~/src/styles/shared';
 import { FormText } from './FormText';
 
-const emailFormSchema = z.object({ ...codeRequestSchema.shape, server: serverAddressSchema });
+const emailFormSchema = z.object({
+  email: codeRequestSchema.shape.email,
+  server: serverAddressSchema,
+});
+const codeFormSchema = verifyRequestSchema.pick({ code: true });
+const linkFormSchema = z.object({
+  link: z
+    .string()
+    .transform(readSignInLink)
+    .pipe(z.custom<SignInLink>(Boolean, issue('signIn.fields.badLink'))),
+});
 
 interface EmailFormProps {
   server: string;
@@ -50,17 +62,10 @@ export function EmailForm({ server, askForServer, onSubmit }: EmailFormProps): R
   );
 }
 
-interface CodeFormProps {
-  email: string;
-  onSubmit: (values: { email: string; code: string }) => Promise<void>;
-}
-
-export function CodeForm({ email, onSubmit }: CodeFormProps): ReactNode {
+export function CodeForm({ onSubmit }: { onSubmit: (code: string) => Promise<void> }): ReactNode {
   const { t } = useTranslation();
-  const { form, submit, busy, error } = useSchemaForm(
-    verifyRequestSchema,
-    { email, code: '' },
-    onSubmit,
+  const { form, submit, busy, error } = useSchemaForm(codeFormSchema, { code: '' }, ({ code }) =>
+    onSubmit(code),
   );
   return (
     <View style={shared.stack}>
@@ -68,6 +73,7 @@ export function CodeForm({ email, onSubmit }: CodeFormProps): ReactNode {
         control={form.control}
         name="code"
         label={t('signIn.code')}
+        hint={t('signIn.codeHint')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -77,6 +83,31 @@ export function CodeForm({ email, onSubmit }: CodeFormProps): ReactNode {
       />
       <ErrorNotice text={error} />
       <Button kind="main" label={t('signIn.signIn')} busy={busy} onPress={submit} />
+    </View>
+  );
+}
+
+export function LinkForm({ onSubmit }: { onSubmit: (link: SignInLink) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { form, submit } = useSchemaForm(linkFormSchema, { link: '' }, async ({ link }) =>
+    onSubmit(link),
+  );
+  return (
+    <View style={shared.stack}>
+      <FormText
+        control={form.control}
+        name="link"
+        label={t('signIn.link.label')}
+        hint={t('signIn.link.hint')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Button kind="main" label={t('signIn.link.open')} onPress={submit} />
     </View>
   );
 }

@@ -1,15 +1,28 @@
 import * as Keychain from 'react-native-keychain';
 import { memoryTokenStore, type TokenStore } from '~/client/http';
+import { forgiving } from '~/client/user-storage';
 import { type Tokens, tokensSchema } from '~/protocol/auth';
 
-const OPTIONS = {
-  service: 'foyer.tokens',
+const optionsFor = (service: string): Keychain.SetOptions => ({
+  service,
   accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-};
+});
+const TOKENS = optionsFor('foyer.tokens');
+
+export const secretStorage = forgiving({
+  async getItem(key) {
+    const saved = await Keychain.getGenericPassword(optionsFor(key));
+    return saved ? saved.password : null;
+  },
+  setItem: async (key, value) =>
+    void (await Keychain.setGenericPassword(key, value, optionsFor(key))),
+  removeItem: async (key) => void (await Keychain.resetGenericPassword(optionsFor(key))),
+  getAllKeys: () => Keychain.getAllGenericPasswordServices(),
+});
 
 async function readTokens(server: string): Promise<Tokens | null> {
   try {
-    const saved = await Keychain.getGenericPassword(OPTIONS);
+    const saved = await Keychain.getGenericPassword(TOKENS);
     // Tokens go only to the server that made them.
     if (!saved || saved.username !== server) return null;
     return tokensSchema.parse(JSON.parse(saved.password));
@@ -19,7 +32,7 @@ async function readTokens(server: string): Promise<Tokens | null> {
   }
 }
 
-/** The tokens of one server, kept in the keychain. */
+/** The tokens of one server, kept in the keychain. If that fails, they last until the app closes. */
 export async function openTokenVault(server: string, onChange: () => void): Promise<TokenStore> {
   const memory = memoryTokenStore(await readTokens(server));
   return {
@@ -27,8 +40,12 @@ export async function openTokenVault(server: string, onChange: () => void): Prom
     async set(tokens) {
       await memory.set(tokens);
       onChange();
-      if (tokens) await Keychain.setGenericPassword(server, JSON.stringify(tokens), OPTIONS);
-      else await Keychain.resetGenericPassword(OPTIONS);
+      try {
+        if (tokens) await Keychain.setGenericPassword(server, JSON.stringify(tokens), TOKENS);
+        else await Keychain.resetGenericPassword(TOKENS);
+      } catch (error) {
+        console.warn('Could not write to the keychain:', error);
+      }
     },
   };
 }

@@ -1,3 +1,4 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { forgiving } from '~/client/user-storage';
 
-export const storage = createAsyncStorage('foyer');
+export const storage = forgiving(createAsyncStorage('foyer'));

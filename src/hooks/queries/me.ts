@@ -1,20 +1,28 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import type { Avatar } from '~/protocol/avatar';
-import type { Me, ProfileInput } from '~/protocol/profile';
-import { useApi } from '~/src/hooks/account/AccountProvider';
+import type { Me, MePatch } from '~/protocol/profile';
+import { useAccount } from '~/src/hooks/account/AccountProvider';
 
 const ME = ['me'];
 
 export function useMeQuery(): UseQueryResult<Me> {
-  const api = useApi();
-  return useQuery({ queryKey: ME, queryFn: api.me, meta: { keepOffline: true } });
+  const { api, signedIn } = useAccount();
+  return useQuery({
+    queryKey: ME,
+    queryFn: api.me,
+    enabled: signedIn,
+    meta: { keepOffline: true },
+  });
 }
 
-export function useSaveMe(): (profile: ProfileInput, avatar?: Avatar) => Promise<void> {
-  const api = useApi();
+/** Sends only what it is given, so that what another device saved meanwhile stays. */
+export function useSaveMe(): (patch: MePatch) => Promise<Me> {
+  const { api } = useAccount();
   const queries = useQueryClient();
-  return async (profile, avatar) => {
-    const me = await api.saveProfile(profile);
-    queries.setQueryData(ME, avatar ? await api.saveAvatar(avatar) : me);
+  return async (patch) => {
+    const me = await api.updateMe(patch);
+    // A read that began before the save would put the old values back.
+    await queries.cancelQueries({ queryKey: ME });
+    queries.setQueryData(ME, me);
+    return me;
   };
 }
