@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { doorsState, endTimeProblem, EVENT_STATUSES, eventStatus } from './event-rules';
+import {
+  doorsState,
+  endTimeProblem,
+  EVENT_STATUSES,
+  eventStatus,
+  shownStatus,
+} from './event-rules';
 import { HOUR, MINUTE } from './limits';
 
 test('status only ever moves forward with the clock', () => {
@@ -34,4 +40,12 @@ test('an event lasts more than nothing and at most 72 hours', () => {
   expect(endTimeProblem(0, 0)).toEqual({ key: 'fields.endBeforeStart' });
   expect(endTimeProblem(0, 72 * HOUR)).toBeNull();
   expect(endTimeProblem(0, 72 * HOUR + 1)).toMatchObject({ values: { count: 72 } });
+});
+
+test('an event is cancelled only if it was ended before its start', () => {
+  const event = { startsAt: HOUR, endsAt: 2 * HOUR, publishedAt: 0 };
+  const shown = [HOUR - 1, HOUR, null].map((endedAt) =>
+    shownStatus({ ...event, endedAt }, 3 * HOUR),
+  );
+  expect(shown).toEqual(['cancelled', 'ended', 'ended']);
 });

@@ -4,6 +4,7 @@ import { issue } from './issue';
 import { LIMITS } from './limits';
 import { roleSchema } from './permissions';
 import { singleLine } from './text';
+import { properZoneName } from './time-zones';
 import { DEFAULT_VENUE, VENUES } from './venue/catalog';
 
 export const EVENT_TYPES = [
@@ -19,17 +20,6 @@ export const EVENT_TYPES = [
   'team_building',
 ] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
-
-/** The zone's name in its proper letter case; empty if there is no such zone. */
-function properZoneName(typed: string): string {
-  try {
-    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
-    // Intl also swaps a name for its older alias, such as Asia/Calcutta, which nobody asked for.
-    return timeZone.toLowerCase() === typed.toLowerCase() ? timeZone : typed;
-  } catch {
-    return '';
-  }
-}
 
 // A time without an offset could mean the event's zone or the sender's, so it is refused.
 const instant = z

@@ -1,8 +1,13 @@
 import * as z from 'zod';
 import type { WordKey } from '~/locales';
+import { containDirection } from './bidi';
 import { issue } from './issue';
 
-const INVISIBLE = /[\s\p{Cf}]/gu;
+// Hangul's fillers, Braille's blank and the null notehead are letters or symbols that draw nothing.
+const UNSEEN = /[\p{Cf}\u115f\u1160\u3164\uffa0\u2800\u{1d159}]/gu;
+const SPACING = /[\s\p{Default_Ignorable_Code_Point}]/gu;
+// One such character is a syllable or a word.
+const DENSE = /[\p{Script=Han}\p{Script=Hangul}\p{Script=Hiragana}\p{Script=Katakana}]/gu;
 // Controls and lone surrogates cannot be drawn, and the latter cannot be stored as typed.
 const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
 
@@ -10,7 +15,16 @@ const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
 export const countCharacters = (text: string): number => Array.from(text).length;
 
 /** Turns full-width letters and digits into plain ones, and drops spaces and invisible marks. */
-export const compact = (text: string): string => text.normalize('NFKC').replace(INVISIBLE, '');
+export const compact = (text: string): string =>
+  text.normalize('NFKC').replace(UNSEEN, '').replace(SPACING, '');
+
+export const isBlank = (text: string): boolean => compact(text) === '';
+
+/** How much the text says, for a minimum length. */
+function weigh(text: string): number {
+  const seen = text.replace(UNSEEN, '').trim();
+  return countCharacters(seen) + (seen.match(DENSE)?.length ?? 0);
+}
 
 type Length = { min: number; max: number };
 
@@ -20,36 +34,47 @@ function boundedText(
   tidy: (text: string) => string,
 ): z.ZodString {
   const problem = (key: WordKey, count = 0): string => issue(key, { label: { key: label }, count });
-  const isLongEnough = (text: string): boolean =>
-    min === 0 || (countCharacters(text) >= min && compact(text) !== '');
   return z
     .string(problem('fields.notText'))
-    .overwrite(tidy)
-    .refine(isLongEnough, problem(min > 1 ? 'fields.tooShort' : 'fields.empty', min))
+    .overwrite((text) => (isBlank(text) ? '' : tidy(text).trim()))
+    .refine(
+      (text) => weigh(text) >= min,
+      problem(min > 1 ? 'fields.tooShort' : 'fields.empty', min),
+    )
     .refine((text) => countCharacters(text) <= max, problem('fields.tooLong', max))
     .refine((text) => !UNPRINTABLE.test(text), problem('fields.unprintable'));
 }
 
-/** One line of a person's text, kept as typed apart from stray white space. */
+/** One line of a person's text, kept as typed apart from what would disturb the text around it. */
 export const singleLine = (label: WordKey, length: Length): z.ZodString =>
-  boundedText(label, length, (text) => text.replace(/[ \t\r\n]+/g, ' ').trim());
+  boundedText(label, length, (text) =>
+    containDirection(text).replace(/[ \t\r\n\u2028\u2029]+/g, ' '),
+  );
 
 export const multiLine = (label: WordKey, length: Length): z.ZodString =>
-  boundedText(label, length, (text) => text.replace(/\r\n?/g, '\n').trim());
+  boundedText(label, length, (text) => text.replace(/\r\n?/g, '\n'));
 
-// The zero of each script whose keyboards type digits of their own.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
+const isDigit = (point: number): boolean => /\p{Nd}/u.test(String.fromCodePoint(point));
+
+/** The digits of any script as 0 to 9. Unicode keeps every script's ten in a row, from zero. */
+const plainDigits = (text: string): string =>
+  text.replace(/(?!\d)\p{Nd}/gu, (digit) => {
+    const point = digit.codePointAt(0) ?? 0;
+    let zero = point;
+    while (isDigit(zero - 1)) zero--;
+    return String((point - zero) % 10);
+  });
 
 /** A code as typed or pasted, without separators, in plain capitals and digits. */
-export function tidyCode(text: string): string {
-  return Array.from(
-    compact(text)
-      .replace(/[\p{Pd}.]/gu, '')
-      .toUpperCase(),
-    (character) => {
-      const point = character.charCodeAt(0);
-      const zero = ZEROS.find((start) => point >= start && point <= start + 9);
-      return zero === undefined ? character : String(point - zero);
-    },
-  ).join('');
+export const tidyCode = (text: string): string =>
+  plainDigits(compact(text))
+    .replace(/[\p{Pd}.]/gu, '')
+    .toUpperCase();
+
+/** A count in any digits, with or without a mark between thousands. NaN for anything else. */
+export function readWholeNumber(text: string): number {
+  const plain = plainDigits(compact(text));
+  return /^(\d+|[1-9]\d{0,2}([,.'’٬،]\d{3})+)$/.test(plain)
+    ? Number(plain.replace(/\D/g, ''))
+    : NaN;
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { say } from '~/locales';
 import { healthSchema } from '~/protocol/health';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
+import { presentZoneName } from '~/protocol/time-zones';
 import { VENUES } from '~/protocol/venue/catalog';
 import type { Feature } from '~/server/core/feature';
 import { PUBLIC, type Routes } from '~/server/core/routes';
@@ -12,6 +13,8 @@ const NAMED_VENUES = VENUES.map((venue) => ({
   name: say({ key: venue.name }),
   zones: venue.zones.map((zone) => ({ ...zone, name: say({ key: zone.name }) })),
 }));
+
+const TIME_ZONES = ['UTC', ...Intl.supportedValuesOf('timeZone').map(presentZoneName).sort()];
 
 const routes: Routes = (app) => {
   app.get(
@@ -33,13 +36,12 @@ const routes: Routes = (app) => {
 
   app.get('/scenarios', { schema: { ...PUBLIC, summary: 'List the venues' } }, () => NAMED_VENUES);
 
-  // The phone app cannot list them itself: Hermes has no Intl.supportedValuesOf.
   app.get(
     '/time-zones',
     {
       schema: { ...PUBLIC, summary: 'List the time zones', response: { 200: z.array(z.string()) } },
     },
-    () => ['UTC', ...Intl.supportedValuesOf('timeZone')],
+    () => TIME_ZONES,
   );
 
   app.get('/openapi.json', { schema: { ...PUBLIC, summary: 'Read this API as OpenAPI' } }, () =>

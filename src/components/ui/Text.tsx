@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as PlainText, type TextProps } from 'react-native';
+import { containDirection } from '~/protocol/bidi';
 import { colors, type Tone } from '~/src/styles/theme';
 import { type TextVariant, typography } from '~/src/styles/typography';
 
@@ -9,16 +10,25 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
+// Any text may be a user's, stored before the server tidied such controls away.
+const contained = (child: ReactNode): ReactNode =>
+  typeof child === 'string' ? containDirection(child) : child;
+
 export function Text({
   variant = 'body',
   tone = 'text',
   center,
   style,
+  children,
   ...rest
 }: Props): ReactNode {
   // "start" is the app's starting side, so a name in Arabic lines up with the names around it.
   const look = { color: colors[tone], textAlign: center ? 'center' : 'start' } as const;
-  return <PlainText style={[typography[variant], look, style]} {...rest} />;
+  return (
+    <PlainText style={[typography[variant], look, style]} {...rest}>
+      {Children.map(children, contained)}
+    </PlainText>
+  );
 }
 
 export function Heading({ level = 1, ...rest }: Props & { level?: 1 | 2 }): ReactNode {
