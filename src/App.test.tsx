@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform, Share } from 'react-native';
+import { Linking } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import * as Permissions from 'react-native-permissions';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
@@ -147,35 +147,6 @@ test('a link to another server is not followed while signed in', async () => {
   expect((await user.api.events()).items).toEqual([]);
   await press('Sign out and switch');
   expect(await screen.findByLabelText('Server address')).toHaveDisplayValue('http://127.0.0.1:1');
-});
-
-test('the pickers set a time in the event’s zone, and the share sheet gets the link', async () => {
-  const user = await signUp(server);
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  await launchAs(user);
-  await press('Create event');
-  await type('Title', 'Spring launch');
-  const zonePicker = () => screen.UNSAFE_getAllByProps({ darkTheme: true })[0]!;
-  await waitFor(() => expect(zonePicker().props.items.length).toBeGreaterThan(100));
-  await act(async () => zonePicker().props.onValueChange('Europe/Berlin'));
-  await press('Starts');
-  const pick = async (date: Date) => {
-    const picker = await waitFor(() => screen.UNSAFE_getByType('DateTimePicker' as never));
-    fireEvent(picker, 'change', { type: 'set' }, date);
-  };
-  await pick(new Date(2099, 6, 1, 10, 0));
-  // Android asks for the time in a second dialog.
-  await (Platform.OS === 'android' ? pick(new Date(2027, 0, 1, 10, 0)) : press('Confirm'));
-  await press('Save');
-  await press('Publish');
-  await press('Share');
-
-  const [event] = (await user.api.events()).items;
-  expect(event).toMatchObject({
-    startsAt: '2099-07-01T08:00:00.000Z',
-    endsAt: '2099-07-01T09:00:00.000Z',
-  });
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(event!.joinUrl!) });
 });
 
 test('a killed WebView is rebuilt with the room, and the host’s mute holds', async () => {

@@ -66,3 +66,26 @@ test('the end moves with the start, once the start is a whole time', () => {
   expect(movedEnd(before, '2027-12-31T23:00')).toBe('2028-01-01T00:30');
   expect(movedEnd(before, '')).toBeNull();
 });
+
+test('a capacity may be typed in other digits', () => {
+  const values = { ...newEventValues(0, 'UTC'), title: 'Talk', capacity: '۲۵۰' };
+  expect(eventFormSchema().parse(values).capacity).toBe(250);
+});
+
+test('an event in a zone that the device lacks is edited in UTC, and keeps its zone', () => {
+  const event = {
+    title: 'Talk',
+    type: 'meeting',
+    capacity: 10,
+    timeZone: 'America/Founded_Tomorrow',
+    startsAt: '2027-05-01T10:00:00.000Z',
+    endsAt: '2027-05-01T11:00:00.000Z',
+  } as EventView;
+  const values = { ...eventValues(event), endsAt: '2027-05-01T12:00' };
+  expect(values.timeZone).toBe('UTC');
+  expect(changedFields(eventFormSchema(event).parse(values), event)).toEqual({
+    endsAt: '2027-05-01T12:00:00.000Z',
+  });
+  const { error } = eventFormSchema().safeParse({ ...values, timeZone: event.timeZone });
+  expect(error?.issues.map(({ path }) => path)).toEqual([['timeZone']]);
+});

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
-import { DateTime } from 'luxon';
+import type { DateTime } from 'luxon';
 import * as z from 'zod';
-import { zoneLabel } from '~/client/format/times';
+import { inZone, zoneLabel, zoneOnDevice } from '~/client/format/time-zones';
 import { fromWallTime, toWallTime } from '~/client/format/wall-time';
 import {
   type EventInput,
@@ -10,7 +10,7 @@ import {
   type EventView,
 } from '~/protocol/event';
 import { LIMITS, MINUTE } from '~/protocol/limits';
-import { compact } from '~/protocol/text';
+import { readWholeNumber } from '~/protocol/text';
 
 /** The event form as typed. Its times are a wall clock's in `timeZone`, as in 2027-03-28T10:00. */
 export interface EventFormValues {
@@ -28,7 +28,7 @@ export type EventFormOutput = z.output<typeof eventInputSchema>;
 
 export function newEventValues(now: number, timeZone: string): EventFormValues {
   const nextQuarter = (Math.floor(now / QUARTER_HOUR) + 1) * QUARTER_HOUR;
-  const start = DateTime.fromMillis(nextQuarter, { zone: timeZone });
+  const start = inZone(nextQuarter, timeZone);
   return {
     title: '',
     type: 'meeting',
@@ -40,8 +40,9 @@ export function newEventValues(now: number, timeZone: string): EventFormValues {
 }
 
 export function eventValues(event: EventView): EventFormValues {
-  const { title, type, timeZone } = event;
-  const wall = (iso: string): string => toWallTime(DateTime.fromISO(iso, { zone: timeZone }));
+  const { title, type } = event;
+  const timeZone = zoneOnDevice(event.timeZone) ?? 'UTC';
+  const wall = (iso: string): string => toWallTime(inZone(Date.parse(iso), timeZone));
   return {
     title,
     type,
@@ -66,6 +67,12 @@ export function eventFormSchema(event?: EventView): z.ZodType<EventFormOutput, E
   return z
     .custom<EventFormValues>()
     .transform((values, context): EventInput => {
+      const zoneHere = zoneOnDevice(values.timeZone);
+      if (!zoneHere) {
+        const message = t('eventForm.unknownZone');
+        context.addIssue({ code: 'custom', path: ['timeZone'], message });
+        return z.NEVER;
+      }
       const instant = (field: TimeField): string => {
         // An untouched time keeps its seconds, and its side of an hour that autumn repeats.
         if (event && saved?.[field] === values[field] && saved.timeZone === values.timeZone) {
@@ -82,9 +89,10 @@ export function eventFormSchema(event?: EventView): z.ZodType<EventFormOutput, E
       return {
         ...values,
         type: values.type as EventInput['type'],
+        timeZone: zoneHere,
         startsAt: instant('startsAt'),
         endsAt: instant('endsAt'),
-        capacity: Number(compact(values.capacity)),
+        capacity: readWholeNumber(values.capacity),
       };
     })
     .pipe(eventInputSchema);
@@ -92,8 +100,11 @@ export function eventFormSchema(event?: EventView): z.ZodType<EventFormOutput, E
 
 /** Only what the user changed, so that a save does not undo a change made on another device. */
 export function changedFields(input: EventFormOutput, event: EventView): EventPatch {
-  const names = Object.keys(eventValues(event)) as (keyof EventFormValues)[];
-  const changed = names.filter((name) => input[name] !== event[name]);
+  const opened = eventValues(event);
+  // The form shows a zone that this device lacks as another, and that is no change.
+  const before = { ...event, timeZone: opened.timeZone };
+  const names = Object.keys(opened) as (keyof EventFormValues)[];
+  const changed = names.filter((name) => input[name] !== before[name]);
   return Object.fromEntries(changed.map((name) => [name, input[name]]));
 }
 

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { DateTime, Duration } from 'luxon';
 import { DAY, HOUR, SECOND } from '~/protocol/limits';
+import { inZone, zoneLabel } from './time-zones';
 
 type Span = { startsAt: string; endsAt: string };
 
@@ -8,15 +9,32 @@ const local = (iso: string): DateTime => DateTime.fromISO(iso);
 
 export const clockTime = (iso: string): string => local(iso).toLocaleString(DateTime.TIME_SIMPLE);
 
-export function dayOf(iso: string): string {
-  const time = local(iso);
-  const year = time.hasSame(DateTime.now(), 'year') ? undefined : 'numeric';
+/** In the viewer's calendar and digits, which `time.day` and `time.year` are not. */
+function partOf(time: DateTime, part: 'day' | 'year'): string {
+  const parts = time.toLocaleParts({ [part]: 'numeric' });
+  return (
+    parts.find(({ type }) => type === part)?.value ?? time.toLocaleString({ [part]: 'numeric' })
+  );
+}
+
+const isThisYear = (time: DateTime): boolean =>
+  partOf(time, 'year') === partOf(DateTime.now(), 'year');
+
+function dayName(time: DateTime): string {
+  const year = isThisYear(time) ? undefined : 'numeric';
   return time.toLocaleString({ weekday: 'short', day: 'numeric', month: 'short', year });
 }
 
-export function ticketDate(iso: string): { month: string; day: string } {
+export const dayOf = (iso: string): string => dayName(local(iso));
+
+/** `year` is null for the present one. */
+export function ticketDate(iso: string): { month: string; day: string; year: string | null } {
   const time = local(iso);
-  return { month: time.toLocaleString({ month: 'short' }), day: String(time.day) };
+  return {
+    month: time.toLocaleString({ month: 'short' }),
+    day: partOf(time, 'day'),
+    year: isThisYear(time) ? null : partOf(time, 'year'),
+  };
 }
 
 /** In the viewer's own zone. The end names its day only when that is another one. */
@@ -25,14 +43,18 @@ export function timeSpan({ startsAt, endsAt }: Span): string {
   return `${clockTime(startsAt)} – ${sameDay ? '' : `${dayOf(endsAt)}, `}${clockTime(endsAt)}`;
 }
 
-export const zoneLabel = (timeZone: string): string => timeZone.replaceAll('_', ' ');
-
 /** The start on the event's own clock, or null when the viewer's clock reads the same. */
 export function startInEventZone(event: { startsAt: string; timeZone: string }): string | null {
-  const there = local(event.startsAt).setZone(event.timeZone);
-  if (!there.isValid || there.offset === local(event.startsAt).offset) return null;
-  const time = there.toLocaleString(DateTime.TIME_SIMPLE);
-  return t('event.startThere', { time, zone: zoneLabel(event.timeZone) });
+  const here = local(event.startsAt);
+  const there = inZone(here.toMillis(), event.timeZone);
+  if (!there.isValid || there.offset === here.offset) return null;
+  const words = {
+    time: there.toLocaleString(DateTime.TIME_SIMPLE),
+    zone: zoneLabel(event.timeZone),
+  };
+  return there.toISODate() === here.toISODate()
+    ? t('event.startThere', words)
+    : t('event.startThereOn', { ...words, day: dayName(there) });
 }
 
 export function countdown(ms: number): string {

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { zoneOnDevice } from './time-zones';
 
 const WALL = "yyyy-MM-dd'T'HH:mm";
 
@@ -8,7 +9,7 @@ export const toWallTime = (time: DateTime): string =>
 
 /** The instant at which clocks in the zone read this. Invalid when they never do. */
 export function fromWallTime(wall: string, zone: string): DateTime {
-  const time = DateTime.fromISO(wall, { zone });
+  const time = DateTime.fromISO(wall, { zone: zoneOnDevice(zone) ?? zone });
   // Luxon moves a time that summer time skips by an hour, without a word.
   return toWallTime(time) === wall.slice(0, 16) ? time : DateTime.invalid('skipped');
 }

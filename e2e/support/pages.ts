@@ -123,7 +123,7 @@ export async function roomOf(page: Page) {
 export const namesInRoom = async (page: Page) =>
   (await roomOf(page)).peers.map((peer) => peer.name).sort();
 
-/** Two taps on one spot, a finger's width apart, whatever is there by the second. */
+/** Two taps on a control that sends a change by REST, whatever is in its place by the second. */
 export async function doubleTap(control: Locator, by: 'mouse' | 'finger' = 'mouse') {
   const page = control.page();
   await control.click({ trial: true });

@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isGone } from '~/client/events/event-cache';
@@ -11,6 +10,7 @@ import {
   posterPreview,
 } from '~/client/events/event-form';
 import { offersFor } from '~/client/events/offers';
+import { deviceZone } from '~/client/format/time-zones';
 import type { EventView } from '~/protocol/event';
 import { MINUTE } from '~/protocol/limits';
 import { DEFAULT_VENUE } from '~/protocol/venue/catalog';
@@ -26,7 +26,7 @@ import { useMe } from '~/src/hooks/account/useMe';
 import { useDiscardGuard } from '~/src/hooks/forms/useDiscardGuard';
 import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useNow } from '~/src/hooks/queries/clock';
-import { useEvent, useEventCalls, useTimeZones } from '~/src/hooks/queries/events';
+import { useEvent, useEventCalls } from '~/src/hooks/queries/events';
 import { useCreation } from '~/src/hooks/useCreation';
 import { useIsWide } from '~/src/hooks/useIsWide';
 import type { ScreenProps } from '~/src/types/navigation';
@@ -48,7 +48,7 @@ function EventForm({ event, save, onSaved, onBack }: FormProps): ReactNode {
   // The form stays with the event as it was opened, whatever a refetch brings.
   const [opened] = useState(event);
   const [start] = useState(() =>
-    opened ? eventValues(opened) : newEventValues(now, DateTime.local().zoneName),
+    opened ? eventValues(opened) : newEventValues(now, deviceZone()),
   );
   const { form, submit, busy, error } = useSchemaForm(
     eventFormSchema(opened),
@@ -74,7 +74,7 @@ function EventForm({ event, save, onSaved, onBack }: FormProps): ReactNode {
         </>
       }
     >
-      <EventFields form={form} timeZones={useTimeZones()} onSubmit={submit} />
+      <EventFields form={form} onSubmit={submit} />
       <VenueLine scenarioId={opened?.scenarioId ?? DEFAULT_VENUE.id} />
       <DiscardDialog {...guard} />
     </Screen>

@@ -1,14 +1,14 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type EventFormOutput, type EventFormValues, movedEnd } from '~/client/events/event-form';
 import { issueText } from '~/client/format/failure-text';
-import { zoneLabel } from '~/client/format/times';
 import { EVENT_TYPES } from '~/protocol/event';
 import { DateTimeField } from '~/src/components/forms/DateTimeField';
 import { FormText } from '~/src/components/forms/FormText';
 import { Select } from '~/src/components/forms/Select';
+import { TimeZoneField } from '~/src/components/forms/TimeZoneField';
 import { shared } from '~/src/styles/shared';
 import { space } from '~/src/styles/theme';
 import type { InputProps } from '~/src/types/forms';
@@ -26,25 +26,15 @@ function useInput({ control }: Form, name: keyof EventFormValues): Omit<InputPro
 
 interface Props {
   form: Form;
-  timeZones: readonly string[] | undefined;
   onSubmit: () => void;
 }
 
-export function EventFields({ form, timeZones, onSubmit }: Props): ReactNode {
+export function EventFields({ form, onSubmit }: Props): ReactNode {
   const { t } = useTranslation();
   const type = useInput(form, 'type');
   const start = useInput(form, 'startsAt');
   const end = useInput(form, 'endsAt');
   const zone = useInput(form, 'timeZone');
-
-  // The device may know its zone by a name that the server's list lacks.
-  const zones = useMemo(
-    () =>
-      [...new Set([zone.value, ...(timeZones ?? [])])]
-        .sort()
-        .map((value) => ({ value, label: zoneLabel(value) })),
-    [timeZones, zone.value],
-  );
 
   // The end follows the start until the user has set it.
   const changeStart = (startsAt: string): void => {
@@ -70,12 +60,7 @@ export function EventFields({ form, timeZones, onSubmit }: Props): ReactNode {
       />
       <DateTimeField label={t('eventForm.starts')} {...start} onChange={changeStart} />
       <DateTimeField label={t('eventForm.ends')} {...end} onChange={changeEnd} />
-      <Select
-        label={t('eventForm.timeZone')}
-        hint={t('eventForm.timeZoneHint')}
-        options={zones}
-        {...zone}
-      />
+      <TimeZoneField label={t('eventForm.timeZone')} hint={t('eventForm.timeZoneHint')} {...zone} />
       <View style={styles.pair}>
         <View style={styles.type}>
           <Select

@@ -23,7 +23,7 @@ interface Props {
 /** A ticket: the date on its stub, then the title, time and host. */
 export function EventRow({ event, status, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { month, day } = ticketDate(event.startsAt);
+  const { month, day, year } = ticketDate(event.startsAt);
   const live = status === 'live';
   const host = can(event, 'event.run') ? t('home.youHost') : event.organizerName;
   return (
@@ -39,6 +39,11 @@ export function EventRow({ event, status, onPress }: Props): ReactNode {
         <Text variant="heading" tone={live ? 'house' : 'text'}>
           {day}
         </Text>
+        {year && (
+          <Text variant="caption" tone={live ? 'house' : 'quiet'}>
+            {year}
+          </Text>
+        )}
       </View>
       <View style={[styles.notch, { top: -NOTCH / 2 }]} />
       <View style={[styles.notch, { bottom: -NOTCH / 2 }]} />
@@ -52,7 +57,7 @@ export function EventRow({ event, status, onPress }: Props): ReactNode {
           {event.title}
         </Text>
         <Text variant="caption" tone="quiet" numberOfLines={2}>
-          {[timeSpan(event), host].filter(Boolean).join(' · ')}
+          {host ? t('home.timeAndHost', { span: timeSpan(event), host }) : timeSpan(event)}
         </Text>
       </View>
       <Icon name="forward" tone="quiet" size={20} />

@@ -1,17 +1,12 @@
 import { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { fromWallTime, toWallTime } from '~/client/format/wall-time';
-import { Tappable } from '~/src/components/ui/Tappable';
-import { Text } from '~/src/components/ui/Text';
-import { shared } from '~/src/styles/shared';
 import type { InputProps } from '~/src/types/forms';
-import { Chevron } from './Chevron';
-import { Field } from './Field';
+import { PickerField } from './PickerField';
 
 /** Edits a wall time. Only the picker's digits count, so the device's own zone drops out. */
-export function DateTimeField({ label, value, onChange, error, hint }: InputProps): ReactNode {
+export function DateTimeField({ value, onChange, ...field }: InputProps): ReactNode {
   const [open, setOpen] = useState(false);
   const shown = fromWallTime(value, 'utc').toLocaleString(DateTime.DATETIME_MED_WITH_WEEKDAY);
   const confirm = (date: Date): void => {
@@ -19,22 +14,8 @@ export function DateTimeField({ label, value, onChange, error, hint }: InputProp
     onChange(toWallTime(DateTime.fromJSDate(date)));
   };
   return (
-    <Field label={label} error={error} hint={hint}>
-      <Tappable
-        role="button"
-        aria-label={label}
-        aria-valuetext={shown}
-        onPress={() => setOpen(true)}
-        style={({ pressed }) => [
-          shared.field,
-          styles.button,
-          !!error && shared.invalidField,
-          pressed && shared.pressed,
-        ]}
-      >
-        <Text>{shown}</Text>
-        <Chevron />
-      </Tappable>
+    <>
+      <PickerField {...field} shown={shown} onOpen={() => setOpen(true)} />
       <DateTimePicker
         isVisible={open}
         mode="datetime"
@@ -43,8 +24,6 @@ export function DateTimeField({ label, value, onChange, error, hint }: InputProp
         onConfirm={confirm}
         onCancel={() => setOpen(false)}
       />
-    </Field>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ button: { justifyContent: 'center' } });

@@ -35,9 +35,14 @@ export function ConfirmDialog({
             {title}
           </Heading>
           <Text tone="quiet">{text}</Text>
-          <View style={styles.buttons}>
-            <Button kind="plain" label={t('common.cancel')} onPress={onCancel} />
-            <Button kind="danger" label={confirm} onPress={onConfirm} />
+          <View style={shared.wrap}>
+            <Button
+              kind="plain"
+              label={t('common.cancel')}
+              onPress={onCancel}
+              style={styles.button}
+            />
+            <Button kind="danger" label={confirm} onPress={onConfirm} style={styles.button} />
           </View>
         </View>
       </ScrollView>
@@ -72,5 +77,5 @@ const styles = StyleSheet.create({
   scrim: { backgroundColor: colors.scrim },
   middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.edge },
   dialog: { width: '100%', maxWidth: 400, borderWidth: 1, borderColor: colors.raised },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  button: { flexGrow: 1 },
 });

@@ -106,8 +106,3 @@ export function useEventCalls(): EventCalls {
     leave: (id) => cache.drop(id, api.leaveEvent),
   };
 }
-
-export function useTimeZones(): string[] | undefined {
-  const api = useApi();
-  return useQuery({ queryKey: ['timeZones'], queryFn: api.timeZones, staleTime: Infinity }).data;
-}
