@@ -64,6 +64,7 @@ export function AvatarBuilder({ onBack, onSaved, onChanged }: BuilderProps): Rea
         preview={preview}
         previewAction={
           <IconButton
+            repeatable
             icon="shuffle"
             ground="raised"
             label={t('avatar.shuffle')}

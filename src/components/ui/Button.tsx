@@ -62,19 +62,20 @@ export function Button(props: ButtonProps): ReactNode {
   );
 }
 
-interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled'> {
+interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'repeatable'> {
   icon: IconName;
   ground?: Tone;
   tone?: Tone;
 }
 
 export function IconButton(props: IconButtonProps): ReactNode {
-  const { label, onPress, disabled, icon, ground, tone } = props;
+  const { label, onPress, disabled, repeatable, icon, ground, tone } = props;
   return (
     <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={onPress}
       style={({ pressed }) => [
         styles.circle,
