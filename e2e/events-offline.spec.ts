@@ -75,6 +75,17 @@ test('the event page is never older than Home, nor Home than it', async ({ devic
   await expect(button(page, /Third title/)).toBeVisible();
 });
 
+test('a relaunch asks again, however fresh the stored event is', async ({ device, meeting }) => {
+  const { event, host, guest } = await meeting();
+  const page = await device({ user: guest });
+  await page.goto(`/events/${event.id}`);
+  await expect.poll(() => stored(page)).toContain(event.title);
+  await host.api.updateEvent(event.id, { title: 'Second title' });
+  await page.clock.setFixedTime(JSON.parse(await stored(page)).timestamp);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Second title' })).toBeVisible();
+});
+
 test('the app starts over a cache that 0.1.0 stored', async ({ device, meeting }) => {
   const { event, guest } = await meeting();
   const { doorsClosed, ...old } = { ...event, title: 'As 0.1.0 knew it' };

@@ -30,13 +30,20 @@ export function createQueryCache(): QueryClient {
   return queries;
 }
 
-/** The next launch finds out for itself what fails. */
-function withoutErrors({ clientState, ...client }: PersistedClient): PersistedClient {
+/** The next launch asks again, however soon it comes, and finds out for itself what fails. */
+const OUTDATED = {
+  isInvalidated: true,
+  status: 'success',
+  error: null,
+  fetchFailureReason: null,
+} as const;
+
+function serialize({ clientState, ...client }: PersistedClient): string {
   const queries = clientState.queries.map((query) => ({
     ...query,
-    state: { ...query.state, status: 'success' as const, error: null, fetchFailureReason: null },
+    state: { ...query.state, ...OUTDATED },
   }));
-  return { ...client, clientState: { ...clientState, queries } };
+  return JSON.stringify({ ...client, clientState: { ...clientState, queries } });
 }
 
 export const persistOptions = {
@@ -44,7 +51,7 @@ export const persistOptions = {
     storage,
     key: userKey('cache'),
     throttleTime: 250,
-    serialize: (client) => JSON.stringify(withoutErrors(client)),
+    serialize,
   }),
   maxAge: 14 * DAY,
   buster: STORED_SHAPE,
