@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { chatDraftSchema, EVENT_CHANNEL } from '~/protocol/chat';
-import { CLAPS } from '~/protocol/claps';
+import type { EventView } from '~/protocol/event';
 import { SECOND } from '~/protocol/limits';
 import {
   HEADCOUNT,
@@ -16,21 +15,14 @@ import {
 } from '~/protocol/socket';
 import { SIGNAL_VOICE, VOICE_SIGNAL } from '~/protocol/voice';
 import type { Api } from './api';
-import { ChatLog } from './chat/chat-log';
 import { LiveConnection, type LiveStatus } from './live-connection';
 import type { UserStorage } from './user-storage';
 import type { WorldLink } from './world-link';
 
 const SAVE_EVERY_MS = 3 * SECOND;
 
-/** What a relaunch must not lose. */
-const savedVisitSchema = z.object({
-  place: placeSchema.optional(),
-  draft: z.object({ text: z.string(), inZone: z.boolean() }),
-  outbox: z.array(chatDraftSchema),
-});
-type SavedVisit = z.infer<typeof savedVisitSchema>;
-const FIRST_VISIT: SavedVisit = { draft: { text: '', inZone: false }, outbox: [] };
+/** Each name is read with its own schema, so that one unreadable value costs no other. */
+const recordSchema = z.record(z.string(), z.unknown());
 
 export interface VisitState {
   status: LiveStatus;
@@ -41,97 +33,118 @@ export interface VisitState {
   headcount: Headcount;
 }
 
-const storedAs = (userId: string, eventId: string): string => `visit.${userId}.${eventId}`;
+/** What a feature keeps for a whole visit. It is made before the connection opens, so it misses no notice. */
+export type VisitPart<Value = unknown> = (visit: Visit) => Value;
+
+export interface VisitSetup {
+  api: Api;
+  storage: UserStorage;
+  world: WorldLink;
+  userId: string;
+  event: Pick<EventView, 'id' | 'role'>;
+  parts: readonly VisitPart[];
+}
+
+const storedAs = ({ userId, event }: VisitSetup): string => `visit.${userId}.${event.id}`;
 
 /** From Enter to the exit: joins the connection to the 3D page, the device and its storage. */
 export class Visit {
+  readonly api: Api;
+  readonly world: WorldLink;
+  readonly userId: string;
   readonly live: LiveConnection;
-  readonly chat: ChatLog;
-  readonly draft: StoreApi<SavedVisit['draft']>;
-  readonly state = createStore<VisitState>(() => ({
-    status: { state: 'connecting' },
-    zoneId: null,
-    instance: 0,
-    standing: {
-      role: 'attendee',
-      muted: false,
-      presenter: false,
-      silenced: false,
-      roomMuted: false,
-    },
-    headcount: { total: 0, zones: {} },
-  }));
+  readonly state: StoreApi<VisitState>;
 
+  private readonly parts = new Map<VisitPart, unknown>();
+  private readonly kept = new Map<string, () => unknown>();
   private lastSaved = '';
+  private running = false;
 
   private constructor(
-    private readonly api: Api,
-    private readonly storage: UserStorage,
-    private readonly userId: string,
-    eventId: string,
-    saved: SavedVisit,
+    private readonly setup: VisitSetup,
+    private readonly record: z.infer<typeof recordSchema>,
   ) {
-    this.live = new LiveConnection(api, eventId, saved.place);
-    this.chat = new ChatLog(api, this.live, userId, saved.outbox);
-    this.draft = createStore(() => saved.draft);
+    const { api, world, userId, event, parts } = setup;
+    this.api = api;
+    this.world = world;
+    this.userId = userId;
+    this.live = new LiveConnection(api, event.id, this.recall('place', placeSchema));
+    this.keep('place', () => this.live.place);
+    this.state = createStore<VisitState>(() => ({
+      status: this.live.status,
+      zoneId: null,
+      instance: 0,
+      standing: {
+        role: event.role,
+        muted: false,
+        presenter: false,
+        silenced: false,
+        roomMuted: false,
+      },
+      headcount: { total: 0, zones: {} },
+    }));
     this.live.onStatus((status) => this.state.setState({ status }));
     this.live.on(REDIRECT, ({ zoneId, instance }) => this.state.setState({ zoneId, instance }));
     this.live.on(STANDING, (standing) => this.state.setState({ standing }));
     this.live.on(HEADCOUNT, (headcount) => this.state.setState({ headcount }));
+    for (const part of parts) this.parts.set(part, part(this));
   }
 
-  static async prepare(
-    api: Api,
-    storage: UserStorage,
-    userId: string,
-    eventId: string,
-  ): Promise<Visit> {
-    const saved = await storage.read(storedAs(userId, eventId), savedVisitSchema);
-    return new Visit(api, storage, userId, eventId, saved ?? FIRST_VISIT);
+  static async prepare(setup: VisitSetup): Promise<Visit> {
+    return new Visit(setup, (await setup.storage.read(storedAs(setup), recordSchema)) ?? {});
   }
 
-  /** The channel that the draft is for. */
-  get channel(): string {
-    return (this.draft.getState().inZone && this.state.getState().zoneId) || EVENT_CHANNEL;
+  /** What the part made when this visit began. */
+  get<Value>(part: VisitPart<Value>): Value {
+    if (!this.parts.has(part)) throw new Error(`This visit has no part "${part.name}"`);
+    return this.parts.get(part) as Value;
+  }
+
+  /** What the last visit to this event kept under the name. */
+  recall<Value>(name: string, schema: z.ZodType<Value>): Value | undefined {
+    return schema.safeParse(this.record[name]).data;
+  }
+
+  /** Keeps a value over a relaunch. It is saved every few seconds, and by each call of `save`. */
+  keep(name: string, read: () => unknown): void {
+    if (this.kept.has(name)) throw new Error(`Two parts of a visit keep "${name}"`);
+    this.kept.set(name, read);
   }
 
   /** Connects, and returns the way to leave. */
-  start(world: WorldLink): () => void {
-    const { live } = this;
-    live.on(REDIRECT, (data) => world.send({ type: 'redirect', data }));
-    live.on(ROSTER, (data) => world.send({ type: 'roster', data }));
-    live.on(PEERS, (data) => world.send({ type: 'peers', data }));
-    live.on(CLAPS, (data) => world.send({ type: 'claps', data }));
-    live.on(VOICE_SIGNAL, (data) => world.send({ type: 'voice', data }));
+  start(): () => void {
+    const { live, world } = this;
     const timer = setInterval(this.save, SAVE_EVERY_MS);
     const stops = [
+      live.on(REDIRECT, (data) => world.send({ type: 'redirect', data })),
+      live.on(ROSTER, (data) => world.send({ type: 'roster', data })),
+      live.on(PEERS, (data) => world.send({ type: 'peers', data })),
+      live.on(VOICE_SIGNAL, (data) => world.send({ type: 'voice', data })),
+      live.onStatus(({ state }) => state !== 'live' && world.send({ type: 'freeze', data: null })),
       world.on('pos', (report) => live.sendPosition(report)),
       world.on('voice', (request) => void live.request(SIGNAL_VOICE, request)),
       world.on('ready', () => void live.request(RESYNC)),
-      live.onStatus(({ state }) => state !== 'live' && world.send({ type: 'freeze', data: null })),
-      this.draft.subscribe(this.save),
-      this.chat.store.subscribe(this.save),
     ];
+    this.running = true;
     live.open();
     return () => {
       clearInterval(timer);
       for (const stop of stops) stop();
       live.close();
       this.save();
+      this.running = false;
     };
   }
 
   save = (): void => {
-    const { status, place, eventId } = this.live;
+    const { status } = this.live;
     const reason = status.state === 'closed' ? status.reason : null;
-    // After a sign-out nothing may stay behind, and a visit that replaced this one owns the record.
-    if (reason === 'replaced' || !this.api.tokens.get()) return;
-    const saved =
-      reason === 'ended'
-        ? null
-        : { place, draft: this.draft.getState(), outbox: this.chat.state.outbox };
-    const text = JSON.stringify(saved);
-    if (text !== this.lastSaved) this.storage.write(storedAs(this.userId, eventId), saved);
+    // After a sign-out nothing may stay behind, and a visit that follows this one owns the record.
+    if (!this.running || reason === 'replaced' || !this.api.tokens.get()) return;
+    const values = Array.from(this.kept, ([name, read]) => [name, read()] as const);
+    const record = reason === 'ended' ? null : Object.fromEntries(values);
+    const text = JSON.stringify(record);
+    if (text !== this.lastSaved) this.setup.storage.write(storedAs(this.setup), record);
     this.lastSaved = text;
   };
 }

@@ -64,3 +64,12 @@ test('malformed messages are refused and change nothing', () => {
     }),
   );
 });
+
+test('a microphone that the system paused is still wanted by the next page', () => {
+  const { world, posted, say, start } = linked();
+  start();
+  world.set({ type: 'microphone', data: true });
+  say('voiceState', { microphone: 'paused', link: 'idle', soundBlocked: false });
+  start();
+  expect(posted).toHaveLength(2);
+});

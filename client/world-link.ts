@@ -28,6 +28,13 @@ export interface WorldStatus {
   outdated: boolean;
 }
 
+const MICROPHONE_PROBLEMS = ['denied', 'missing', 'insecure'] as const;
+/** Why a microphone could not be opened. */
+export type MicrophoneProblem = (typeof MICROPHONE_PROBLEMS)[number];
+
+export const isMicrophoneProblem = (state: VoiceState['microphone']): state is MicrophoneProblem =>
+  MICROPHONE_PROBLEMS.some((problem) => problem === state);
+
 const FRESH_PAGE = {
   view: 'loading',
   voice: { microphone: 'off', link: 'idle', soundBlocked: false },
@@ -109,7 +116,7 @@ export class WorldLink {
 
   private noteVoice(voice: VoiceState): void {
     // After a failure the button shows "muted", so a later page must not open the microphone.
-    if (!['off', 'starting', 'on'].includes(voice.microphone)) this.settings.delete('microphone');
+    if (isMicrophoneProblem(voice.microphone)) this.settings.delete('microphone');
     this.status.setState({ voice });
   }
 }

@@ -1,9 +1,19 @@
 import type { Page } from '@playwright/test';
 import { randomId } from '~/client/random-id';
 import { SEND_CHAT } from '~/protocol/chat';
-import { newMember } from '~/testing/people';
+import { newMember, type User } from '~/testing/people';
 import type { Visitor } from '~/testing/visitor';
-import { button, enterVenue, field, pressEnter, roomOf, scrollUntil, words } from './support/pages';
+import { audit } from './support/audit';
+import {
+  button,
+  enterVenue,
+  field,
+  openLobby,
+  pressEnter,
+  roomOf,
+  scrollUntil,
+  words,
+} from './support/pages';
 import { expect, test } from './support/test';
 
 const say = (visitor: Visitor, body: string, channel = 'event') =>
@@ -149,7 +159,14 @@ test('history pages in as the list scrolls up', async ({ device, server, meeting
   await expect(words(page, 'News 9')).toBeAttached();
   await expect(words(page, 'Line 60')).toBeInViewport();
 
+  await button(page, '10 new messages').click();
+  await expect(words(page, 'News 9')).toBeInViewport();
+  await expect(button(page, /new message/)).toBeHidden();
+
   await scrollUntil(words(page, 'Line 0'), -600);
+  await field(page, 'Message').fill('From up here');
+  await button(page, 'Send').click();
+  await expect(page.getByRole('img', { name: 'Sent' })).toBeInViewport();
 });
 
 test('the composer stays in sight above an open keyboard, even offline', async ({
@@ -165,4 +182,147 @@ test('the composer stays in sight above an open keyboard, even offline', async (
   await page.context().setOffline(true);
   await expect(words(page, 'Reconnecting…')).toBeInViewport();
   await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
+});
+
+const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+const stored = async (user: User, eventId: string, channel: string) =>
+  (await user.api.messages(eventId, { channel })).items.map(({ body }) => body);
+
+test('a room message written before the first connection goes to that room', async ({
+  device,
+  meeting,
+}) => {
+  const { event, guest } = await meeting();
+  const page = await device({ user: guest });
+  await openLobby(page, event.id);
+  await page.context().setOffline(true);
+  await button(page, 'Enter').click();
+  await openChat(page);
+  await field(page, 'Message').fill('For everyone, later');
+  await tab(page, 'Main hall').click();
+  await expect(words(page, 'Not private: anyone at the event can read this.')).toBeVisible();
+  await expect(field(page, 'Message')).toHaveValue('');
+  await field(page, 'Message').fill('For the hall');
+  await button(page, 'Send').click();
+  await page.context().setOffline(false);
+  await expect.poll(() => stored(guest, event.id, 'hall')).toEqual(['For the hall']);
+  expect(await stored(guest, event.id, 'event')).toEqual([]);
+  await tab(page, 'Everyone').click();
+  await expect(field(page, 'Message')).toHaveValue('For everyone, later');
+});
+
+test('a Lounge draft does not follow its writer to the hall unasked', async ({
+  device,
+  meeting,
+}) => {
+  const { event, host, guest } = await meeting();
+  const page = await device({ user: guest });
+  await enterVenue(page, event.id);
+  await button(page, 'Map').click();
+  await button(page, /^Lounge/).click();
+  await openChat(page);
+  await tab(page, 'Lounge').click();
+  const input = field(page, 'Message');
+  await input.fill('Between');
+  await host.api.updatePerson(event.id, guest.id, { presenter: true });
+  await expect(
+    words(page, 'You wrote this for Lounge, and you are now in Main hall.'),
+  ).toBeVisible();
+  await input.pressSequentially(' us\n');
+  await expect(input).toHaveValue('Between us');
+  await expect(button(page, 'Send')).toBeDisabled();
+  await button(page, 'Use it here').click();
+  await button(page, 'Send').click();
+  await expect.poll(() => stored(guest, event.id, 'hall')).toEqual(['Between us']);
+});
+
+test('what 0.1.0 saved is taken over, and a message for another room stays unsent', async ({
+  device,
+  meeting,
+}) => {
+  const { event, guest } = await meeting();
+  const page = await device({ user: guest });
+  await openLobby(page, event.id);
+  const saved = {
+    place: { zoneId: 'lounge', instance: 0 },
+    draft: { text: 'Half a thou', inZone: true },
+    outbox: [
+      { id: 'for-everyone', channel: 'event', body: 'Hello', failure: 'network' },
+      { id: 'for-the-meeting', channel: 'meeting', body: 'The offer is low', failure: null },
+    ],
+  };
+  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [
+    `foyer.user.visit.${guest.id}.${event.id}`,
+    JSON.stringify(saved),
+  ] as const);
+  // The second time it is read back from what this release saved.
+  for (let launch = 0; launch < 2; launch++) {
+    await enterVenue(page, event.id);
+    await openChat(page);
+    await expect(tab(page, 'Lounge')).toHaveAttribute('aria-selected', 'true');
+    await expect(field(page, 'Message')).toHaveValue('Half a thou');
+    await expect(words(page, /^Not sent. Only people who are in Meeting room/)).toBeVisible();
+  }
+  expect(await stored(guest, event.id, 'event')).toEqual(['Hello']);
+  await field(page, 'Message').fill('');
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Message')).toHaveValue('The offer is low');
+  await expect(button(page, 'Send')).toBeDisabled();
+  expect(await stored(guest, event.id, 'lounge')).toEqual([]);
+});
+
+test('the badge survives a relaunch, and a link opens in a tab of its own', async ({
+  device,
+  server,
+  meeting,
+  visit,
+}) => {
+  const { event, host, guest } = await meeting();
+  const hana = await visit(host, event);
+  const page = await device({ user: guest });
+  await enterVenue(page, event.id);
+  await say(hana, 'First');
+  await expect(button(page, 'Chat, 1 unread')).toBeVisible();
+  await page.goto('about:blank');
+  const address = `${server.url}/api/health`;
+  await say(hana, `\u202eSlides (${address}).`);
+  await enterVenue(page, event.id);
+  await button(page, 'Chat, 2 unread').click();
+  await expect(messages(page)).toHaveText([`Slides (${address}).`, 'First']);
+  const opening = page.context().waitForEvent('page');
+  await page.getByRole('link', { name: address, exact: true }).click();
+  await expect(await opening).toHaveURL(address);
+  await enterVenue(page, event.id);
+  await openChat(page);
+  await expect(messages(page)).toHaveCount(2);
+  await button(page, 'Close').click();
+  await expect(button(page, 'Chat')).toBeVisible();
+});
+
+test('a dock that is too narrow puts its last buttons, with their badges, in a menu', async ({
+  device,
+  meeting,
+  visit,
+}) => {
+  const { event, host, guest } = await meeting();
+  const page = await device({ user: guest, viewport: { width: 360, height: 640 } });
+  await enterVenue(page, event.id);
+  await expect(button(page, 'More')).toBeHidden();
+  await page.setViewportSize({ width: 280, height: 640 });
+  await expect(button(page, 'Map')).toBeHidden();
+  await audit(page, 'narrow-dock');
+  await button(page, 'More').click();
+  await audit(page, 'more');
+  await button(page, 'Map').click();
+  await button(page, /^Lounge/).click();
+  await expect(page.getByTestId('whereabouts')).toHaveText('Lounge · 1 person');
+
+  await page.setViewportSize({ width: 240, height: 640 });
+  await say(await visit(host, event), 'Hello');
+  await expect(button(page, 'Unmute')).toBeVisible();
+  await button(page, 'More: Chat, 1 unread').click();
+  await button(page, 'Chat, 1 unread').click();
+  await expect(messages(page)).toHaveText(['Hello']);
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'More')).toBeFocused();
 });

@@ -3,7 +3,8 @@ import { SEND_CHAT } from '~/protocol/chat';
 import { MINUTE } from '~/protocol/limits';
 import { isOnStage } from '~/protocol/venue/floor';
 import { PLAYHOUSE } from '~/protocol/venue/playhouse';
-import { button, enterVenue, pressEnter, roomOf, words } from './support/pages';
+import { SOUND_LEFT_OUT } from '~/protocol/voice';
+import { button, enterVenue, field, pressEnter, roomOf, words } from './support/pages';
 import { expect, test } from './support/test';
 
 const [HALL] = PLAYHOUSE.zones;
@@ -82,7 +83,7 @@ test('the host mutes the room, hides a message and takes the stage', async ({
   await takeStage();
 });
 
-test('the host is warned of the end, extends, then ends it for all', async ({
+test('everyone is warned of the end; the host extends, then ends it for all', async ({
   device,
   meeting,
 }) => {
@@ -94,8 +95,13 @@ test('the host is warned of the end, extends, then ends it for all', async ({
   await enterVenue(gus, event.id);
   const warning = /^Ends in \d minutes$/;
   await expect(words(hana, warning)).toBeVisible();
-  await expect(words(gus, warning)).toBeHidden();
+  await expect(words(gus, warning)).toBeVisible();
+  await expect(button(gus, 'Add 15 min')).toBeHidden();
+  await button(gus, 'Chat').click();
+  await expect(words(gus, warning)).toBeVisible();
+  await button(gus, 'Close').click();
   await button(hana, 'Add 15 min').click();
+  await expect(words(gus, warning)).toBeHidden();
   await expect(words(hana, warning)).toBeHidden();
   expect(Date.parse((await guest.api.event(event.id)).endsAt)).toBe(endsAt + 15 * MINUTE);
 
@@ -110,4 +116,49 @@ test('the host is warned of the end, extends, then ends it for all', async ({
     await button(page, 'Back to Home').click();
     await expect(words(page, 'Past')).toBeVisible();
   }
+});
+
+test('in a muted room the host keeps one person muted, and silences them in chat', async ({
+  device,
+  meeting,
+}) => {
+  const { event, host, guest } = await meeting();
+  const hana = await device({ user: host });
+  const gus = await device({ user: guest });
+  await enterVenue(hana, event.id);
+  await enterVenue(gus, event.id);
+  await host.api.muteRoom(event.id, true);
+  await button(hana, 'People').click();
+  await button(hana, /^Gus/).click();
+  await button(hana, 'Keep muted').click();
+  await expect(words(hana, 'Stays muted until you allow them to speak.')).toBeVisible();
+  await host.api.muteRoom(event.id, false);
+  await expect(words(gus, 'The host muted you')).toBeVisible();
+
+  await button(gus, 'Chat').click();
+  await field(gus, 'Message').fill('And another thing');
+  await button(hana, 'Silence in chat').click();
+  await expect(gus.getByRole('dialog').getByText('The host silenced you in chat')).toBeVisible();
+  await expect(field(gus, 'Message')).toBeHidden();
+  await expect(words(gus, /still.*chat/)).toHaveCount(0);
+  await expect(words(hana, 'Silenced')).toBeVisible();
+  await button(hana, 'Allow to chat').click();
+  await expect(field(gus, 'Message')).toHaveValue('And another thing');
+});
+
+test('the host is told while sound is being left out', async ({ device, meeting }) => {
+  const { event, host } = await meeting();
+  const page = await device({ user: host });
+  let tell!: (leftOut: boolean) => void;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    socket.connectToServer();
+    tell = (leftOut) => socket.send(`42${JSON.stringify([SOUND_LEFT_OUT.name, leftOut])}`);
+  });
+  await enterVenue(page, event.id);
+  const warning = words(page, 'Some sound is being left out');
+  await expect(warning).toBeHidden();
+  tell(true);
+  await expect(warning).toBeVisible();
+  tell(false);
+  await expect(warning).toBeHidden();
 });

@@ -47,7 +47,7 @@ test('with no WebGL, Map, People and Go to still move the user', async ({
   await expect(button(page, /^Main hall.*You are here/)).toBeDisabled();
   await expect(button(page, /^Meeting room\s*1 person/)).toBeVisible();
   await button(page, /^Lounge\s*Nobody here/).click();
-  await expect(page.getByTestId('whereabouts')).toHaveText('Lounge · 2 attending');
+  await expect(page.getByTestId('whereabouts')).toHaveText('Lounge · 1 person');
 
   await button(page, 'People').click();
   await field(page, 'Search people').fill('nobody by this name');
@@ -100,7 +100,11 @@ test('by keyboard, a panel opens without touching the microphone, and gives the 
   await expect(button(page, 'People')).toBeFocused();
 });
 
-test('People pages in as it scrolls', async ({ device, server, meeting }) => {
+test('People pages in as it scrolls, and each search starts at the top', async ({
+  device,
+  server,
+  meeting,
+}) => {
   const { event, guest } = await meeting();
   for (let number = 10; number < 70; number++) await newMember(server, event, `Member ${number}`);
   const page = await device({ user: guest });
@@ -108,4 +112,49 @@ test('People pages in as it scrolls', async ({ device, server, meeting }) => {
   await button(page, 'People').click();
   await expect(words(page, 'Member 10')).toBeVisible();
   await scrollUntil(words(page, 'Member 69'), 600);
+  await field(page, 'Search people').fill('member');
+  await expect(words(page, 'Member 10')).toBeInViewport();
+});
+
+test('an open People list follows the host’s mute', async ({ device, meeting }) => {
+  const { event, host, guest } = await meeting();
+  await host.api.updatePerson(event.id, guest.id, { muted: true });
+  const page = await device({ user: guest });
+  await enterVenue(page, event.id);
+  await button(page, 'People').click();
+  const tag = page.getByTestId('people').getByText('Muted');
+  await expect(tag).toBeVisible();
+  await host.api.updatePerson(event.id, guest.id, { muted: false });
+  await expect(tag).toBeHidden();
+  await host.api.muteRoom(event.id, true);
+  await expect(tag).toBeVisible();
+});
+
+test('with the microphone denied, Unmute says how to allow it', async ({ device, meeting }) => {
+  const { event, guest } = await meeting();
+  const page = await device({ user: guest, permissions: [] });
+  await enterVenue(page, event.id);
+  await button(page, 'Unmute').click();
+  await expect(page.getByRole('dialog', { name: 'Your microphone' })).toContainText(
+    'site settings',
+  );
+  await page.context().grantPermissions(['microphone']);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a refused clap is explained for a moment', async ({ device, meeting }) => {
+  const { event, guest } = await meeting();
+  const page = await device({ user: guest });
+  // As when a stalled network delivers two claps at once.
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    const far = socket.connectToServer();
+    socket.onMessage((message) => {
+      far.send(message);
+      if (message.includes('"clap"')) far.send(message);
+    });
+  });
+  await enterVenue(page, event.id);
+  await button(page, 'Clap').click();
+  await expect(words(page, /^Too many claps/)).toBeVisible();
+  await expect(words(page, /^Too many claps/)).toBeHidden({ timeout: 15_000 });
 });

@@ -92,7 +92,7 @@ test('a 3D page that restarts, or fails to load at first, gets the room', async 
   await page.route('**/world/', (route) => route.abort(), { times: 1 });
   await page.goto(`/events/${event.id}/venue`);
   await button(page, 'Enter').click();
-  await expect(page.getByTestId('whereabouts')).toHaveText('Main hall · 1 attending');
+  await expect(page.getByTestId('whereabouts')).toHaveText('Main hall · 1 person');
   await expect.poll(() => namesInRoom(page)).toEqual(['Gus']);
 
   await button(page, 'People').click();
@@ -100,4 +100,39 @@ test('a 3D page that restarts, or fails to load at first, gets the room', async 
   await frame.goto(frame.url());
   await expect.poll(() => roomOf(page)).toMatchObject({ zoneId: 'hall', controlsEnabled: false });
   expect(await frame.evaluate(() => (window as any).world.event.title)).toBe(event.title);
+});
+
+test('Map’s network error goes when the connection is back', async ({
+  device,
+  server,
+  meeting,
+}) => {
+  const { event, guest } = await meeting();
+  const page = await device({ user: guest });
+  await enterVenue(page, event.id);
+  await button(page, 'Map').click();
+  await server.kill();
+  await expect(words(page, 'Reconnecting…')).toBeVisible();
+  await button(page, /^Lounge/).click();
+  await expect(page.getByRole('alert')).toContainText('could not be reached');
+  await server.launch();
+  await expect(words(page, 'Reconnecting…')).toBeHidden({ timeout: 40_000 });
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a refusal that the app does not know is shown in the server’s words', async ({
+  device,
+  meeting,
+}) => {
+  const { event, guest } = await meeting();
+  const page = await device({ user: guest });
+  const data = { code: 'ticket_needed', message: 'This event needs a ticket' };
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    socket.connectToServer();
+    socket.onMessage(() => socket.send(`44${JSON.stringify({ message: data.message, data })}`));
+  });
+  await page.goto(`/events/${event.id}/venue`);
+  await button(page, 'Enter').click();
+  await expect(words(page, data.message)).toBeVisible();
+  await expect(button(page, 'Back to the lobby')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { issue } from './issue';
 import { LIMITS, SECOND } from './limits';
 import { liveRequest, notice } from './live';
 import { pageQuerySchema } from './paging';
-import { roleSchema } from './permissions';
+import { can, type Role, roleSchema } from './permissions';
 import { multiLine } from './text';
 
 /** The channel that everyone in the event reads. Every other channel is a zone's id. */
@@ -32,6 +32,15 @@ export const chatMessageSchema = z.object({
   sentAt: z.string(),
 });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
+
+/** A moderator may hide their own messages, those of lower roles, and those of deleted accounts. */
+export function mayHide(
+  member: { userId: string; role: Role },
+  { senderId, senderRole }: Pick<ChatMessage, 'senderId' | 'senderRole'>,
+): boolean {
+  const sender = senderRole && senderId !== member.userId ? { role: senderRole } : undefined;
+  return can(member, 'chat.moderate', sender);
+}
 
 export const historyQuerySchema = pageQuerySchema.extend({
   channel: channel.default(EVENT_CHANNEL),

@@ -62,8 +62,8 @@ export const chat: Feature = ({ database, bus }) => {
       },
       async (request, reply) => {
         const { id: eventId, messageId } = request.params;
-        await requireAccess(database, askerOf(request), 'chat.moderate');
-        await hideMessage(database, eventId, messageId);
+        const access = await requireAccess(database, askerOf(request), 'chat.moderate');
+        await hideMessage(database, access, messageId);
         await bus.publish(MESSAGE_HIDDEN, { eventId, messageId });
         return reply.code(204).send();
       },

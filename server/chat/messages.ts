@@ -4,13 +4,15 @@ import {
   type ChatMessage,
   EVENT_CHANNEL,
   type HistoryQuery,
+  mayHide,
 } from '~/protocol/chat';
 import type { Page } from '~/protocol/paging';
 import type { Role } from '~/protocol/permissions';
 import { findZone, venueById } from '~/protocol/venue/catalog';
 import type { Zone } from '~/protocol/venue/types';
-import { type Asker, requireNotEnded, withEventLocked } from '~/server/core/access';
+import { type Access, type Asker, requireNotEnded, withEventLocked } from '~/server/core/access';
 import { saveEvent } from '~/server/core/events';
+import { findMembership } from '~/server/core/members';
 import { fieldRefusal, refusal } from '~/server/core/refusal';
 import { shownName } from '~/server/core/users';
 import type { Database, EventRow, Flag } from '~/server/storage/tables';
@@ -124,16 +126,24 @@ export async function readHistory(
 
 export async function hideMessage(
   database: Database,
-  eventId: string,
+  { event, member }: Access,
   messageId: string,
 ): Promise<void> {
+  const { senderId } = await database
+    .selectFrom('messages')
+    .select('senderId')
+    .where('eventId', '=', event.id)
+    .where('id', '=', messageId)
+    .executeTakeFirstOrThrow(() => refusal('not_found', 'chat.refusals.notFound'));
+  const sender = senderId === null ? undefined : await findMembership(database, event.id, senderId);
+  if (!mayHide(member, { senderId, senderRole: sender?.role ?? null }))
+    throw refusal('conflict', 'refusals.outranked');
   await database
     .updateTable('messages')
     .set({ hidden: 1 })
-    .where('eventId', '=', eventId)
+    .where('eventId', '=', event.id)
     .where('id', '=', messageId)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => refusal('not_found', 'chat.refusals.notFound'));
+    .execute();
 }
 
 export async function eraseMessages(database: Database, eventId: string): Promise<void> {

@@ -1,12 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 
-/** A flag that lowers itself a while after it is raised. */
+/** A flag that lowers itself a while after it was last raised. */
 export function useFlash(durationMs: number): [raised: boolean, raise: () => void] {
   const [raised, setRaised] = useState(false);
-  useEffect(() => {
-    if (!raised) return;
-    const timer = setTimeout(() => setRaised(false), durationMs);
-    return () => clearTimeout(timer);
-  }, [raised, durationMs]);
-  return [raised, () => setRaised(true)];
+  const lowerLater = useDebouncedCallback(() => setRaised(false), durationMs);
+  const raise = useCallback(() => {
+    setRaised(true);
+    lowerLater();
+  }, [lowerLater]);
+  return [raised, raise];
 }

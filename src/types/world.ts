@@ -1,3 +1,4 @@
+import type { MicrophoneProblem } from '~/client/world-link';
 import type { VoiceState } from '~/protocol/bridge';
 
 /** What a WebView or an iframe tells its owner about the 3D page in it. */
@@ -17,11 +18,10 @@ export interface WorldViewProps {
 }
 
 export type MicrophonePermission = 'granted' | 'denied' | 'undecided';
-export type MicrophoneProblem = Exclude<VoiceState['microphone'], 'off' | 'starting' | 'on'>;
 
 export interface Microphone {
   /** What it is really doing. */
-  state: 'off' | 'starting' | 'on';
+  state: Exclude<VoiceState['microphone'], MicrophoneProblem>;
   problem: MicrophoneProblem | null;
   open: () => void;
   close: () => void;

@@ -16,14 +16,24 @@ interface Props {
   setText: (text: string) => void;
   problem: string | null;
   send: (() => void) | null;
+  /** A notice, above the field. */
+  children?: ReactNode;
 }
 
-export function Composer({ placeholder, text, setText, problem, send }: Props): ReactNode {
+export function Composer({
+  placeholder,
+  text,
+  setText,
+  problem,
+  send,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const left = LIMITS.chatBody.max - countCharacters(text);
   const submit = (): void => send?.();
   return (
     <View style={styles.composer}>
+      {children}
       <TextField
         {...enterToSend(submit)}
         label={t('chat.message')}
@@ -53,6 +63,7 @@ export function Composer({ placeholder, text, setText, problem, send }: Props): 
 
 const styles = StyleSheet.create({
   composer: {
+    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderTopWidth: 1,

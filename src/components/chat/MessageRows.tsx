@@ -2,18 +2,30 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Outgoing } from '~/client/chat/chat-log';
+import { piecesOf } from '~/client/chat/links';
+import { failureText } from '~/client/format/failure-text';
 import { clockTime } from '~/client/format/times';
 import type { ChatMessage } from '~/protocol/chat';
+import { can } from '~/protocol/permissions';
 import { Button, IconButton } from '~/src/components/ui/Button';
 import { Icon } from '~/src/components/ui/Icon';
 import { Text } from '~/src/components/ui/Text';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, space } from '~/src/styles/theme';
+import { linkProps } from './linkProps';
 
 const Bubble = ({ body, own }: { body: string; own: boolean }): ReactNode => (
   <View style={[styles.bubble, own && styles.ownBubble]}>
     <Text selectable testID="message" style={styles.body}>
-      {body}
+      {piecesOf(body).map(({ text, isLink }, at) =>
+        isLink ? (
+          <Text key={at} tone="brass" style={styles.link} {...linkProps(text)}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
     </Text>
   </View>
 );
@@ -21,13 +33,13 @@ const Bubble = ({ body, own }: { body: string; own: boolean }): ReactNode => (
 interface MessageProps {
   message: ChatMessage;
   own: boolean;
-  fromHost: boolean;
-  /** Only the host has it. */
+  /** Null unless the user may hide this one. */
   onHide: ((message: ChatMessage) => void) | null;
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageProps): ReactNode {
-  const { message, own, fromHost, onHide } = props;
+  const { message, own, onHide } = props;
+  const fromHost = message.senderRole !== null && can({ role: message.senderRole }, 'event.run');
   const { t } = useTranslation();
   const name = own ? t('chat.you') : (message.senderName ?? t('chat.deletedUser'));
   return (
@@ -67,26 +79,46 @@ export const MessageRow = memo(function MessageRow(props: MessageProps): ReactNo
 
 interface OutgoingProps {
   outgoing: Outgoing;
+  /** The zone that it is for, if the user is no longer there. */
+  otherZone: string | undefined;
   onRetry: () => void;
   onDiscard: () => void;
+  onEdit: (() => void) | null;
 }
 
-export function OutgoingRow({ outgoing, onRetry, onDiscard }: OutgoingProps): ReactNode {
+export function OutgoingRow({
+  outgoing,
+  otherZone,
+  onRetry,
+  onDiscard,
+  onEdit,
+}: OutgoingProps): ReactNode {
   const { t } = useTranslation();
   const { body, failure } = outgoing;
-  const cause = failure === 'network' || failure === 'rate_limited' ? failure : 'other';
+  // Without an answer the message may have been stored, and an edited one would then be a second.
+  const refused = failure !== null && failure.code !== 'network';
+  const status = refused
+    ? t('chat.failed.refused', { reason: failureText(failure) })
+    : t(failure ? 'chat.failed.network' : 'chat.sending');
   return (
     <View style={[styles.row, styles.ownRow]}>
-      <Text aria-live="polite" variant="caption" tone={failure ? 'rose' : 'quiet'}>
-        {t(failure ? `chat.failed.${cause}` : 'chat.sending')}
-      </Text>
+      {otherZone && <Text variant="label">{t('chat.writtenFor', { zone: otherZone })}</Text>}
       <View style={[styles.line, styles.ownLine]}>
         <Bubble body={body} own />
       </View>
+      <Text
+        aria-live="polite"
+        variant="caption"
+        tone={failure ? 'rose' : 'quiet'}
+        style={styles.status}
+      >
+        {status}
+      </Text>
       {failure && (
-        <View style={shared.tightRow}>
+        <View style={[shared.wrap, styles.remedies]}>
           <Button compact kind="plain" label={t('chat.discard')} onPress={onDiscard} />
-          <Button compact label={t('common.retry')} onPress={onRetry} />
+          {refused && onEdit && <Button compact label={t('chat.edit')} onPress={onEdit} />}
+          {!otherZone && <Button compact label={t('common.retry')} onPress={onRetry} />}
         </View>
       )}
     </View>
@@ -114,4 +146,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   body: { textAlign: 'auto' },
+  link: { textDecorationLine: 'underline' },
+  status: { maxWidth: '100%' },
+  remedies: { justifyContent: 'flex-end', maxWidth: '100%' },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '~/src/components/ui/Button';
 import { Spotlight } from '~/src/components/ui/Spotlight';
+import { useSafeEdges } from '~/src/hooks/device/useSafeEdges';
 import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes, space } from '~/src/styles/theme';
@@ -22,10 +22,10 @@ interface Props {
 export function LobbySheet({ onBack, onCover, footer, children }: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const { top, bottom, left } = useSafeAreaInsets();
+  const { top, bottom, start } = useSafeEdges();
   return (
     <View style={[StyleSheet.absoluteFill, styles.area, shared.passThrough]}>
-      <View style={[styles.back, { top: top + space.md, left: left + space.md }]}>
+      <View style={[styles.back, { top: top + space.md, start: start + space.md }]}>
         <IconButton icon="back" ground="veil" label={t('common.back')} onPress={onBack} />
       </View>
       <View

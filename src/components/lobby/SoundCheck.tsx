@@ -10,6 +10,12 @@ import { space } from '~/src/styles/theme';
 import type { Microphone } from '~/src/types/world';
 import { LevelMeter } from './LevelMeter';
 
+const HINTS = {
+  starting: 'lobby.allowMicrophone',
+  on: 'lobby.saySomething',
+  paused: 'microphone.paused.text',
+} as const;
+
 interface Props {
   microphone: Microphone;
   level: StoreApi<number>;
@@ -19,7 +25,8 @@ interface Props {
 
 export function SoundCheck({ microphone, level, tone, onTestTone }: Props): ReactNode {
   const { t } = useTranslation();
-  const checking = microphone.state !== 'off';
+  const { state } = microphone;
+  const checking = state !== 'off';
   return (
     <View style={styles.check}>
       <IconLine icon="earphones" text={t('lobby.earphones')} />
@@ -43,7 +50,7 @@ export function SoundCheck({ microphone, level, tone, onTestTone }: Props): Reac
         <View style={shared.tightStack}>
           <LevelMeter level={level} />
           <Text variant="caption" tone="quiet" center>
-            {t(microphone.state === 'on' ? 'lobby.saySomething' : 'lobby.allowMicrophone')}
+            {t(HINTS[state])}
           </Text>
         </View>
       )}

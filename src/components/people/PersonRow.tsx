@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Person } from '~/protocol/people';
 import { Portrait } from '~/src/components/avatar/Portrait';
 import { Button } from '~/src/components/ui/Button';
+import { Tappable } from '~/src/components/ui/Tappable';
 import { Text } from '~/src/components/ui/Text';
 import { shared } from '~/src/styles/shared';
 import { radius, space } from '~/src/styles/theme';
@@ -25,7 +26,7 @@ export const PersonRow = memo(function PersonRow(props: Props): ReactNode {
   const job = jobOf(person);
   return (
     <View style={shared.tightRow}>
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => onOpen(person)}
         style={({ pressed }) => [shared.grow, shared.row, styles.person, pressed && shared.pressed]}
@@ -52,7 +53,7 @@ export const PersonRow = memo(function PersonRow(props: Props): ReactNode {
             {t('people.you')}
           </Text>
         )}
-      </Pressable>
+      </Tappable>
       {zoneName && !isSelf && (
         <Button
           compact

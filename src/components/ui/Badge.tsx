@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, type Tone } from '~/src/styles/theme';
 import { Text } from './Text';
 
+export const LARGEST_COUNT = 99;
+
 /** A word about someone or something, such as Live or Presenter. */
 export function Tag({ label, tone }: { label: string; tone: Tone }): ReactNode {
   return (
@@ -19,7 +21,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
   return (
     <View style={styles.count}>
       <Text variant="label" tone="house" maxFontSizeMultiplier={1.2}>
-        {count > 99 ? '99+' : count}
+        {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
       </Text>
     </View>
   );

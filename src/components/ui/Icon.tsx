@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 import { colors, type Tone } from '~/src/styles/theme';
 
@@ -26,6 +27,7 @@ const PATHS = {
   leave: 'M13 4h5a2 2 0 0 1 2 2v12a2 2 0 0 1-2 2h-5M8 8l-4 4 4 4M4 12h10',
   map: 'M3 6.5L9 4l6 2.5L21 4v13.5L15 20l-6-2.5L3 20zM9 4v13.5M15 6.5V20',
   microphone: MICROPHONE,
+  more: [5, 12, 19].map((x) => ring(x, 12, 1)).join(''),
   muted: `${MICROPHONE}M4 3.5l16 17`,
   people: `${ring(9, 8, 3.5)}M2.5 20a6.5 6 0 0 1 13 0M16 4.8a3.5 3.5 0 0 1 0 6.4M18.5 14.8a6.5 6 0 0 1 3 5.2`,
   pin: `M12 21s7-6 7-11a7 7 0 0 0-14 0c0 5 7 11 7 11z${ring(12, 10, 2.2)}`,
@@ -39,6 +41,9 @@ const PATHS = {
 
 export type IconName = keyof typeof PATHS;
 
+/** These point along the line of text, and turn around with it. */
+const DIRECTED: readonly IconName[] = ['back', 'forward', 'leave'];
+
 interface Props {
   name: IconName;
   tone?: Tone;
@@ -46,10 +51,12 @@ interface Props {
 }
 
 export function Icon({ name, tone = 'text', size = 24 }: Props): ReactNode {
+  const turned = useTranslation().i18n.dir() === 'rtl' && DIRECTED.includes(name);
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
       <Path
         d={PATHS[name]}
+        transform={turned ? 'matrix(-1 0 0 1 24 0)' : undefined}
         fill="none"
         stroke={colors[tone]}
         strokeWidth={2}

@@ -12,7 +12,7 @@ interface Props {
   icon?: IconName | 'spinner';
   /** Drawn over the venue. */
   floating?: boolean;
-  /** Buttons, on the right. */
+  /** Buttons, after the words. */
   children?: ReactNode;
 }
 
@@ -41,7 +41,7 @@ export function Notice(props: Props): ReactNode {
         )}
         {!!text && <Text variant={title ? 'caption' : 'label'}>{text}</Text>}
       </View>
-      {children}
+      {!!children && <View style={styles.buttons}>{children}</View>}
     </View>
   );
 }
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.seat,
   },
   withButtons: { paddingVertical: space.sm, paddingEnd: space.sm },
+  buttons: { maxWidth: '45%' },
   floating: { backgroundColor: colors.veil, borderWidth: 0, borderRadius: radius.sheet },
 });

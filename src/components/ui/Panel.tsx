@@ -1,19 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type HostInstance, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeEdges } from '~/src/hooks/device/useSafeEdges';
 import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes, space } from '~/src/styles/theme';
 import { IconButton } from './Button';
-import { TopBar } from './Screen';
+import { Overlay } from './Overlay';
+import { Tappable } from './Tappable';
+import { Heading } from './Text';
 
 /** With the keyboard open there is less room than this, and the sheet then takes all of it. */
 const SHORTEST_LIST = 480;
@@ -31,11 +26,12 @@ interface Props {
   children: ReactNode;
 }
 
-/** A sheet from the bottom on a phone, a column on the right on a tablet. */
+/** A sheet from the bottom on a phone, a column at the side on a tablet. It needs a PanelStage. */
 export function Panel(props: Props): ReactNode {
   const { title, onClose, onBack, tall, action, notice, children } = props;
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const heading = useRef<HostInstance>(null);
   const wide = useIsWide();
   const { top, end, bottom } = useSafeEdges();
   const shape = wide
@@ -45,34 +41,26 @@ export function Panel(props: Props): ReactNode {
         tall && { height: Math.max(SHORTEST_LIST, height * 0.8) },
         { paddingBottom: bottom },
       ];
-  const buttons = (
-    <>
-      {action}
-      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-    </>
-  );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={shared.fill}>
-        <View style={[styles.area, { paddingTop: top + space.md }]}>
-          {/* It takes the first focus, or a stray Space would press the first button in it. */}
-          <View tabIndex={0} style={[styles.panel, shape]}>
-            <TopBar title={title} onBack={onBack} action={buttons} />
-            <View style={styles.notice}>{notice}</View>
-            {children}
+    <Overlay label={title} start={heading} onClose={onClose}>
+      <View style={[styles.area, { paddingTop: top + space.md }]}>
+        {/* It takes a browser's first focus, or a stray Space would press the first button in it. */}
+        <View tabIndex={Platform.OS === 'web' ? 0 : undefined} style={[styles.panel, shape]}>
+          <View style={styles.bar}>
+            {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
+            <View ref={heading} accessible style={[shared.grow, !onBack && styles.firstInBar]}>
+              <Heading variant="heading">{title}</Heading>
+            </View>
+            {action}
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          {/* For pointers only: keyboards and screen readers have Close. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+          <View style={styles.notice}>{notice}</View>
+          {children}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        {/* For pointers only: keyboards and screen readers have Close. */}
+        <Tappable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </View>
+    </Overlay>
   );
 }
 
@@ -90,5 +78,13 @@ const styles = StyleSheet.create({
     borderTopEndRadius: radius.sheet,
   },
   column: { flex: 1, width: sizes.sidePanel, alignSelf: 'flex-end', borderRadius: radius.sheet },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 64,
+    paddingHorizontal: space.sm,
+  },
+  firstInBar: { marginStart: space.md },
   notice: { paddingHorizontal: space.edge, paddingBottom: space.sm, gap: space.sm },
 });

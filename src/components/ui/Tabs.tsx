@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, sizes, space } from '~/src/styles/theme';
 import type { Option } from '~/src/types/forms';
 import { CountBadge } from './Badge';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props<Value extends string> {
@@ -16,7 +17,7 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: Props<Valu
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map((tab) => (
-        <Pressable
+        <Tappable
           key={tab.value}
           role="tab"
           aria-selected={tab.value === value}
@@ -27,11 +28,17 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: Props<Valu
             pressed && shared.pressed,
           ]}
         >
-          <Text variant="strong" tone={tab.value === value ? 'text' : 'quiet'} numberOfLines={1}>
+          <Text
+            variant="strong"
+            tone={tab.value === value ? 'text' : 'quiet'}
+            center
+            numberOfLines={2}
+            style={styles.label}
+          >
             {tab.label}
           </Text>
           <CountBadge count={tab.count ?? 0} />
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );
@@ -45,10 +52,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    paddingHorizontal: space.sm,
     minHeight: sizes.target,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.raised, borderColor: colors.line },
 });

@@ -1,73 +1,75 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { CountBadge } from '~/src/components/ui/Badge';
-import { Icon, type IconName } from '~/src/components/ui/Icon';
-import { Text } from '~/src/components/ui/Text';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { shared } from '~/src/styles/shared';
-import { colors, radius, sizes, space, type Tone } from '~/src/styles/theme';
+import { colors, radius, space } from '~/src/styles/theme';
+import type { Control } from '~/src/types/hud';
+import { ControlButton } from './ControlButton';
 
-export interface DockControl {
-  icon: IconName;
-  caption: string;
-  /** What a screen reader says, when that is more than the caption. */
-  label?: string;
-  ground?: Tone;
-  tone?: Tone;
-  count?: number;
-  disabled?: boolean;
-  onPress: () => void;
+const PADDING = space.xs;
+/** A control's circle, with room for its caption and a gap to the next. */
+const NARROWEST_BUTTON = 54;
+const WIDEST_BUTTON = 78;
+
+export interface DockItem {
+  key: number;
+  control: Control;
+  /** It stays in the dock, however narrow that is. */
+  pinned: boolean;
 }
 
-export function DockButton(props: DockControl): ReactNode {
-  const { icon, caption, label, ground = 'raised', tone, count = 0, disabled, onPress } = props;
+/** Which items a dock of this width shows, and which go to the overflow menu: the last ones. */
+export function fitDock(
+  items: readonly DockItem[],
+  width: number,
+): Record<'shown' | 'hidden', DockItem[]> {
+  const places = Math.floor((width - 2 * PADDING) / NARROWEST_BUTTON);
+  const movable = items.filter(({ pinned }) => !pinned);
+  // The menu's own button takes a place too.
+  const tooMany = items.length > places ? items.length - places + 1 : 0;
+  const hidden = movable.slice(Math.max(0, movable.length - tooMany));
+  return { shown: items.filter((item) => !hidden.includes(item)), hidden };
+}
+
+interface Props {
+  shown: readonly DockItem[];
+  hidden: readonly DockItem[];
+  /** Behind a panel it is unseen, but stays mounted so that the focus can come back to it. */
+  unseen: boolean;
+  onMore: () => void;
+}
+
+export function Dock({ shown, hidden, unseen, onMore }: Props): ReactNode {
+  const { t } = useTranslation();
+  const withNews = hidden.map(({ control }) => control).filter(({ count }) => count);
+  const news = withNews.map(({ label, caption }) => label ?? caption).join('; ');
+  const more: Control = {
+    icon: 'more',
+    caption: t('venue.more'),
+    label: news ? t('venue.moreWithNews', { news }) : undefined,
+    count: withNews.reduce((sum, { count = 0 }) => sum + count, 0),
+    onPress: onMore,
+  };
+  const maxWidth = (shown.length + Math.sign(hidden.length)) * WIDEST_BUTTON + 2 * PADDING;
   return (
-    <Pressable
-      role="button"
-      aria-label={label ?? caption}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.button, pressed && shared.pressed]}
-    >
-      <View
-        style={[styles.circle, { backgroundColor: colors[ground] }, disabled && shared.disabled]}
-      >
-        <Icon name={icon} tone={tone} />
-      </View>
-      <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {/* Voice control reads the caption and the count as one text. */}
-        {count > 0 ? `${caption} ` : caption}
-      </Text>
-      <View style={styles.badge}>
-        <CountBadge count={count} />
-      </View>
-    </Pressable>
+    <View style={[styles.dock, { maxWidth }, unseen && shared.unseen]}>
+      {shown.map(({ key, control }) => (
+        <ControlButton key={key} shape="dock" control={control} />
+      ))}
+      {hidden.length > 0 && <ControlButton shape="dock" control={more} />}
+    </View>
   );
 }
-
-/** Behind a panel it is unseen, but stays mounted so that the focus can come back to it. */
-export const Dock = ({ unseen, children }: { unseen: boolean; children: ReactNode }): ReactNode => (
-  <View style={[styles.dock, unseen && shared.unseen]}>{children}</View>
-);
 
 const styles = StyleSheet.create({
   dock: {
     flexDirection: 'row',
     width: '100%',
-    maxWidth: 400,
     alignSelf: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: PADDING,
     paddingTop: 10,
     paddingBottom: 6,
     borderRadius: radius.sheet,
     backgroundColor: colors.veil,
   },
-  button: { flex: 1, alignItems: 'center', gap: 2, borderRadius: radius.small },
-  circle: {
-    width: sizes.control,
-    height: sizes.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
-  badge: { position: 'absolute', top: -4, start: '50%', marginStart: 10 },
 });

@@ -4,30 +4,32 @@ import { useSafeEdges } from '~/src/hooks/device/useSafeEdges';
 import { shared } from '~/src/styles/shared';
 import { sizes, space } from '~/src/styles/theme';
 
+export const HUD_MARGIN = space.md;
 /** The height of the top bar, with its margin. */
-export const HUD_TOP = sizes.control + space.md;
+export const HUD_TOP = sizes.control + HUD_MARGIN;
 
 interface Props {
   bar: ReactNode;
-  notices: ReactNode;
   dock: ReactNode;
   /** How far the dock reaches up from the screen's bottom edge. */
   onDockHeight: (points: number) => void;
+  /** Notices, under the bar. */
+  children: ReactNode;
 }
 
 /** The controls over the venue. Touches anywhere else reach the 3D page. */
-export function HudLayout({ bar, notices, dock, onDockHeight }: Props): ReactNode {
+export function HudLayout({ bar, dock, onDockHeight, children }: Props): ReactNode {
   const { top, end, bottom, start } = useSafeEdges();
-  const sides = { paddingStart: start + space.md, paddingEnd: end + space.md };
+  const sides = { paddingStart: start + HUD_MARGIN, paddingEnd: end + HUD_MARGIN };
   return (
     <View
-      style={[StyleSheet.absoluteFill, shared.passThrough, sides, { paddingTop: top + space.md }]}
+      style={[StyleSheet.absoluteFill, shared.passThrough, sides, { paddingTop: top + HUD_MARGIN }]}
     >
       {bar}
-      <View style={[styles.notices, shared.passThrough]}>{notices}</View>
+      <View style={[styles.notices, shared.passThrough]}>{children}</View>
       <View
         onLayout={({ nativeEvent }) => onDockHeight(nativeEvent.layout.height)}
-        style={[shared.passThrough, { paddingBottom: Math.max(bottom, space.md) }]}
+        style={[shared.passThrough, { paddingBottom: Math.max(bottom, HUD_MARGIN) }]}
       >
         {dock}
       </View>

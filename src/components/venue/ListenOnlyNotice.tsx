@@ -11,12 +11,13 @@ interface Props {
   microphone: Microphone;
   floating?: boolean;
   /** Shows MicrophoneHelp, where the settings cannot be opened. */
-  onHelp: () => void;
+  onHelp?: () => void;
 }
 
 export function ListenOnlyNotice({ microphone, floating, onHelp }: Props): ReactNode {
   const { t } = useTranslation();
   const { problem, openSettings } = microphone;
+  const remedy = openSettings ?? onHelp;
   if (!problem) return null;
   return (
     <Notice
@@ -25,24 +26,27 @@ export function ListenOnlyNotice({ microphone, floating, onHelp }: Props): React
       title={t('microphone.listenOnly')}
       text={t(`microphone.problems.${problem}`)}
     >
-      {problem === 'denied' && (
+      {problem === 'denied' && remedy && (
         <Button
           compact
           label={t(openSettings ? 'microphone.settings' : 'microphone.howToAllow')}
-          onPress={openSettings ?? onHelp}
+          onPress={remedy}
         />
       )}
     </Notice>
   );
 }
 
-export function MicrophoneHelp(): ReactNode {
+/** Why the microphone does not open, and what to do about it. */
+export function MicrophoneHelp({ microphone }: { microphone: Microphone }): ReactNode {
   const { t } = useTranslation();
+  const steps = microphone.openSettings
+    ? [t('microphone.openSettings')]
+    : t('microphone.steps', { returnObjects: true }).map((step, at) => `${at + 1}. ${step}`);
   return (
-    <ScrollView contentContainerStyle={shared.panelBody}>
-      {t('microphone.steps', { returnObjects: true }).map((step, at) => (
-        <Text key={step}>{`${at + 1}. ${step}`}</Text>
-      ))}
+    <ScrollView tabIndex={0} contentContainerStyle={shared.panelBody}>
+      <ListenOnlyNotice microphone={microphone} />
+      {microphone.problem === 'denied' && steps.map((step) => <Text key={step}>{step}</Text>)}
       <Text tone="quiet">{t('microphone.meanwhile')}</Text>
     </ScrollView>
   );

@@ -9,12 +9,13 @@ import { colors, radius, sizes, space } from '~/src/styles/theme';
 interface Props {
   title: string;
   /** Where the user is, and with how many. */
-  whereabouts: string | null;
+  whereabouts: string | undefined;
   onLeave: () => void;
-  onHost: (() => void) | null;
+  /** Buttons, at the end. */
+  children: ReactNode;
 }
 
-export function VenueBar({ title, whereabouts, onLeave, onHost }: Props): ReactNode {
+export function VenueBar({ title, whereabouts, onLeave, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={[shared.tightRow, shared.passThrough]}>
@@ -25,23 +26,13 @@ export function VenueBar({ title, whereabouts, onLeave, onHost }: Props): ReactN
             {title}
           </Heading>
           {whereabouts && (
-            <Text variant="caption" tone="quiet" center numberOfLines={1} testID="whereabouts">
+            <Text variant="caption" tone="quiet" center numberOfLines={2} testID="whereabouts">
               {whereabouts}
             </Text>
           )}
         </View>
       </View>
-      {onHost ? (
-        <IconButton
-          icon="host"
-          ground="veil"
-          tone="brass"
-          label={t('host.title')}
-          onPress={onHost}
-        />
-      ) : (
-        <View style={[styles.balance, shared.untouchable]} />
-      )}
+      <View style={[shared.tightRow, shared.passThrough, styles.buttons]}>{children}</View>
     </View>
   );
 }
@@ -52,9 +43,11 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: sizes.control,
     justifyContent: 'center',
-    paddingHorizontal: space.edge,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.veil,
   },
-  balance: { width: sizes.control },
+  // Even when empty it is as wide as Leave, which keeps the title in the middle.
+  buttons: { minWidth: sizes.control },
 });

@@ -6,7 +6,6 @@ import type { Standing } from '~/protocol/socket';
 import { Button, IconButton } from '~/src/components/ui/Button';
 import type { IconName } from '~/src/components/ui/Icon';
 import { Notice } from '~/src/components/ui/Notice';
-import type { Action } from '~/src/types/forms';
 
 interface ConnectionProps {
   state: LiveStatus['state'];
@@ -32,7 +31,7 @@ interface DismissibleProps {
   text: string;
 }
 
-function Dismissible(props: DismissibleProps): ReactNode {
+export function Dismissible(props: DismissibleProps): ReactNode {
   const { t } = useTranslation();
   const [dismissed, setDismissed] = useState(false);
   if (dismissed) return null;
@@ -52,9 +51,9 @@ export function StandingNotice(props: Standing & { speaking: boolean }): ReactNo
   const { muted, presenter, roomMuted, speaking } = props;
   const { t } = useTranslation();
   // From the host's mute until the user's own unmute.
-  const [silenced, setSilenced] = useState(muted);
-  if (muted ? !silenced : silenced && speaking) setSilenced(muted);
-  const free = presenter ? 'presenter' : silenced ? 'allowed' : null;
+  const [wasMuted, setWasMuted] = useState(muted);
+  if (muted ? !wasMuted : wasMuted && speaking) setWasMuted(muted);
+  const free = presenter ? 'presenter' : wasMuted ? 'allowed' : null;
   const kind = muted ? (roomMuted ? 'roomMuted' : 'muted') : free;
   if (!kind) return null;
   const words = t(`venue.standing.${kind}`, { returnObjects: true });
@@ -81,32 +80,6 @@ export function VoiceNotice({ voice: { link, soundBlocked }, onResume }: VoicePr
   return (
     <Notice floating icon="sound" title={t('voice.paused')}>
       <Button compact label={t('voice.resume')} onPress={onResume} />
-    </Notice>
-  );
-}
-
-interface EndWarningProps {
-  minutesLeft: number;
-  extendLabel: string;
-  extend: Action;
-  floating?: boolean;
-}
-
-export function EndWarning({
-  minutesLeft,
-  extendLabel,
-  extend,
-  floating,
-}: EndWarningProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Notice
-      floating={floating}
-      icon="clock"
-      title={t('host.endsIn', { count: minutesLeft })}
-      text={extend.error}
-    >
-      <Button compact label={extendLabel} busy={extend.busy} onPress={extend.run} />
     </Notice>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import type { Headcount, Place } from '~/protocol/socket';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Destination, Headcount, Place } from '~/protocol/socket';
 import type { Venue } from '~/protocol/venue/types';
 import { Icon } from '~/src/components/ui/Icon';
 import { ErrorNotice } from '~/src/components/ui/Notice';
+import { Tappable } from '~/src/components/ui/Tappable';
 import { Text } from '~/src/components/ui/Text';
 import { shared } from '~/src/styles/shared';
 import { colors, radius, space } from '~/src/styles/theme';
@@ -16,12 +17,11 @@ interface Props {
   venue: Venue;
   place: Place | undefined;
   headcount: Headcount;
-  goTo: Action<{ zoneId: string }>;
-  /** Only for the host and presenters. */
-  takeStage: Action | null;
+  goTo: Action<Destination>;
+  mayPresent: boolean;
 }
 
-export function ZoneMap({ venue, place, headcount, goTo, takeStage }: Props): ReactNode {
+export function ZoneMap({ venue, place, headcount, goTo, mayPresent }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollView contentContainerStyle={[shared.panelBody, shared.tightStack]}>
@@ -29,7 +29,7 @@ export function ZoneMap({ venue, place, headcount, goTo, takeStage }: Props): Re
       {venue.zones.map((zone) => {
         const here = zone.id === place?.zoneId;
         return (
-          <Pressable
+          <Tappable
             key={zone.id}
             role="button"
             disabled={here}
@@ -49,10 +49,10 @@ export function ZoneMap({ venue, place, headcount, goTo, takeStage }: Props): Re
               )}
             </View>
             {!here && <Icon name="forward" tone="quiet" size={20} />}
-          </Pressable>
+          </Tappable>
         );
       })}
-      {takeStage && <StageButton action={takeStage} />}
+      {mayPresent && <StageButton goTo={goTo} />}
     </ScrollView>
   );
 }

@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
-import type { WorldLink } from '~/client/world-link';
+import { isMicrophoneProblem, type MicrophoneProblem, type WorldLink } from '~/client/world-link';
 import {
   askForMicrophone,
   openMicrophoneSettings,
   watchMicrophonePermission,
 } from '~/src/hooks/device/microphonePermission';
-import type { Microphone, MicrophoneProblem } from '~/src/types/world';
+import type { Microphone } from '~/src/types/world';
 
 export function useMicrophone(world: WorldLink): Microphone {
   const { microphone } = useStore(world.status).voice;
@@ -17,8 +17,8 @@ export function useMicrophone(world: WorldLink): Microphone {
   useEffect(
     () =>
       world.on('voiceState', ({ microphone: state }) => {
-        if (state === 'on') setProblem(null);
-        else if (state !== 'off' && state !== 'starting') setProblem(state);
+        if (isMicrophoneProblem(state)) setProblem(state);
+        else if (state === 'on' || state === 'paused') setProblem(null);
       }),
     [world],
   );
@@ -45,6 +45,6 @@ export function useMicrophone(world: WorldLink): Microphone {
     world.set({ type: 'microphone', data: false });
   }, [world]);
 
-  const state = microphone === 'on' || microphone === 'starting' ? microphone : 'off';
+  const state = isMicrophoneProblem(microphone) ? 'off' : microphone;
   return { state, problem, open, close, openSettings: openMicrophoneSettings };
 }

@@ -1,55 +1,56 @@
 import {
   keepPreviousData,
-  type RefetchOptions,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
+import { useThrottledCallback } from 'use-debounce';
+import { useStore } from 'zustand';
+import type { Visit } from '~/client/visit';
 import { SECOND } from '~/protocol/limits';
-import type { Person } from '~/protocol/people';
-import type { Headcount } from '~/protocol/socket';
+import { PEOPLE_CHANGED, type Person } from '~/protocol/people';
+import { HEADCOUNT } from '~/protocol/socket';
 import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useAction } from '~/src/hooks/useAction';
 import type { Moderation } from '~/src/types/events';
 import type { Action } from '~/src/types/forms';
 import { paging, uniqueItems } from './pages';
 
-const REFRESH_GAP_MS = 2 * SECOND;
+const REFRESH_GAP_MS = 1.5 * SECOND;
 /** In a large event more people have the list open, and each fetch costs the server more. */
 const REFRESH_GAP_PER_ATTENDEE_MS = 4;
 const peopleKey = (eventId: string): string[] => ['people', eventId];
 
-/** Refetches after `signal` changes, but no more often than the gap, however busy the event. */
-function useRefetchOn(
-  signal: unknown,
-  refetch: (options: RefetchOptions) => unknown,
-  gapMs: number,
+/** Refetches after people come, go, move or are moderated, but only once in each gap. */
+function useRefetchOnChange(
+  { live, state }: Visit,
+  query: Pick<UseQueryResult, 'isFetching'> & { refetch: () => unknown },
+  pagesCost = 1,
 ): void {
-  const last = useRef({ signal, at: Date.now() });
+  const attending = useStore(state, ({ headcount }) => headcount.total);
+  // Everyone hears of a change in the same tick, so each waits for a time of their own.
+  const [share] = useState(() => 0.5 + Math.random());
+  const gapMs = Math.max(REFRESH_GAP_MS, attending * REFRESH_GAP_PER_ATTENDEE_MS);
+  const refetchSoon: () => void = useThrottledCallback(
+    // A fetch that is on its way may be older than the change, and may be a next page.
+    () => void (query.isFetching ? refetchSoon() : query.refetch()),
+    gapMs * pagesCost * share,
+    { leading: false },
+  );
   useEffect(() => {
-    if (signal === last.current.signal) return;
-    const timer = setTimeout(
-      () => {
-        last.current = { signal, at: Date.now() };
-        // A next page that is on its way must not be dropped for this.
-        refetch({ cancelRefetch: false });
-      },
-      Math.max(0, last.current.at + gapMs - Date.now()),
-    );
-    return () => clearTimeout(timer);
-  }, [signal, refetch, gapMs]);
+    const stops = [live.on(HEADCOUNT, refetchSoon), live.on(PEOPLE_CHANGED, refetchSoon)];
+    return () => stops.forEach((stop) => stop());
+  }, [live, refetchSoon]);
 }
 
-/** The headcount changes whenever people come, go or move. */
-export function usePeople(
-  eventId: string,
-  search: string,
-  headcount: Headcount,
-): UseInfiniteQueryResult<Person[]> {
-  const api = useApi();
+export function usePeople(visit: Visit, search: string): UseInfiniteQueryResult<Person[]> {
+  const {
+    api,
+    live: { eventId },
+  } = visit;
   const people = useInfiniteQuery({
     queryKey: [...peopleKey(eventId), 'list', search],
     queryFn: ({ pageParam }) => api.people(eventId, { search, cursor: pageParam ?? undefined }),
@@ -60,25 +61,26 @@ export function usePeople(
     gcTime: 0,
   });
   const hundreds = Math.ceil((people.data?.length ?? 0) / 100);
-  const gapMs = Math.max(REFRESH_GAP_MS, headcount.total * REFRESH_GAP_PER_ATTENDEE_MS);
-  useRefetchOn(headcount, people.refetch, gapMs * Math.max(1, hundreds * hundreds));
+  useRefetchOnChange(visit, people, Math.max(1, hundreds * hundreds));
   return people;
 }
 
 export function usePerson(
-  eventId: string,
+  visit: Visit,
   personId: string,
   listed: Person | undefined,
-  headcount: Headcount,
 ): UseQueryResult<Person> {
-  const api = useApi();
+  const {
+    api,
+    live: { eventId },
+  } = visit;
   const person = useQuery({
     queryKey: [...peopleKey(eventId), 'one', personId],
     queryFn: () => api.person(eventId, personId),
     placeholderData: listed,
     gcTime: 0,
   });
-  useRefetchOn(headcount, person.refetch, REFRESH_GAP_MS);
+  useRefetchOnChange(visit, person);
   return person;
 }
 

@@ -1,48 +1,53 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { zoneName } from '~/client/format/zone-name';
+import { whereabouts } from '~/client/format/zone-name';
 import type { Visit } from '~/client/visit';
-import { EVENT_CHANNEL } from '~/protocol/chat';
-import { CLAP } from '~/protocol/claps';
-import { Dock, DockButton } from '~/src/components/venue/Dock';
-import { HUD_TOP, HudLayout } from '~/src/components/venue/HudLayout';
-import { ListenOnlyNotice } from '~/src/components/venue/ListenOnlyNotice';
-import { microphoneControl } from '~/src/components/venue/microphoneControl';
+import { BehindPanels } from '~/src/components/ui/PanelStage';
+import { ControlButton } from '~/src/components/venue/ControlButton';
+import { Dock, fitDock } from '~/src/components/venue/Dock';
+import { HUD_MARGIN, HUD_TOP, HudLayout } from '~/src/components/venue/HudLayout';
+import { MoreMenu } from '~/src/components/venue/MoreMenu';
 import { VenueBar } from '~/src/components/venue/VenueBar';
-import {
-  ConnectionNotice,
-  NoViewNotice,
-  StandingNotice,
-  VoiceNotice,
-} from '~/src/components/venue/VenueNotices';
 import { useWorldInsets } from '~/src/hooks/bridge/useWorld';
 import { useKeepAwake } from '~/src/hooks/device/useKeepAwake';
-import { useFlash } from '~/src/hooks/useFlash';
 import { useIsWide } from '~/src/hooks/useIsWide';
-import { useUnread } from '~/src/hooks/venue/useChat';
-import { HostEndWarning } from './HostPanel';
-import { type OpenPanel, Panels } from './Panels';
-import type { VenueParts } from './parts';
+import { type OpenPanel, useControls } from '~/src/hooks/venue/useControls';
+import { useRefusal } from '~/src/hooks/venue/useRefusal';
+import type { HudRow, VenueParts } from '~/src/types/hud';
+import { UrgentNotices, WorldNotices } from './HudNotices';
 
-// A little longer than the server's interval, so that jitter gets no clap refused.
-const CLAP_COOLDOWN_MS = CLAP.rate.ms * 1.1;
+interface Props extends VenueParts {
+  table: readonly HudRow[];
+  visit: Visit;
+}
 
-export function Hud(props: VenueParts & { visit: Visit }): ReactNode {
-  const { event, world, microphone, visit, onLeave } = props;
-  const { t } = useTranslation();
-  const { status, zoneId, instance, standing, headcount } = useStore(visit.state);
-  const { view, voice } = useStore(world.status);
-  const unread = useUnread(visit, EVENT_CHANNEL) + useUnread(visit, zoneId);
-  const [panel, setPanel] = useState<OpenPanel | null>(null);
-  const [justClapped, flashClap] = useFlash(CLAP_COOLDOWN_MS);
+/** Lays the table's rows out over the venue, and shows one panel at a time. It knows no feature. */
+export function Hud({ table, ...parts }: Props): ReactNode {
+  const { event, world, visit, onLeave } = parts;
+  const state = useStore(visit.state);
+  const refusal = useRefusal(visit.live);
+  const [wanted, show] = useState<OpenPanel | 'more' | null>(null);
+  const close = useCallback(() => show(null), []);
+  const rows = useControls(table, parts, show);
   const [dockHeight, setDockHeight] = useState(0);
   const safe = useSafeAreaInsets();
   const wide = useIsWide();
-  const live = status.state === 'live';
-  const walking = panel === null;
-  const closeMicrophone = microphone.close;
+
+  const { shown, hidden } = fitDock(
+    rows
+      .filter(({ row }) => row.place !== 'bar')
+      .map(({ key, row, control }) => ({ key, control, pinned: row.place === 'pinned' })),
+    useWindowDimensions().width - safe.left - safe.right - 2 * HUD_MARGIN,
+  );
+  const panel = wanted === 'more' ? null : wanted;
+  const opened = rows.find(({ row }) => row === panel?.row);
+  const RowPanel = opened?.row.Panel;
+  const inMenu = wanted === 'more' && hidden.length > 0;
+  const walking = !RowPanel && !inMenu;
+  // A panel that has lost its permission, or a menu its buttons, must not come back with them.
+  if (wanted && walking) close();
 
   useKeepAwake();
   // On a tablet the dock leaves the joystick's corner free.
@@ -52,78 +57,39 @@ export function Hud(props: VenueParts & { visit: Visit }): ReactNode {
     bottom: wide ? safe.bottom : dockHeight,
   });
   useEffect(() => world.set({ type: 'controls', data: walking }), [world, walking]);
-  useEffect(() => world.on('tap', (id) => setPanel({ kind: 'person', id })), [world]);
-  useEffect(() => {
-    if (standing.muted) closeMicrophone();
-  }, [standing.muted, closeMicrophone]);
 
-  const zone = zoneName(event, zoneId);
-  const room = zone && (instance > 0 ? `${zone} ${instance + 1}` : zone);
-  const hosting = event.role === 'organizer';
-  const muteButton = microphoneControl(microphone, standing.muted);
-  const open = (kind: Exclude<OpenPanel['kind'], 'person'>) => () => setPanel({ kind });
-  const clap = (): void => {
-    if (justClapped) return;
-    flashClap();
-    void visit.live.request(CLAP);
+  const circles = (place: HudRow['place']): ReactNode[] =>
+    rows
+      .filter(({ row }) => row.place === place)
+      .map(({ key, control }) => <ControlButton key={key} shape="circle" control={control} />);
+  const urgent = { event, visit, refusal };
+  const frame = {
+    onClose: close,
+    action: circles('pinned'),
+    notice: <UrgentNotices {...urgent} />,
   };
-
-  const bar = (
-    <VenueBar
-      title={event.title}
-      whereabouts={room ? t('venue.whereabouts', { room, count: headcount.total }) : null}
-      onLeave={onLeave}
-      onHost={hosting ? open('host') : null}
-    />
-  );
-  const notices = (
-    <>
-      {walking && <ConnectionNotice floating state={status.state} />}
-      {walking && hosting && <HostEndWarning floating event={event} />}
-      {live && (
-        <VoiceNotice
-          voice={voice}
-          onResume={() => world.send({ type: 'resumeAudio', data: null })}
-        />
-      )}
-      <ListenOnlyNotice floating microphone={microphone} onHelp={open('microphone')} />
-      <StandingNotice
-        {...standing}
-        presenter={standing.presenter && !hosting}
-        speaking={microphone.state === 'on'}
-      />
-      {view === 'unavailable' && <NoViewNotice />}
-    </>
-  );
-  const dock = (
-    <Dock unseen={!walking}>
-      <DockButton {...muteButton} />
-      <DockButton
-        icon="clap"
-        caption={t('venue.clap')}
-        ground={justClapped ? 'brass' : 'raised'}
-        tone={justClapped ? 'house' : 'text'}
-        disabled={!live}
-        onPress={clap}
-      />
-      <DockButton
-        icon="chat"
-        caption={t('panels.chat')}
-        label={unread > 0 ? t('chat.unread', { count: unread }) : undefined}
-        count={unread}
-        onPress={open('chat')}
-      />
-      <DockButton icon="people" caption={t('panels.people')} onPress={open('people')} />
-      <DockButton icon="map" caption={t('panels.map')} onPress={open('map')} />
-    </Dock>
-  );
 
   return (
     <>
-      <HudLayout bar={bar} notices={notices} dock={dock} onDockHeight={setDockHeight} />
-      {panel && (
-        <Panels panel={panel} show={setPanel} event={event} visit={visit} muteButton={muteButton} />
-      )}
+      <BehindPanels>
+        <HudLayout
+          bar={
+            <VenueBar title={event.title} whereabouts={whereabouts(event, state)} onLeave={onLeave}>
+              {circles('bar')}
+            </VenueBar>
+          }
+          dock={
+            <Dock shown={shown} hidden={hidden} unseen={!walking} onMore={() => show('more')} />
+          }
+          onDockHeight={setDockHeight}
+        >
+          {walking && <UrgentNotices floating {...urgent} />}
+          {rows.map(({ key, row, props }) => row.Notices && <row.Notices key={key} {...props} />)}
+          <WorldNotices visit={visit} />
+        </HudLayout>
+      </BehindPanels>
+      {RowPanel && <RowPanel {...opened.props} subject={panel?.subject} frame={frame} />}
+      {inMenu && <MoreMenu items={hidden} frame={frame} />}
     </>
   );
 }

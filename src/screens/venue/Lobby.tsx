@@ -12,23 +12,31 @@ import { LOBBY_COLUMN, LobbySheet } from '~/src/components/lobby/LobbySheet';
 import { SoundCheck } from '~/src/components/lobby/SoundCheck';
 import { Button } from '~/src/components/ui/Button';
 import { Panel } from '~/src/components/ui/Panel';
+import { BehindPanels } from '~/src/components/ui/PanelStage';
 import { Text } from '~/src/components/ui/Text';
 import { ListenOnlyNotice, MicrophoneHelp } from '~/src/components/venue/ListenOnlyNotice';
 import { useWorldInsets } from '~/src/hooks/bridge/useWorld';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
-import type { VenueParts } from './parts';
+import type { VenueParts } from '~/src/types/hud';
 
 export function Lobby(props: VenueParts & { onEnter: () => void }): ReactNode {
   const { event, world, microphone, onLeave, onEnter } = props;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const wide = useIsWide();
   const { tone } = useStore(world.status);
   const [speakAtEntry, setSpeakAtEntry] = useState(false);
   const [helping, setHelping] = useState(false);
   const [covered, setCovered] = useState(0);
-  useWorldInsets(world, { top: 0, right: wide ? LOBBY_COLUMN : 0, bottom: covered, left: 0 });
+  const columnSide = i18n.dir() === 'rtl' ? 'left' : 'right';
+  useWorldInsets(world, {
+    top: 0,
+    right: 0,
+    bottom: covered,
+    left: 0,
+    [columnSide]: wide ? LOBBY_COLUMN : 0,
+  });
 
   const now = useNow(SECOND);
   const schedule = scheduleOf(event);
@@ -56,26 +64,34 @@ export function Lobby(props: VenueParts & { onEnter: () => void }): ReactNode {
     </>
   );
   return (
-    <LobbySheet onBack={onLeave} onCover={setCovered} footer={footer}>
-      <Playbill event={event} variant={wide ? 'display' : 'heading'} />
-      <View style={shared.tightStack}>
-        <SoundCheck
-          microphone={microphone}
-          level={world.microphoneLevel}
-          tone={tone}
-          onTestTone={() => world.send({ type: 'testTone', data: null })}
-        />
-        {microphone.problem ? (
-          <ListenOnlyNotice microphone={microphone} onHelp={() => setHelping(true)} />
-        ) : (
-          <Toggle label={t('lobby.speakAtEntry')} value={speakAtEntry} onChange={setSpeakAtEntry} />
-        )}
-      </View>
+    <>
+      <BehindPanels>
+        <LobbySheet onBack={onLeave} onCover={setCovered} footer={footer}>
+          <Playbill event={event} variant={wide ? 'display' : 'heading'} />
+          <View style={shared.tightStack}>
+            <SoundCheck
+              microphone={microphone}
+              level={world.microphoneLevel}
+              tone={tone}
+              onTestTone={() => world.send({ type: 'testTone', data: null })}
+            />
+            {microphone.problem ? (
+              <ListenOnlyNotice microphone={microphone} onHelp={() => setHelping(true)} />
+            ) : (
+              <Toggle
+                label={t('lobby.speakAtEntry')}
+                value={speakAtEntry}
+                onChange={setSpeakAtEntry}
+              />
+            )}
+          </View>
+        </LobbySheet>
+      </BehindPanels>
       {helping && (
-        <Panel title={t('panels.microphone')} onClose={() => setHelping(false)}>
-          <MicrophoneHelp />
+        <Panel title={t('microphone.title')} onClose={() => setHelping(false)}>
+          <MicrophoneHelp microphone={microphone} />
         </Panel>
       )}
-    </LobbySheet>
+    </>
   );
 }

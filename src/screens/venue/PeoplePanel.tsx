@@ -1,30 +1,58 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { useStore } from 'zustand';
 import { failureText } from '~/client/format/failure-text';
 import { zoneName } from '~/client/format/zone-name';
-import type { EventView } from '~/protocol/event';
 import type { Person } from '~/protocol/people';
-import type { Headcount } from '~/protocol/socket';
+import { can } from '~/protocol/permissions';
 import { TextField } from '~/src/components/forms/TextField';
 import { HostActions } from '~/src/components/people/HostActions';
 import { PersonCard } from '~/src/components/people/PersonCard';
 import { PersonRow } from '~/src/components/people/PersonRow';
 import { Button } from '~/src/components/ui/Button';
 import { ErrorNotice, Notice } from '~/src/components/ui/Notice';
+import { Panel } from '~/src/components/ui/Panel';
 import { EmptyState, Loading } from '~/src/components/ui/States';
-import { useMe } from '~/src/hooks/account/useMe';
 import { loadMore } from '~/src/hooks/queries/pages';
 import { useModerate, usePeople, usePerson } from '~/src/hooks/queries/people';
-import { useDebounced } from '~/src/hooks/useDebounced';
+import { useGoTo } from '~/src/hooks/venue/useGoTo';
 import { shared } from '~/src/styles/shared';
 import { space } from '~/src/styles/theme';
 import type { Action } from '~/src/types/forms';
+import type { HudRow, RowPanelProps } from '~/src/types/hud';
 
-interface CommonProps {
-  event: EventView;
-  headcount: Headcount;
+export const peopleRow: HudRow = {
+  place: 'dock',
+  useControl({ world, open }) {
+    const { t } = useTranslation();
+    useEffect(() => world.on('tap', open), [world, open]);
+    return { icon: 'people', caption: t('people.title'), onPress: open };
+  },
+  Panel: PeoplePanel,
+};
+
+/** The list, or one person: the row that was tapped in it, or the `subject` whose avatar was. */
+function PeoplePanel({ event, visit, subject, frame }: RowPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [listed, setListed] = useState<Person>();
+  const common = { event, visit, goTo: useGoTo(visit, frame.onClose) };
+  const id = listed?.id ?? subject;
+  return id ? (
+    <Panel {...frame} title={t('people.details')} onBack={listed && (() => setListed(undefined))}>
+      <Details {...common} id={id} listed={listed} />
+    </Panel>
+  ) : (
+    <Panel {...frame} tall title={t('people.title')}>
+      <List {...common} search={search} onSearch={setSearch} onOpen={setListed} />
+    </Panel>
+  );
+}
+
+interface CommonProps extends Pick<RowPanelProps, 'event' | 'visit'> {
   goTo: Action<{ personId: string }>;
 }
 
@@ -37,17 +65,17 @@ function LoadFailure({ query }: { query: Pick<UseQueryResult, 'error' | 'refetch
   );
 }
 
-interface PeopleProps extends CommonProps {
+interface ListProps extends CommonProps {
   search: string;
   onSearch: (search: string) => void;
   onOpen: (person: Person) => void;
 }
 
-export function PeoplePanel(props: PeopleProps): ReactNode {
-  const { event, headcount, goTo, search, onSearch, onOpen } = props;
+function List(props: ListProps): ReactNode {
+  const { event, visit, goTo, search, onSearch, onOpen } = props;
   const { t } = useTranslation();
-  const selfId = useMe().id;
-  const people = usePeople(event.id, useDebounced(search.trim(), 200), headcount);
+  const [sought] = useDebounce(search.trim(), 200);
+  const people = usePeople(visit, sought);
   const nobody = <EmptyState title={t('people.nobody')} text={t('people.nobodyText')} />;
   return (
     <View style={shared.fill}>
@@ -66,13 +94,15 @@ export function PeoplePanel(props: PeopleProps): ReactNode {
         <LoadFailure query={people} />
       </View>
       <FlatList
+        // Each search starts at the top.
+        key={sought}
         testID="people"
         data={people.data}
         keyExtractor={(person) => person.id}
         renderItem={({ item }) => (
           <PersonRow
             person={item}
-            isSelf={item.id === selfId}
+            isSelf={item.id === visit.userId}
             zoneName={zoneName(event, item.zoneId)}
             onOpen={onOpen}
             onGoTo={goTo.run}
@@ -92,11 +122,12 @@ export function PeoplePanel(props: PeopleProps): ReactNode {
   );
 }
 
-export function PersonPanel(props: CommonProps & { id: string; listed?: Person }): ReactNode {
-  const { event, headcount, goTo, id, listed } = props;
+function Details(props: CommonProps & { id: string; listed?: Person }): ReactNode {
+  const { event, visit, goTo, id, listed } = props;
   const { t } = useTranslation();
-  const isSelf = useMe().id === id;
-  const query = usePerson(event.id, id, listed, headcount);
+  const isSelf = visit.userId === id;
+  const standing = useStore(visit.state, (state) => state.standing);
+  const query = usePerson(visit, id, listed);
   const moderate = useModerate(event.id, id);
   const person = query.data;
   return (
@@ -113,7 +144,7 @@ export function PersonPanel(props: CommonProps & { id: string; listed?: Person }
           onPress={() => goTo.run({ personId: id })}
         />
       )}
-      {person && event.role === 'organizer' && !isSelf && (
+      {person && can(standing, 'people.moderate', person) && (
         <HostActions person={person} moderate={moderate} />
       )}
     </ScrollView>

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { failureText } from '~/client/format/failure-text';
 import type { Closed } from '~/client/live-connection';
 import type { EventView } from '~/protocol/event';
+import { findVenue } from '~/protocol/venue/catalog';
 import { Button } from '~/src/components/ui/Button';
+import { BehindPanels, PanelStage } from '~/src/components/ui/PanelStage';
 import { MessageScreen } from '~/src/components/ui/States';
 import { Curtain } from '~/src/components/world/Curtain';
 import { WorldView } from '~/src/components/world/WorldView';
@@ -18,7 +20,9 @@ import { colors } from '~/src/styles/theme';
 import type { ScreenProps } from '~/src/types/navigation';
 import { Hud } from './Hud';
 import { Lobby } from './Lobby';
+import { HUD_TABLE } from './table';
 
+const VISIT_PARTS = HUD_TABLE.flatMap(({ part }) => part ?? []);
 const MAY_RETURN: Closed['reason'][] = ['replaced', 'not_open', 'refused'];
 
 export function VenueScreen({ navigation, route }: ScreenProps<'Venue'>): ReactNode {
@@ -28,14 +32,27 @@ export function VenueScreen({ navigation, route }: ScreenProps<'Venue'>): ReactN
   const event = query.data;
   const goHome = (): void => navigation.popToTop();
   useEffect(() => navigation.setOptions({ title: event?.title }), [navigation, event?.title]);
+  // The cache learns of an end or a removal, and with it Home, even if that is next seen offline.
+  const { refetch } = query;
+  useEffect(() => {
+    if (exit) void refetch();
+  }, [exit, refetch]);
 
   if (!event) return <PendingScreen query={query} onHome={goHome} />;
+  const homeButton = <Button kind="main" label={t('common.home')} onPress={goHome} />;
+  if (!findVenue(event.scenarioId)) {
+    return (
+      <MessageScreen title={t('exit.outdated_app.title')} text={t('venues.unknown')}>
+        {homeButton}
+      </MessageScreen>
+    );
+  }
   if (!exit)
     return <Venue key={event.id} event={event} onExit={setExit} onLeave={navigation.goBack} />;
 
   const backToLobby = (): void => {
     setExit(null);
-    void query.refetch();
+    void refetch();
   };
   const { reason } = exit;
   const text = reason === 'refused' ? failureText(exit.failure) : t(`exit.${reason}.text`);
@@ -44,7 +61,7 @@ export function VenueScreen({ navigation, route }: ScreenProps<'Venue'>): ReactN
       {MAY_RETURN.includes(reason) && (
         <Button label={t('exit.backToLobby')} onPress={backToLobby} />
       )}
-      <Button kind="main" label={t('common.home')} onPress={goHome} />
+      {homeButton}
     </MessageScreen>
   );
 }
@@ -61,7 +78,7 @@ function Venue({ event, onExit, onLeave }: VenueProps): ReactNode {
   const { baseUrl } = useApi();
   const [world, { generation, outdated, view }] = useWorld();
   const microphone = useMicrophone(world);
-  const { visit, enter } = useVisit(event.id, world, onExit);
+  const { visit, enter } = useVisit(event, world, VISIT_PARTS, onExit);
   const { title, scenarioId } = event;
 
   useEffect(
@@ -75,9 +92,17 @@ function Venue({ event, onExit, onLeave }: VenueProps): ReactNode {
   const parts = { event, world, microphone, onLeave };
   return (
     <View role="main" style={styles.stage}>
-      <WorldView key={generation} server={baseUrl} host={world} title={t('venue.view')} />
-      {view !== 'ready' && <Curtain loading={view === 'loading'} />}
-      {visit ? <Hud {...parts} visit={visit} /> : <Lobby {...parts} onEnter={enter} />}
+      <PanelStage>
+        <BehindPanels>
+          <WorldView key={generation} server={baseUrl} host={world} title={t('venue.view')} />
+          {view !== 'ready' && <Curtain loading={view === 'loading'} />}
+        </BehindPanels>
+        {visit ? (
+          <Hud {...parts} table={HUD_TABLE} visit={visit} />
+        ) : (
+          <Lobby {...parts} onEnter={enter} />
+        )}
+      </PanelStage>
     </View>
   );
 }
