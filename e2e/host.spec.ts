@@ -39,7 +39,7 @@ test('the host mutes, promotes, removes and readmits someone', async ({ device, 
   await expect(words(gus, 'You could not join')).toBeVisible();
   await button(hana, 'Readmit').click();
   await expect(button(hana, 'Remove from event')).toBeVisible();
-  await button(gus, 'Try again').click();
+  await gus.reload();
   await pressEnter(gus);
 });
 
