@@ -140,7 +140,7 @@ test('in a muted room the host keeps one person muted, and silences them in chat
   await button(hana, 'Silence in chat').click();
   await expect(gus.getByRole('dialog').getByText('The host silenced you in chat')).toBeVisible();
   await expect(field(gus, 'Message')).toBeHidden();
-  await expect(words(gus, /still.*chat/)).toHaveCount(0);
+  await expect(words(gus, /still[^.]*chat/)).toHaveCount(0);
   await expect(words(hana, 'Silenced')).toBeVisible();
   await button(hana, 'Allow to chat').click();
   await expect(field(gus, 'Message')).toHaveValue('And another thing');

@@ -1,3 +1,4 @@
+import { inSentence } from '~/protocol/bidi';
 import { CLAPS } from '~/protocol/claps';
 import { distance } from '~/protocol/venue/floor';
 import { newMember } from '~/testing/people';
@@ -23,7 +24,7 @@ test('names are shown as typed', async ({ device, server, meeting, visit }) => {
   for (const name of ODD_NAMES) await visit(await newMember(server, event, name), event);
   for (const name of ODD_NAMES) {
     await expect(words(page, name)).toBeVisible();
-    await expect(button(page, `Go to ${name}`)).toBeVisible();
+    await expect(button(page, `Go to ${inSentence(name, 'ltr')}`)).toBeVisible();
   }
   expect(await namesInRoom(page)).toEqual(['Hana', ...ODD_NAMES].sort());
 });
