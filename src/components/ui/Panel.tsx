@@ -54,7 +54,7 @@ export function Panel(props: Props): ReactNode {
             {action}
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <View style={styles.notice}>{notice}</View>
+          <View style={[styles.notice, tall && styles.yielding]}>{notice}</View>
           {children}
         </View>
         {/* For pointers only: keyboards and screen readers have Close. */}
@@ -86,5 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   firstInBar: { marginStart: space.md },
+  // With the keyboard open, a list's field matters more than the notices above it.
+  yielding: { flexShrink: 1, overflow: 'hidden' },
   notice: { paddingHorizontal: space.edge, paddingBottom: space.sm, gap: space.sm },
 });

@@ -28,8 +28,8 @@ function useMuteButton({ microphone, visit, open: explain }: RowProps): Control 
   }, [mutedByHost, close]);
   useEffect(() => {
     if (asked && problem) explain();
-    if (problem || state === 'on') setAsked(false);
-  }, [asked, problem, state, explain]);
+    if (problem || mutedByHost || state === 'on') setAsked(false);
+  }, [asked, problem, mutedByHost, state, explain]);
 
   if (state === 'off') {
     return {
@@ -51,7 +51,10 @@ function useMuteButton({ microphone, visit, open: explain }: RowProps): Control 
     tone: 'house',
     caption: t('microphone.mute'),
     repeatable: true,
-    onPress: close,
+    onPress() {
+      setAsked(false);
+      close();
+    },
   };
 }
 
