@@ -1,14 +1,15 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import { DOUBLE_TAP } from '~/client/double-tap';
 import { App } from '~/src/App';
 import { Button } from '~/src/components/ui/Button';
-import { storage } from '~/src/hooks/device/storage';
 import { signUp } from '~/testing/people';
 import { ServerProcess } from '~/testing/server-process';
 
 configure({ asyncUtilTimeout: 15_000 });
+const storage = createAsyncStorage('foyer');
 let server: ServerProcess;
 
 beforeAll(async () => {
