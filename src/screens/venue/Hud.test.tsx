@@ -1,3 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
@@ -12,7 +13,6 @@ import * as Permissions from 'react-native-permissions';
 import { SEND_CHAT } from '~/protocol/chat';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
 import { App } from '~/src/App';
-import { storage } from '~/src/hooks/device/storage';
 import type { HudRow } from '~/src/types/hud';
 import { newMember, publishEvent, signUp } from '~/testing/people';
 import { ServerProcess } from '~/testing/server-process';
@@ -22,6 +22,7 @@ import { HUD_TABLE } from './table';
 configure({ asyncUtilTimeout: 15_000 });
 const ROWS = [...HUD_TABLE];
 const WINDOW = Dimensions.get('window');
+const storage = createAsyncStorage('foyer');
 let server: ServerProcess;
 
 beforeAll(async () => {
