@@ -3,6 +3,10 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which React Native's preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
-    ['module-resolver', { alias: { '~': __dirname }, extensions: ['.ts', '.tsx', '.json'] }],
+    // Relative, since Metro's cache is shared by all checkouts on a machine.
+    [
+      'module-resolver',
+      { cwd: __dirname, alias: { '~': './' }, extensions: ['.ts', '.tsx', '.json'] },
+    ],
   ],
 };
