@@ -130,7 +130,7 @@ test('acceptance 4: a second user joins in lowercase, and both see each other', 
     [guestPage, 'Hana'],
   ] as const) {
     await expect.poll(() => namesInRoom(page)).toEqual(['Gus', 'Hana']);
-    await expect(page.getByTestId('whereabouts')).toHaveText('Main hall · 2 attending');
+    await expect(page.getByTestId('whereabouts')).toHaveText('Main hall · 2 people');
     const world = await worldFrame(page);
     for (const color of clothes.values()) await untilSomeoneWears(world, color);
     await expect.poll(() => namesOnTags(world)).toEqual([other]);
