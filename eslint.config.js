@@ -10,6 +10,11 @@ const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'faults/**', 'testing/**'];
 const PARTS = ['src', 'client', 'protocol', 'world', 'server', 'bench', 'testing'];
 const SERVER_CORE = ['core', 'http', 'realtime', 'storage'];
 const FROM_THE_ROOT = { regex: '^\\.\\./', message: 'Start from the root: ~/folder/file.' };
+const USE_TAPPABLE = {
+  name: 'react-native',
+  importNames: ['Pressable'],
+  message: 'Use Tappable, which counts a double tap once.',
+};
 
 const otherParts = (part, allowed) => ({
   regex: `^~/(${PARTS.filter((other) => other !== part && !allowed.includes(other)).join('|')})/`,
@@ -113,7 +118,7 @@ export default defineConfig(
       'unbound-method',
     ),
   },
-  mayImport('src', ['client', 'protocol']),
+  mayImport('src', ['client', 'protocol'], [USE_TAPPABLE]),
   mayImport('client', ['protocol'], ['react', 'react-native', 'zustand']),
   mayImport('protocol', [], ['react', 'react-native', 'three']),
   mayImport('world', ['protocol']),

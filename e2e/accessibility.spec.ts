@@ -1,8 +1,9 @@
+import { PSEUDO_LOCALE } from '~/locales/pseudo';
 import { SEND_CHAT } from '~/protocol/chat';
 import { DAY, HOUR } from '~/protocol/limits';
 import { newMember, publishEvent, signUp } from '~/testing/people';
 import { audit, SCREENSHOTS } from './support/audit';
-import { button, enterVenue, field, openLobby, pressEnter, words } from './support/pages';
+import { inLanguage } from './support/language';
 import { expect, test } from './support/test';
 
 const SIZES = [
@@ -27,16 +28,26 @@ const startingIn = (ms: number, length = HOUR) => ({
   endsAt: new Date(Date.now() + ms + length).toISOString(),
 });
 
-for (const viewport of SIZES) {
-  const size = `${viewport.width}x${viewport.height}`;
-  const options = { viewport, webgl: Boolean(SCREENSHOTS) };
+const RUNS = [
+  ...SIZES.map((viewport) => ({ viewport, locale: 'en-GB' })),
+  ...[SIZES[0]!, SIZES[2]!].map((viewport) => ({ viewport, locale: PSEUDO_LOCALE })),
+];
+
+for (const { viewport, locale } of RUNS) {
+  const size = `${viewport.width}x${viewport.height} in ${locale}`;
+  const options = { viewport, locale, webgl: Boolean(SCREENSHOTS) };
+  const { button, field, words, said, openLobby, pressEnter } = inLanguage(locale);
 
   test(`every screen is accessible at ${size}`, async ({ device, server }) => {
-    const email = `hana.novak@office${viewport.width}.example.com`;
+    const email = `hana.novak@${locale.toLowerCase()}${viewport.width}.example.com`;
     const page = await device(options);
     await page.goto('/');
     await button(page, 'Send code').click();
     await expect(page.getByRole('alert')).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute(
+      'dir',
+      locale === PSEUDO_LOCALE ? 'rtl' : 'ltr',
+    );
     await audit(page, 'sign-in');
     await field(page, 'Email').fill(email);
     await button(page, 'Send code').click();
@@ -81,6 +92,8 @@ for (const viewport of SIZES) {
     await audit(page, 'home');
     await button(page, 'Profile').click();
     await audit(page, 'profile');
+    const back = (await button(page, 'Back').boundingBox())!;
+    expect(back.x > viewport.width / 2).toBe(locale === PSEUDO_LOCALE);
     await openLobby(page, later.id);
     await audit(page, 'lobby-early');
     await page.goto('/join/AAAAAA');
@@ -104,16 +117,16 @@ for (const viewport of SIZES) {
     }
     await audit(page, 'venue');
 
-    await button(page, /^Chat/).click();
+    await button(page, /^\W?Chat/).click();
     await field(page, 'Message').fill('Welcome, everyone. We start in two minutes.');
     await button(page, 'Send').click();
-    await expect(page.getByRole('img', { name: 'Sent' })).toBeVisible();
+    await expect(page.getByRole('img', { name: said('Sent') })).toBeVisible();
     await audit(page, 'chat');
     await button(page, 'Close').click();
     await button(page, 'People').click();
-    await expect(button(page, /^Sofía/)).toBeVisible();
+    await expect(button(page, /^\W*Sofía/)).toBeVisible();
     await audit(page, 'people');
-    await button(page, /^Sofía/).click();
+    await button(page, /^\W*Sofía/).click();
     await audit(page, 'person');
     for (const name of ['Map', 'Host controls']) {
       await button(page, 'Close').click();
@@ -126,7 +139,7 @@ for (const viewport of SIZES) {
     const denied = await device({ ...options, user: guest, permissions: [] });
     await openLobby(denied, event.id);
     await audit(denied, 'lobby-denied');
-    await enterVenue(denied, event.id);
+    await pressEnter(denied);
     await host.api.muteRoom(event.id, true);
     await expect(words(denied, 'The host muted the room')).toBeVisible();
     await audit(denied, 'notices');

@@ -4,12 +4,15 @@ export const PSEUDO_LOCALE = 'ar-XB';
 const RIGHT_TO_LEFT_MARK = '\u200F';
 /** "Text". */
 const FILLER = ' نص';
-/** German and Finnish run about this much longer than English. */
-const GROWTH = 0.4;
+const VALUE_OR_WORD = /\{\{.*?\}\}|(\p{L}{3,})/gu;
 
-/** English that is longer and runs from the right, to show what a real translation would break. */
+/**
+ * English that is about half as long again and runs from the right, to show what a real translation
+ * would break. It grows word by word, so a label that holds a button's caption still does.
+ */
 export const pseudoText = (text: string): string =>
-  RIGHT_TO_LEFT_MARK + text + FILLER.repeat(Math.ceil((text.length * GROWTH) / FILLER.length));
+  RIGHT_TO_LEFT_MARK +
+  text.replace(VALUE_OR_WORD, (all, word: string = '') => all + FILLER.repeat(Math.round(word.length / 5)));
 
 export const pseudoWords = (words: object): object =>
   JSON.parse(JSON.stringify(words), (_, value: unknown) =>

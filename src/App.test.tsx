@@ -43,7 +43,7 @@ async function launchAs(user: User, link?: string) {
   launch(link);
 }
 
-const webView = () => screen.getByTestId('web-view');
+const webView = () => screen.getByTestId('web-view', { includeHiddenElements: true });
 const posted = (type: string) =>
   webView().props.posted.flatMap((message: any) => (message.type === type ? [message.data] : []));
 const fromPage = (type: string, data: unknown) =>

@@ -21,7 +21,10 @@ function layoutFaults(smallest: number) {
 export async function audit(page: Page, name: string) {
   if (SCREENSHOTS) {
     await page.waitForTimeout((await page.locator('iframe').count()) > 0 ? 2500 : 200);
-    await page.screenshot({ path: `${SCREENSHOTS}/${page.viewportSize()!.width}-${name}.png` });
+    const dir = await page.locator('html').getAttribute('dir');
+    await page.screenshot({
+      path: `${SCREENSHOTS}/${dir}-${page.viewportSize()!.width}-${name}.png`,
+    });
   }
   await page.evaluate(axe.source);
   const findings = await page.evaluate(async () => {

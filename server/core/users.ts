@@ -1,14 +1,17 @@
 import { type Avatar, DEFAULT_AVATAR } from '~/protocol/avatar';
 import type { Database, UserRow } from '~/server/storage/tables';
 import { type Refusal, refusal } from './refusal';
+import { containDirection } from '~/protocol/bidi';
+import { isBlank } from '~/protocol/text';
 
 /** Stands in for a name, which is the same in every language. */
 const UNNAMED = 'Guest';
 
 export const notSignedIn = (): Refusal => refusal('unauthorized', 'refusals.signIn');
 
-export const shownName = (user: Pick<UserRow, 'displayName'>): string =>
-  user.displayName ?? UNNAMED;
+/** 0.1.0 stored names that show as nothing, or turn the text around them. */
+export const shownName = ({ displayName }: Pick<UserRow, 'displayName'>): string =>
+  displayName === null || isBlank(displayName) ? UNNAMED : containDirection(displayName);
 
 export const shownAvatar = (user: Pick<UserRow, 'avatar'>): Avatar =>
   user.avatar === null ? DEFAULT_AVATAR : (JSON.parse(user.avatar) as Avatar);

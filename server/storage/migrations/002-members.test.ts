@@ -18,6 +18,8 @@ beforeAll(() => {
   old.exec(
     `update users set displayName = 'Michał' where id = 'ben'; delete from users where id = 'forgotten'`,
   );
+  old.exec(`update users set displayName = '\u3164\u3164' where id = 'ana'`);
+  old.exec(`update users set displayName = '\u202eRude' where id = 'rude'`);
   const addEvent = (id: string, start: number, seats: number, members: string[]) => {
     old.exec(`insert into events values ('${id}', 'host', '${id}', 'meeting', 'playhouse',
       ${start}, ${start + HOUR}, 0, null, 'UTC', 2, ${seats}, '${id}', 0, 0, 0)`);
@@ -40,6 +42,12 @@ beforeAll(() => {
 });
 const server = useServer({ DATABASE_URL: '' });
 const signIn = (name: string) => signUp(server, name, `${name}@old.example`);
+
+test('a stored name that shows as nothing, or turns text around, is shown plainly', async () => {
+  const { api } = await signIn('host');
+  expect(await api.person('PACKED', 'ana')).toMatchObject({ displayName: 'Guest' });
+  expect(await api.person('UNSEEN', 'rude')).toMatchObject({ displayName: 'Rude' });
+});
 
 test('an organizer keeps their events, without a seat that was one too many or never taken', async () => {
   const [host, ana] = [await signIn('host'), await signIn('ana')];

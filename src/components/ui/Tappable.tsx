@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+// eslint-disable-next-line no-restricted-imports -- the one place
 import { Pressable, type PressableProps } from 'react-native';
 import { admitTap } from '~/src/hooks/device/tapGuard';
 
