@@ -18,7 +18,7 @@ import { useIsOnline } from '~/src/hooks/device/useIsOnline';
 import { useSchemaForm } from '~/src/hooks/forms/useSchemaForm';
 import { useNow } from '~/src/hooks/queries/clock';
 import { useEventCalls, useEvents } from '~/src/hooks/queries/events';
-import { loadMore } from '~/src/hooks/queries/pages';
+import { loadMore } from '~/client/pages';
 import { useIsWide } from '~/src/hooks/useIsWide';
 import { shared } from '~/src/styles/shared';
 import { space } from '~/src/styles/theme';

@@ -16,7 +16,7 @@ import { OUTAGE_RETRY_MS } from '~/client/outage';
 import type { EventInput, EventPatch, EventView } from '~/protocol/event';
 import { SECOND } from '~/protocol/limits';
 import { useApi } from '~/src/hooks/account/AccountProvider';
-import { paging } from './pages';
+import { paging } from '~/client/pages';
 
 const POLL_MS = 30 * SECOND;
 

@@ -17,7 +17,7 @@ import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useAction } from '~/src/hooks/useAction';
 import type { Moderation } from '~/src/types/events';
 import type { Action } from '~/src/types/forms';
-import { paging, uniqueItems } from './pages';
+import { paging, uniqueItems } from '~/client/pages';
 
 const REFRESH_GAP_MS = 1.5 * SECOND;
 /** In a large event more people have the list open, and each fetch costs the server more. */

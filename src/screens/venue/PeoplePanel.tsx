@@ -16,7 +16,7 @@ import { Button } from '~/src/components/ui/Button';
 import { ErrorNotice, Notice } from '~/src/components/ui/Notice';
 import { Panel } from '~/src/components/ui/Panel';
 import { EmptyState, Loading } from '~/src/components/ui/States';
-import { loadMore } from '~/src/hooks/queries/pages';
+import { loadMore } from '~/client/pages';
 import { useModerate, usePeople, usePerson } from '~/src/hooks/queries/people';
 import { useGoTo } from '~/src/hooks/venue/useGoTo';
 import { shared } from '~/src/styles/shared';
