@@ -12,7 +12,10 @@ const VALUE_OR_WORD = /\{\{.*?\}\}|(\p{L}{3,})/gu;
  */
 export const pseudoText = (text: string): string =>
   RIGHT_TO_LEFT_MARK +
-  text.replace(VALUE_OR_WORD, (all, word: string = '') => all + FILLER.repeat(Math.round(word.length / 5)));
+  text.replace(
+    VALUE_OR_WORD,
+    (all, word: string = '') => all + FILLER.repeat(Math.round(word.length / 5)),
+  );
 
 export const pseudoWords = (words: object): object =>
   JSON.parse(JSON.stringify(words), (_, value: unknown) =>

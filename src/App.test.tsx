@@ -1,55 +1,24 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Keychain from 'react-native-keychain';
 import * as Permissions from 'react-native-permissions';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
-import { newEmail, publishEvent, signUp, type User } from '~/testing/people';
-import { ServerProcess } from '~/testing/server-process';
+import { newEmail, publishEvent, signUp } from '~/testing/people';
+import {
+  fromPage,
+  KEYCHAIN,
+  launch,
+  launchAs,
+  press,
+  server,
+  storage,
+  type,
+  webView,
+} from '~/testing/phone-app';
 import { signInCalls, wrong } from '~/testing/sign-in';
-import { App } from './App';
 
-// The phone's own files against the real server. Only native code is stood in for.
-configure({ asyncUtilTimeout: 15_000 });
-const KEYCHAIN = { service: 'foyer.tokens' };
-const storage = createAsyncStorage('foyer');
-let server: ServerProcess;
-
-beforeAll(async () => {
-  server = await ServerProcess.start();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  // A real server answers when it will, so its updates cannot be wrapped in `act`.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  await storage.clear();
-  await Keychain.resetGenericPassword(KEYCHAIN);
-});
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-function launch(link: string | null = null) {
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
-  render(<App />);
-}
-
-async function launchAs(user: User, link?: string) {
-  await storage.setItem('foyer.server', server.url);
-  await Keychain.setGenericPassword(server.url, JSON.stringify(user.api.tokens.get()), KEYCHAIN);
-  launch(link);
-}
-
-const webView = () => screen.getByTestId('web-view', { includeHiddenElements: true });
 const posted = (type: string) =>
   webView().props.posted.flatMap((message: any) => (message.type === type ? [message.data] : []));
-const fromPage = (type: string, data: unknown) =>
-  fireEvent(webView(), 'message', {
-    nativeEvent: { url: `${server.url}/world/`, data: JSON.stringify({ type, data }) },
-  });
 const pageStarts = () => fromPage('ready', { protocol: PROTOCOL_VERSION });
 
 async function openLobby() {

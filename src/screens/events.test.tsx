@@ -1,39 +1,17 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform, Share } from 'react-native';
-import * as Keychain from 'react-native-keychain';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform, Share } from 'react-native';
 import { DOUBLE_TAP } from '~/client/double-tap';
-import { App } from '~/src/App';
 import { Button } from '~/src/components/ui/Button';
 import { signUp } from '~/testing/people';
-import { ServerProcess } from '~/testing/server-process';
-
-configure({ asyncUtilTimeout: 15_000 });
-const storage = createAsyncStorage('foyer');
-let server: ServerProcess;
-
-beforeAll(async () => {
-  server = await ServerProcess.start();
-});
-afterAll(() => server.stop());
+import { launchAs, press, server, type } from '~/testing/phone-app';
 
 const button = (name: string | RegExp) => screen.findByRole('button', { name });
-const press = async (name: string | RegExp) => fireEvent.press(await button(name));
 const tap = async (name: string, timestamp: number, pageX = 100) =>
   fireEvent.press(await button(name), { nativeEvent: { pageX, pageY: 600, timestamp } });
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function openNewEventForm() {
-  // A real server answers when it will, so its updates cannot be wrapped in `act`.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const user = await signUp(server);
-  await storage.clear();
-  await storage.setItem('foyer.server', server.url);
-  const tokens = JSON.stringify(user.api.tokens.get());
-  await Keychain.setGenericPassword(server.url, tokens, { service: 'foyer.tokens' });
-  jest.mocked(Linking.getInitialURL).mockResolvedValue('foyer://create');
-  render(<App />);
+  await launchAs(user, 'foyer://create');
   await type('Title', 'Spring launch');
   return user;
 }

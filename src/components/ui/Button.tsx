@@ -62,7 +62,10 @@ export function Button(props: ButtonProps): ReactNode {
   );
 }
 
-interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'repeatable'> {
+interface IconButtonProps extends Pick<
+  ButtonProps,
+  'label' | 'onPress' | 'disabled' | 'repeatable'
+> {
   icon: IconName;
   ground?: Tone;
   tone?: Tone;

@@ -13,10 +13,10 @@ import type { Api } from '~/client/api';
 import { EVENT_LIST, EventCache, eventKey, listedIds } from '~/client/events/event-cache';
 import { mayPass } from '~/client/failure';
 import { OUTAGE_RETRY_MS } from '~/client/outage';
+import { paging } from '~/client/pages';
 import type { EventInput, EventPatch, EventView } from '~/protocol/event';
 import { SECOND } from '~/protocol/limits';
 import { useApi } from '~/src/hooks/account/AccountProvider';
-import { paging } from '~/client/pages';
 
 const POLL_MS = 30 * SECOND;
 

@@ -9,6 +9,7 @@ import {
 import { useEffect, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { useStore } from 'zustand';
+import { paging, uniqueItems } from '~/client/pages';
 import type { Visit } from '~/client/visit';
 import { SECOND } from '~/protocol/limits';
 import { PEOPLE_CHANGED, type Person } from '~/protocol/people';
@@ -17,7 +18,6 @@ import { useApi } from '~/src/hooks/account/AccountProvider';
 import { useAction } from '~/src/hooks/useAction';
 import type { Moderation } from '~/src/types/events';
 import type { Action } from '~/src/types/forms';
-import { paging, uniqueItems } from '~/client/pages';
 
 const REFRESH_GAP_MS = 1.5 * SECOND;
 /** In a large event more people have the list open, and each fetch costs the server more. */

@@ -1,5 +1,4 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
   BackHandler,
@@ -8,58 +7,32 @@ import {
   Linking,
   Modal,
 } from 'react-native';
-import * as Keychain from 'react-native-keychain';
 import * as Permissions from 'react-native-permissions';
 import { SEND_CHAT } from '~/protocol/chat';
 import { PROTOCOL_VERSION } from '~/protocol/limits';
-import { App } from '~/src/App';
 import type { HudRow } from '~/src/types/hud';
 import { newMember, publishEvent, signUp } from '~/testing/people';
-import { ServerProcess } from '~/testing/server-process';
+import { fromPage, launchAs, press, server, webView } from '~/testing/phone-app';
 import { Visitor } from '~/testing/visitor';
 import { HUD_TABLE } from './table';
 
-configure({ asyncUtilTimeout: 15_000 });
 const ROWS = [...HUD_TABLE];
 const WINDOW = Dimensions.get('window');
-const storage = createAsyncStorage('foyer');
-let server: ServerProcess;
 
-beforeAll(async () => {
-  server = await ServerProcess.start();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  await storage.clear();
-  Dimensions.set({ window: { ...WINDOW, width: 360, height: 640 } });
-});
+beforeEach(() => Dimensions.set({ window: { ...WINDOW, width: 360, height: 640 } }));
 afterEach(() => {
   (HUD_TABLE as HudRow[]).length = ROWS.length;
 });
 
 const button = (name: string) => screen.queryByRole('button', { name });
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
-const webView = () => screen.getByTestId('web-view', { includeHiddenElements: true });
-const fromPage = (type: string, data: unknown) =>
-  act(() =>
-    webView().props.onMessage({
-      nativeEvent: { url: `${server.url}/world/`, data: JSON.stringify({ type, data }) },
-    }),
-  );
 
 async function enter() {
   const host = await signUp(server);
   const event = await publishEvent(host);
   const guest = await newMember(server, event);
-  await storage.setItem('foyer.server', server.url);
-  await Keychain.setGenericPassword(server.url, JSON.stringify(guest.api.tokens.get()), {
-    service: 'foyer.tokens',
-  });
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(`foyer://join/${event.joinCode}`);
-  render(<App />);
+  await launchAs(guest, `foyer://join/${event.joinCode}`);
   await screen.findByRole('button', { name: 'Enter' });
-  await fromPage('ready', { protocol: PROTOCOL_VERSION });
+  fromPage('ready', { protocol: PROTOCOL_VERSION });
   await press('Enter');
   await screen.findByText('Main hall · 1 person');
   return { host, event };
