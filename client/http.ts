@@ -79,12 +79,14 @@ export class Http {
         authorization: `Bearer ${token}`,
         ...(creationKey && { 'idempotency-key': creationKey }),
       });
-    const token = this.tokens.get()?.token;
-    if (!token) throw signedOut();
+    const tokens = this.tokens.get();
+    if (!tokens) throw signedOut();
     try {
-      return await send(token);
+      return await send(tokens.token);
     } catch (error) {
-      if (failureCode(error) !== 'unauthorized') throw error;
+      // One account's call must not be repeated for another that has signed in since.
+      const isSameSignIn = this.tokens.get()?.refreshToken === tokens.refreshToken;
+      if (failureCode(error) !== 'unauthorized' || !isSameSignIn) throw error;
       return send(await this.refresh());
     }
   }

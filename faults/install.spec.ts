@@ -3,6 +3,7 @@ import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { ROOT } from '~/scripts/steps.js';
+import { VERSION } from '~/server/version';
 import { publishEvent, signUp } from '~/testing/people';
 import { scratchFolder, ServerProcess } from '~/testing/server-process';
 import { expect, test } from './fixtures';
@@ -37,7 +38,7 @@ for (const [name, source] of Object.entries(SOURCES)) {
         /react|metro|babel|vite|rolldown|esbuild|typescript|^three$/.test(name),
       ),
     ).toEqual([]);
-    expect(run(command, ['--version'], '/')).toBe('0.1.0');
+    expect(run(command, ['--version'], '/')).toBe(VERSION);
     expect(run(command, ['--help'], '/')).toMatch(/foyer backup FILE[^]*DATA_DIR/);
 
     const server = await ServerProcess.start({ DATA_DIR: join(folder, 'data') }, command);
