@@ -51,8 +51,8 @@ describe('voicePan', () => {
 
 it('gives the stage only to a presenter who stands on it', () => {
   const [hall] = DEFAULT_VENUE.zones;
-  expect(holdsStage(hall, hall.stage!.spot, true)).toBe(true);
-  expect(holdsStage(hall, hall.stage!.spot, false)).toBe(false);
+  expect(holdsStage(hall, hall.stage.spot, true)).toBe(true);
+  expect(holdsStage(hall, hall.stage.spot, false)).toBe(false);
   expect(holdsStage(hall, hall.spawn, true)).toBe(false);
 });
 

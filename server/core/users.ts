@@ -1,8 +1,8 @@
 import { type Avatar, DEFAULT_AVATAR } from '~/protocol/avatar';
-import type { Database, UserRow } from '~/server/storage/tables';
-import { type Refusal, refusal } from './refusal';
 import { containDirection } from '~/protocol/bidi';
 import { isBlank } from '~/protocol/text';
+import type { Database, UserRow } from '~/server/storage/tables';
+import { type Refusal, refusal } from './refusal';
 
 /** Stands in for a name, which is the same in every language. */
 const UNNAMED = 'Guest';

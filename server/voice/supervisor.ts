@@ -1,5 +1,4 @@
 import { type ChildProcess, fork } from 'node:child_process';
-import { once } from 'node:events';
 import { SECOND } from '~/protocol/limits';
 import { isTurn } from '~/protocol/voice';
 import type { Command, ProcessSettings, Report } from './ipc';
@@ -77,10 +76,12 @@ export class Supervisor {
   async stop(): Promise<void> {
     this.stopped = true;
     clearTimeout(this.restartTimer);
-    if (!this.child) return;
+    const { child } = this;
+    if (!child) return;
     // It holds nothing that outlives a connection.
-    this.child.kill('SIGKILL');
-    await once(this.child, 'close');
+    child.kill('SIGKILL');
+    // Not `events.once`, which would reject when a last command finds the process gone.
+    await new Promise((resolve) => child.once('close', resolve));
   }
 
   private recover(message: string): void {

@@ -116,11 +116,11 @@ test('a paused microphone says so, and can still be muted', async () => {
   await press('Unmute');
   const report = (microphone: string) =>
     fromPage('voiceState', { microphone, link: 'connected', soundBlocked: false });
-  await report('paused');
+  report('paused');
   await screen.findByText('Microphone paused');
-  await report('on');
+  report('on');
   expect(screen.queryByText('Microphone paused')).toBeNull();
-  await report('paused');
+  report('paused');
   await press('Mute');
   expect(webView().props.posted.at(-1)).toEqual({ type: 'microphone', data: false });
 });

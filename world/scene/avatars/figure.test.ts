@@ -34,7 +34,7 @@ test('a steady walker is drawn where they are, not behind', () => {
 test('someone who is taken to the stage stands on it at once', () => {
   const figure = figureAt(0);
   figure.follow(hall, standing(0, -13), FRAME);
-  expect(figure).toMatchObject({ x: 0, y: hall.stage!.height, z: -13 });
+  expect(figure).toMatchObject({ x: 0, y: hall.stage.height, z: -13 });
 });
 
 test('a clap raises the hands and ends by itself', () => {
