@@ -35,7 +35,8 @@ export function VenueScreen({ navigation, route }: ScreenProps<'Venue'>): ReactN
   // The cache learns of an end or a removal, and with it Home, even if that is next seen offline.
   const { refetch } = query;
   useEffect(() => {
-    if (exit) void refetch();
+    // After a sign-out a call would lead to Sign in, before the user has read why.
+    if (exit && exit.reason !== 'signed_out') void refetch();
   }, [exit, refetch]);
 
   if (!event) return <PendingScreen query={query} onHome={goHome} />;
