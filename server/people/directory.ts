@@ -14,6 +14,11 @@ import { type Entry, NameIndex } from './name-index';
 
 export const personNotFound = (): Refusal => refusal('not_found', 'refusals.personNotFound');
 
+function hasAll(text: string, words: string[]): boolean {
+  for (const word of words) if (!text.includes(word)) return false;
+  return true;
+}
+
 /** The first `count` who match: those present, then the others. */
 function firstMatches(
   entries: Entry[],
@@ -44,6 +49,7 @@ export class Directory {
       max: 200,
       ttl: HOUR,
       ttlAutopurge: true,
+      updateAgeOnGet: true,
       memoMethod: (eventId) => new NameIndex(database, eventId),
     });
     bus.subscribe(MEMBER_CHANGED, ({ eventId, userId }) =>
@@ -54,6 +60,11 @@ export class Directory {
     );
   }
 
+  /** Reads an event's names ahead of the first request for them. */
+  prepare(eventId: string): void {
+    if (!this.indexes.has(eventId)) this.indexes.memo(eventId).catchUp();
+  }
+
   async page(access: Access, { search, cursor, limit }: PeopleQuery): Promise<Page<Person>> {
     const words = [...new Set(foldedWords(search))];
     const seesRemoved = can(access.member, 'people.moderate');
@@ -62,8 +73,7 @@ export class Directory {
     const ids = firstMatches(
       await this.indexes.memo(access.event.id).read(),
       await this.services.presence.in(access.event.id),
-      ({ text, removed }) =>
-        (seesRemoved || !removed) && words.every((word) => text.includes(word)),
+      ({ text, removed }) => (seesRemoved || !removed) && hasAll(text, words),
       end + 1,
     );
     const items = await this.load(access, ids.slice(start, end));

@@ -1,7 +1,7 @@
 import anyAscii from 'any-ascii';
 
 // Other scripts stay as they are: spelled out, 林 would find Linda and Berlin.
-const SPELLED_IN_ASCII = /[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{P}ʻʼ]+/gu;
+const SPELLED_IN_ASCII = /(?![ -~])[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{P}ʻʼ]/gu;
 
 /** The words of a name or a search, as they are compared and sorted: no case, accents or apostrophes. */
 export const foldedWords = (text: string): string[] =>

@@ -132,6 +132,7 @@ export const people: Feature = (services) => {
     routes,
     reactions: [react(MODERATED, (liveEvent) => liveEvent.tell(tagsChanged, null))],
     hooks: {
+      enter: ({ eventId }) => directory.prepare(eventId),
       // In a muted room, a presenter's tag changes as they step on or off the stage.
       standing({ standing, liveEvent }) {
         if (standing?.roomMuted && standing.presenter) liveEvent.tell(tagsChanged, null);

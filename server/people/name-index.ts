@@ -2,8 +2,8 @@ import { shownName } from '~/server/core/users';
 import type { Database } from '~/server/storage/tables';
 import { foldedWords } from './fold';
 
-/** Past this, reading everyone again is no dearer than naming those who changed. */
-const MAX_STALE = 500;
+/** Past this many changes, the index catches up at once, so that no reader waits for many. */
+const MAX_STALE = 200;
 
 export interface Entry {
   userId: string;
@@ -30,11 +30,16 @@ export class NameIndex {
 
   memberChanged(userId: string): void {
     this.members.add(userId);
-    if (this.stale !== 'all' && this.stale.add(userId).size > MAX_STALE) this.stale = 'all';
+    if (this.stale !== 'all' && this.stale.add(userId).size === MAX_STALE) this.catchUp();
   }
 
   userChanged(userId: string): void {
     if (this.readingAll || this.members.has(userId)) this.memberChanged(userId);
+  }
+
+  /** If it fails, the next read starts over. */
+  catchUp(): void {
+    this.read().catch(() => undefined);
   }
 
   /** One read at a time, so that an older one cannot finish last. */
