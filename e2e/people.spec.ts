@@ -134,8 +134,10 @@ test('an open People list follows the host’s mute', async ({ device, meeting }
 test('with the microphone denied, Unmute says how to allow it', async ({ device, meeting }) => {
   const { event, guest } = await meeting();
   const page = await device({ user: guest, permissions: [] });
-  await enterVenue(page, event.id);
+  const world = await enterVenue(page, event.id);
   await button(page, 'Unmute').click();
+  // Once this is refused, so is the page's own attempt, which may have found no device either.
+  await world.evaluate(() => navigator.mediaDevices.getUserMedia({ audio: true }).catch(String));
   await expect(page.getByRole('dialog', { name: 'Your microphone' })).toContainText(
     'site settings',
   );

@@ -23,6 +23,7 @@ export class Microphone {
   /** Raised by each opening and release, so that an overtaken request gives its track back. */
   private turn = 0;
   private unpauseTimer: ReturnType<typeof setTimeout> | undefined;
+  private permission: PermissionStatus | undefined;
   private readonly inputs = new Inputs();
 
   constructor(
@@ -37,6 +38,7 @@ export class Microphone {
     navigator.permissions
       ?.query({ name: 'microphone' })
       .then((permission) => {
+        this.permission = permission;
         permission.onchange = () => this.onPermission(permission.state);
         if (!this.wanted) this.onPermission(permission.state);
       })
@@ -72,7 +74,10 @@ export class Microphone {
       await this.capture();
     } catch (error) {
       if (turn !== this.turn) return;
-      if ((error as Error).name === 'NotAllowedError') return this.onPermission('denied');
+      // A browser names a missing device first, but plugging one in would not help.
+      const isDenied =
+        (error as Error).name === 'NotAllowedError' || this.permission?.state === 'denied';
+      if (isDenied) return this.onPermission('denied');
       this.missingSince ??= Date.now();
       this.report('missing');
       await this.inputs.resetToPresent();
